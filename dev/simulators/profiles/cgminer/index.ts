@@ -1,0 +1,3 @@
+import type { SimulatorProfile } from '../../simulatorProfile';
+
+export const CGMINER_PROFILES: SimulatorProfile[] = [];

@@ -1,0 +1,3 @@
+import type { SimulatorProfile } from '../../simulatorProfile';
+
+export const JSON_ASIC_PROFILES: SimulatorProfile[] = [];

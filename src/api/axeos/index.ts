@@ -1,0 +1,4 @@
+import type { MinerDriver } from '../driver';
+
+/** In detection order. */
+export const AXEOS_DRIVERS: MinerDriver[] = [];

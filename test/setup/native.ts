@@ -1,0 +1,15 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
