@@ -1,4 +1,5 @@
 import type { MinerDriver } from '../driver';
+import { bitaxeDriver } from './bitaxe';
 
 /** In detection order. */
-export const AXEOS_DRIVERS: MinerDriver[] = [];
+export const AXEOS_DRIVERS: MinerDriver[] = [bitaxeDriver];

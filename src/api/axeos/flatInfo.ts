@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import { normalizePoolUrl } from '../../domain/poolUrl';
+import { EMPTY_READING, type MinerReading } from '../../domain/reading';
+import { findMaximum, scaleKnown } from '../../utils/numbers';
+import {
+  defineField,
+  flagField,
+  macAddressField,
+  nonNegativeField,
+  parseNumber,
+  percentField,
+  positiveField,
+  shareDifficultyField,
+  temperatureField,
+  textField,
+} from '../replyFields';
+import { HS_PER_GHS } from './systemInfo';
+
+export const rssiField = defineField((value) => {
+  const rssiDbm = parseNumber(value);
+  return rssiDbm !== null && rssiDbm < 0 && rssiDbm > -127 ? rssiDbm : null;
+});
+
+/** The keys of `/api/system/info` that Bitaxe shares with its forks. */
+export const flatInfoSchema = z.object({
+  macAddr: macAddressField,
+  hostname: textField,
+  version: textField,
+  ASICModel: textField,
+  asicCount: positiveField,
+  smallCoreCount: positiveField,
+  hashRate: nonNegativeField,
+  temp: temperatureField,
+  temp2: temperatureField,
+  vrTemp: temperatureField,
+  power: nonNegativeField,
+  uptimeSeconds: nonNegativeField,
+  bestDiff: shareDifficultyField,
+  bestSessionDiff: shareDifficultyField,
+  sharesAccepted: nonNegativeField,
+  sharesRejected: nonNegativeField,
+  stratumURL: textField,
+  stratumPort: positiveField,
+  stratumUser: textField,
+  fallbackStratumURL: textField,
+  fallbackStratumPort: positiveField,
+  fallbackStratumUser: textField,
+  isUsingFallbackStratum: flagField,
+  frequency: positiveField,
+  coreVoltage: positiveField,
+  autofanspeed: nonNegativeField,
+  fanspeed: percentField,
+  manualFanSpeed: percentField,
+  fanrpm: nonNegativeField,
+  fanSpeedRpm: nonNegativeField,
+  fanSpeed: nonNegativeField,
+  wifiRSSI: rssiField,
+  networkDifficulty: positiveField,
+});
+
+export type FlatInfo = z.infer<typeof flatInfoSchema>;
+
+/** Each small core computes one hash per clock cycle. */
+export function calculateExpectedHashrateHs(
+  freqMHz: number | null,
+  smallCoreCount: number | null,
+  asicCount: number | null,
+): number | null {
+  return freqMHz && smallCoreCount && asicCount ? freqMHz * 1e6 * smallCoreCount * asicCount : null;
+}
+
+export function buildFlatReading(
+  info: FlatInfo,
+  isOnFallbackPool = info.isUsingFallbackStratum,
+): MinerReading {
+  // Firmware without the `fanrpm` key reports the stored manual duty, also in automatic mode.
+  const isFanDutyLive = info.fanrpm !== null || info.autofanspeed === 0;
+  return {
+    ...EMPTY_READING,
+    hardwareId: info.macAddr,
+    hostname: info.hostname,
+    firmware: info.version,
+    coin: 'BTC',
+    hashrateHs: scaleKnown(info.hashRate, HS_PER_GHS),
+    expectedHashrateHs: calculateExpectedHashrateHs(
+      info.frequency,
+      info.smallCoreCount,
+      info.asicCount,
+    ),
+    tempC: findMaximum([info.temp, info.temp2]),
+    regulatorTempC: info.vrTemp,
+    powerW: info.power,
+    uptimeS: info.uptimeSeconds,
+    bestShare: info.bestDiff?.value ?? null,
+    sessionBestShare: info.bestSessionDiff?.value ?? null,
+    bestShareResolution: info.bestDiff?.resolution ?? 0,
+    sharesAccepted: info.sharesAccepted,
+    sharesRejected: info.sharesRejected,
+    poolUrl: isOnFallbackPool
+      ? normalizePoolUrl(info.fallbackStratumURL, info.fallbackStratumPort)
+      : normalizePoolUrl(info.stratumURL, info.stratumPort),
+    poolWorker: isOnFallbackPool ? info.fallbackStratumUser : info.stratumUser,
+    isOnFallbackPool,
+    freqMHz: info.frequency,
+    voltageMv: info.coreVoltage,
+    fanPct: isFanDutyLive ? info.fanspeed : null,
+    fanRpm: info.fanrpm ?? info.fanSpeedRpm ?? info.fanSpeed,
+    wifiRssiDbm: info.wifiRSSI,
+    networkDifficulty: info.networkDifficulty,
+  };
+}
