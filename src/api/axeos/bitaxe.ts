@@ -1,29 +1,22 @@
 import type { MinerDriver } from '../driver';
-import { flagField, nonNegativeField, positiveField, textField } from '../replyFields';
-import { buildFlatReading, flatInfoSchema } from './flatInfo';
-import { AXEOS_DRIVER_DEFAULTS, createInfoReaders } from './systemInfo';
-
-const schema = flatInfoSchema.extend({
-  miningPaused: flagField,
-  blockFound: nonNegativeField,
-  blockHeight: positiveField,
-  poolConnectionInfo: textField,
-});
+import { isBitaxeChallenge, readBitaxeInfo } from './bitaxeAuth';
+import { bitaxeControl } from './bitaxeControl';
+import { buildBitaxeReading } from './bitaxeInfo';
+import { readBitaxeHistory } from './history';
+import { AXEOS_DRIVER_DEFAULTS, INFO_REQUEST, matchInfoReply } from './systemInfo';
 
 export const bitaxeDriver: MinerDriver = {
   ...AXEOS_DRIVER_DEFAULTS,
   id: 'bitaxe',
   name: 'AxeOS',
-  ...createInfoReaders('bitaxe', (json) => {
-    const info = schema.parse(json);
-    return {
-      ...buildFlatReading(info),
-      model: info.ASICModel,
-      isPaused: info.miningPaused === true,
-      isPoolConnected:
-        info.poolConnectionInfo === null ? null : info.poolConnectionInfo !== 'Not Connected',
-      blockCount: info.blockFound,
-      blockHeight: info.blockHeight,
-    };
-  }),
+  credential: { kind: 'password' },
+  async matchFingerprint(connection) {
+    const reply = await connection.sendHttpRequest(INFO_REQUEST);
+    if (isBitaxeChallenge(reply)) return { model: null };
+    const infoJson = matchInfoReply(reply, 'bitaxe');
+    return infoJson && { model: buildBitaxeReading(infoJson).model };
+  },
+  readMiner: async (connection) => buildBitaxeReading(await readBitaxeInfo(connection)),
+  readHistory: readBitaxeHistory,
+  control: bitaxeControl,
 };

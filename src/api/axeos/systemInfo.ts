@@ -79,3 +79,10 @@ export function createInfoReaders(
     readMiner: async (connection) => buildReading(await readInfo(connection, firmwareId)),
   };
 }
+
+/** For behaviour that no key reveals. Accepts text such as `v3.0.21` and `V1.0.37.2-LTS`. */
+export function isVersionAtLeast(version: string | null, minimum: number[]): boolean {
+  const parts = /\d+(?:\.\d+)*/.exec(version ?? '')?.[0].split('.') ?? [];
+  const differences = minimum.map((minimumPart, index) => Number(parts[index] ?? 0) - minimumPart);
+  return (differences.find((difference) => difference !== 0) ?? 0) >= 0;
+}

@@ -1,20 +1,15 @@
 import type { SimulatedMiner } from '../../simulatedMiner';
 import { buildExtendedInfo, splitPool } from './flatInfo';
+import type { JsonObject } from './routing';
 
 export interface BitaxeBoard {
+  deviceModel: string;
   boardVersion: string;
   ASICModel: string;
   defaultFrequency: number;
   frequencyOptions: number[];
   defaultVoltage: number;
   voltageOptions: number[];
-}
-
-export interface PoolOptions {
-  stratumProtocol: string;
-  stratumTLS: number;
-  stratumSuggestedDifficulty: number;
-  stratumExtranonceSubscribe: boolean;
 }
 
 export interface BitaxeDevice {
@@ -24,8 +19,8 @@ export interface BitaxeDevice {
   board: BitaxeBoard;
   /** Hashrate per MHz, in GH/s. */
   ghsPerMHz: number;
-  poolOptions: PoolOptions[];
-  isFallbackPinned: boolean;
+  /** The keys of each `pools[]` entry beyond its address and login. */
+  poolOptions: JsonObject[];
   statisticsIntervalS: number;
   needsPasswordToRead: boolean;
 }
@@ -38,7 +33,8 @@ function buildPowerStateKeys({ miner }: BitaxeDevice) {
   const isPoweredOff = isPaused || miner.faults.isPoolDown;
   return {
     miningPaused: isPaused,
-    poolConnectionInfo: miner.faults.isPoolDown ? 'Not Connected' : 'IPv4',
+    // The firmware keeps this text after the connection is lost.
+    poolConnectionInfo: 'IPv4',
     ...(isPoweredOff && { temp: -1, expectedHashrate: 0 }),
   };
 }
@@ -83,9 +79,10 @@ export function buildBitaxeInfo(device: BitaxeDevice) {
       blockHeight: miner.blockHeight,
       networkDifficulty: miner.networkDifficulty,
     }),
+    ...(minorVersion >= 12 && { hashRate_1m: expectedHashrate, hashRate_10m: expectedHashrate }),
     ...(minorVersion >= 14 && buildPowerStateKeys(device)),
     ...(minorVersion >= 15 && {
-      useFallbackStratum: Number(device.isFallbackPinned),
+      useFallbackStratum: 0,
       ...buildPoolListKeys(device),
     }),
     ...(minorVersion >= 16 && {

@@ -71,3 +71,33 @@ export function buildExtendedInfo(miner: SimulatedMiner) {
     fanrpm: metrics.fanRpm,
   };
 }
+
+/** Applies the flat tuning and fan keys. A value of another type is ignored. */
+export function applyTuningKeys(
+  miner: SimulatedMiner,
+  body: JsonObject,
+  fanSpeedKey: string,
+): void {
+  const { settings } = miner;
+  const fanSpeed = body[fanSpeedKey];
+  if (typeof body.frequency === 'number') settings.freqMHz = body.frequency;
+  if (typeof body.coreVoltage === 'number') settings.voltageMv = body.coreVoltage;
+  if (typeof body.autofanspeed === 'number') settings.isFanAuto = body.autofanspeed > 0;
+  if (typeof fanSpeed === 'number') settings.fanPct = fanSpeed;
+}
+
+/** The log's sample times within a period, oldest first. The log begins at the last boot. */
+export function listLogTimes(
+  miner: SimulatedMiner,
+  intervalMs: number,
+  startAt: number,
+  endAt = Infinity,
+): number[] {
+  const firstIndex = Math.max(1, Math.ceil((startAt - miner.bootedAt) / intervalMs));
+  const lastAt = Math.min(endAt, miner.clock.getTimeMs());
+  const lastIndex = Math.floor((lastAt - miner.bootedAt) / intervalMs);
+  return Array.from(
+    { length: Math.max(0, lastIndex - firstIndex + 1) },
+    (_, index) => miner.bootedAt + (firstIndex + index) * intervalMs,
+  );
+}
