@@ -1,0 +1,70 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { Browser } from 'playwright-core';
+
+import { launchChromium } from '../browser/chromium';
+import { servePreviewBuild } from '../browser/previewBuild';
+import { openPreviewPage } from '../browser/previewPage';
+import { ROOT_DIRECTORY } from '../node/expoCli';
+import type { Scenario } from './scenario';
+
+const VIEWPORTS: Record<string, { width: number; height: number }> = {
+  '320': { width: 320, height: 640 },
+  '390': { width: 390, height: 844 },
+  '820': { width: 820, height: 1180 },
+  '1180': { width: 1180, height: 820 },
+};
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+const ANIMATION_DELAY_MS = 500;
+
+const { values: options, positionals: areas } = parseArgs({
+  options: { width: { type: 'string', multiple: true, default: ['390', '1180'] } },
+  allowPositionals: true,
+});
+
+async function runScenario(browser: Browser, url: string, width: string, scenario: Scenario) {
+  const viewport = VIEWPORTS[width];
+  if (!viewport) throw new Error(`width=${width} is not one of ${Object.keys(VIEWPORTS).join()}`);
+  const preview = await openPreviewPage(browser, url, { viewport });
+
+  async function capture(name: string): Promise<void> {
+    const filePath = path.join(ROOT_DIRECTORY, 'screenshots', width, `${name}.png`);
+    await preview.page.waitForTimeout(ANIMATION_DELAY_MS);
+    await preview.page.screenshot({ path: filePath });
+    console.log(path.relative(ROOT_DIRECTORY, filePath));
+  }
+
+  try {
+    await scenario({ ...preview, capture });
+  } catch (error) {
+    process.exitCode = 1;
+    console.error(error);
+    await capture(`failed-${scenario.name}`);
+  } finally {
+    new Set(preview.pageErrors).forEach((message) => console.error(`Page error: ${message}`));
+    await preview.closePage();
+  }
+}
+
+/** Usage: `npm run screenshots -- [--width 320]... [AREA[:SCENARIO]]...`. */
+async function captureScreenshots(): Promise<void> {
+  const allAreas = readdirSync(SCENARIO_DIRECTORY).map((name) => path.basename(name, '.ts'));
+  const build = await servePreviewBuild();
+  const browser = await launchChromium();
+  for (const selection of areas.length > 0 ? areas : allAreas) {
+    const [area = '', scenarioName] = selection.split(':');
+    const scenarios = (await import(path.join(SCENARIO_DIRECTORY, `${area}.ts`))) as object;
+    for (const [name, scenario] of Object.entries(scenarios)) {
+      if (typeof scenario !== 'function' || (scenarioName && name !== scenarioName)) continue;
+      await Promise.all(
+        options.width.map((width) => runScenario(browser, build.url, width, scenario as Scenario)),
+      );
+    }
+  }
+  await browser.close();
+  build.closeServer();
+}
+
+void captureScreenshots();

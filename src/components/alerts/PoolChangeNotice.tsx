@@ -1,0 +1,3 @@
+export function PoolChangeNotice(_props: { minerId: string }) {
+  return null;
+}

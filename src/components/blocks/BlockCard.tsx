@@ -1,0 +1,3 @@
+export function BlockCard(_props: { minerId: string }) {
+  return null;
+}

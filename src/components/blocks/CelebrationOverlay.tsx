@@ -1,0 +1,3 @@
+export function CelebrationOverlay() {
+  return null;
+}

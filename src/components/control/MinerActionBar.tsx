@@ -1,0 +1,3 @@
+export function MinerActionBar(_props: { minerId: string }) {
+  return null;
+}

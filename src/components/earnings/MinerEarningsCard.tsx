@@ -1,0 +1,3 @@
+export function MinerEarningsCard(_props: { minerId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FleetHashrateTrend(_props: { coin: import('../../domain/miner').Coin }) {
+  return null;
+}

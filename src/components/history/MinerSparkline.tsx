@@ -1,0 +1,3 @@
+export function MinerSparkline(_props: { minerId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CredentialSheet(_props: { minerId: string; isVisible: boolean; onClose(): void; onSaved?(): void }) {
+  return null;
+}

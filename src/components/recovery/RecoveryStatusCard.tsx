@@ -1,0 +1,3 @@
+export function RecoveryStatusCard(_props: { minerId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FindMinerButton(_props: { minerId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackgroundSection() {
+  return null;
+}

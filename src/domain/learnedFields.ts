@@ -1,0 +1,39 @@
+import type { ObservedDevice } from './deviceMatch';
+import type { Miner } from './miner';
+import { getModelProfile } from './modelProfiles';
+import { isHashing, type MinerStatus } from './status';
+
+/** The miner with what its device has just reported about itself; null when nothing differs. */
+export function applyLearnedFields(
+  miner: Miner,
+  { type, driverId, port, reading }: ObservedDevice & { port: number },
+): Miner | null {
+  const isNewDriver = driverId !== miner.driverId;
+  const model = reading?.model ?? miner.model;
+  const hardwareId = miner.hardwareId ?? reading?.hardwareId ?? null;
+  const capabilities = reading?.capabilities ?? miner.capabilities;
+  const isUnchanged =
+    !isNewDriver &&
+    model === miner.model &&
+    hardwareId === miner.hardwareId &&
+    capabilities.join() === miner.capabilities.join();
+  if (isUnchanged) return null;
+
+  const learned = { ...miner, type, driverId, port, model, hardwareId, capabilities };
+  if (miner.model !== null || reading?.powerW !== null) return learned;
+  return {
+    ...learned,
+    estimatedPowerW: miner.estimatedPowerW ?? getModelProfile(learned).nameplatePowerW,
+  };
+}
+
+/**
+ * Whether a miner hashes again after having been off. One that is suspended while it still hashes
+ * stays suspended, since the user is about to turn it off.
+ */
+export function hasComeBack(previous: MinerStatus, status: MinerStatus): boolean {
+  if (!isHashing(status) || status.consecutiveFailures > 0) return false;
+  if (!isHashing(previous)) return true;
+  const sinceLastSeenS = ((status.lastSeenAt ?? 0) - (previous.lastSeenAt ?? 0)) / 1000;
+  return (status.reading?.uptimeS ?? Infinity) < sinceLastSeenS;
+}

@@ -1,0 +1,1 @@
+export { FleetScreen as TabNavigator } from '../screens/fleet/FleetScreen';

@@ -1,0 +1,3 @@
+export function MinerThresholdsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NetworkFiguresScreen() {
+  return null;
+}

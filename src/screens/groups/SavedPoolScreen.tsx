@@ -1,0 +1,3 @@
+export function SavedPoolScreen() {
+  return null;
+}

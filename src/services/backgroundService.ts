@@ -1,0 +1,5 @@
+import type { CoreServices } from './createCoreServices';
+
+export function createBackgroundService(_services: CoreServices) {
+  return Promise.resolve({ start: () => () => undefined });
+}

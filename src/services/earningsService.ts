@@ -1,0 +1,5 @@
+import type { CoreServices } from './createCoreServices';
+
+export function createEarningsService(_services: CoreServices) {
+  return Promise.resolve({});
+}

@@ -1,0 +1,5 @@
+import type { CoreServices } from '../createCoreServices';
+
+export function createHistoryService(_services: CoreServices) {
+  return Promise.resolve({ start: () => () => undefined });
+}

@@ -1,0 +1,42 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createFormatter } from '../i18n/formatter';
+import { createTranslator, resolveLanguage } from '../i18n';
+import type { ServiceContext } from './serviceContext';
+import type { SettingsService } from './settingsService';
+
+export type LocaleService = ReturnType<typeof createLocaleService>;
+
+/** The user's language and units, for screens and for text that is produced without them. */
+export function createLocaleService({
+  platform,
+  settings,
+}: ServiceContext & { settings: SettingsService }) {
+  function readPreferences() {
+    const { language, temperatureUnit, currency } = settings.store.getState();
+    const deviceLocales = platform.device.getLocales();
+    return {
+      language: language ?? resolveLanguage(deviceLocales),
+      locale: deviceLocales[0] ?? 'en-US',
+      temperatureUnit,
+      currency,
+    };
+  }
+
+  function buildState(preferences: ReturnType<typeof readPreferences>) {
+    const i18n = createTranslator(preferences.language);
+    const t = i18n.getFixedT(preferences.language);
+    return { preferences, i18n, t, formatter: createFormatter({ ...preferences, t }) };
+  }
+
+  const store = createStore(() => buildState(readPreferences()));
+
+  function refreshLocale(): void {
+    const preferences = readPreferences();
+    const hasChanged = JSON.stringify(preferences) !== JSON.stringify(store.getState().preferences);
+    if (hasChanged) store.setState(buildState(preferences));
+  }
+  settings.store.subscribe(refreshLocale);
+
+  return { store, refreshLocale };
+}

@@ -1,0 +1,30 @@
+import type { InspectedDevice } from '../api/inspection';
+import { MAX_MINER_NAME_LENGTH } from '../constants/limits';
+import type { MiningMode } from '../domain/miner';
+import { getModelProfile } from '../domain/modelProfiles';
+import { splitPoolUrl } from '../domain/poolUrl';
+import type { NewMiner } from './minerService';
+
+function guessMiningMode({ driver, reading }: InspectedDevice): MiningMode {
+  const poolHost = splitPoolUrl(reading?.poolUrl ?? '')?.host ?? '';
+  return driver.type === 'axeos' || /solo/i.test(poolHost) ? 'solo' : 'pool';
+}
+
+/** The miner that a detected device becomes unless the user changes something. */
+export function createMinerDraft(device: InspectedDevice): NewMiner {
+  const { host, port, driver, model, reading } = device;
+  const identity = { type: driver.type, driverId: driver.id, model };
+  const name = reading?.hostname ?? model ?? driver.name;
+  const reportsPower = typeof reading?.powerW === 'number';
+  return {
+    ...identity,
+    name: Array.from(name).slice(0, MAX_MINER_NAME_LENGTH).join('').trim(),
+    host,
+    port,
+    hardwareId: reading?.hardwareId ?? null,
+    coin: reading?.coin ?? null,
+    mode: guessMiningMode(device),
+    capabilities: reading?.capabilities ?? [],
+    estimatedPowerW: reportsPower ? null : getModelProfile(identity).nameplatePowerW,
+  };
+}

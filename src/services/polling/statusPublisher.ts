@@ -1,0 +1,36 @@
+import type { MinerStatus } from '../../domain/status';
+import type { Clock, Unsubscribe } from '../../platform/clock';
+import { selectStatus, type FleetStore } from '../../store/fleetStore';
+
+const FRAME_MS = 16;
+
+export type StatusPublisher = ReturnType<typeof createStatusPublisher>;
+
+/** Joins the statuses that arrive within one frame into one store update. */
+export function createStatusPublisher(store: FleetStore, clock: Clock) {
+  const unpublished = new Map<string, MinerStatus>();
+  let cancelTimer: Unsubscribe | null = null;
+
+  function flushStatuses(): void {
+    cancelTimer?.();
+    cancelTimer = null;
+    if (unpublished.size === 0) return;
+    const { miners, statuses: published } = store.getState();
+    const statuses = new Map(published);
+    for (const [minerId, status] of unpublished) {
+      if (miners.has(minerId)) statuses.set(minerId, status);
+    }
+    unpublished.clear();
+    store.setState({ statuses });
+  }
+
+  return {
+    flushStatuses,
+    getStatus: (minerId: string) =>
+      unpublished.get(minerId) ?? selectStatus(store.getState(), minerId),
+    setStatus(minerId: string, status: MinerStatus): void {
+      unpublished.set(minerId, status);
+      cancelTimer ??= clock.startTimer(FRAME_MS, flushStatuses);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { CoreServices } from './createCoreServices';
+
+export function createWidgetService(_services: CoreServices) {
+  return Promise.resolve({ start: () => () => undefined });
+}

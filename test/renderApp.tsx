@@ -1,0 +1,63 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../App';
+import { createNodeAdapters } from '../dev/node/nodeAdapters';
+import { createLoopbackTransports } from '../dev/simulators/loopbackTransports';
+import { SimulatedLan } from '../dev/simulators/simulatedLan';
+import type { StreamingFetch } from '../src/platform/native/httpTransport';
+import { ManualClock } from './manualClock';
+import { TestWorld, type WorldOptions } from './testWorld';
+
+/** Set by `setup/nativeEnvironment.js`. */
+declare const nodeFetch: StreamingFetch;
+
+/** Tall enough for a virtualized list to render every row of a small fleet. */
+const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 3000 };
+
+const cleanups: (() => Promise<void>)[] = [];
+afterEach(() => Promise.all(cleanups.splice(0).map((cleanup) => cleanup())));
+
+/** A world whose production transports reach the simulators' real servers on loopback. */
+export function createAppWorld(options: WorldOptions = {}): Promise<TestWorld> {
+  const { clock = new ManualClock(), lan = new SimulatedLan(clock) } = options;
+  const transports = createLoopbackTransports(lan, createNodeAdapters(nodeFetch));
+  const waitForOtherWorlds = clock.waitForIdle;
+  clock.waitForIdle = () => waitForOtherWorlds().then(transports.waitForIdle);
+  cleanups.push(transports.closeServers);
+  return TestWorld.create({ ...options, clock, lan, transports });
+}
+
+/** Legend List renders no rows until its scroll view has a size. */
+function layOutLists(): void {
+  for (const list of screen.root.findAll((node) => String(node.type) === 'RCTScrollView')) {
+    const { onLayout } = list.props as { onLayout?: (event: object) => void };
+    onLayout?.({ nativeEvent: { layout: LIST_LAYOUT } });
+  }
+}
+
+/** Advances the clock, and lets the screen show everything that has happened. */
+export async function advanceApp(world: TestWorld, durationMs = 0): Promise<void> {
+  await act(() => world.clock.advanceTime(durationMs));
+  await act(async () => {
+    layOutLists();
+    await world.clock.advanceTime(0);
+  });
+}
+
+/** Renders the whole app, which starts the world's services. */
+export async function renderApp(world: TestWorld): Promise<void> {
+  const loadServices = () => Promise.resolve(world.services);
+  render(<App platform={world.platform} loadServices={loadServices} />);
+  await advanceApp(world);
+  await advanceApp(world);
+}
+
+/** Presses the control with this accessible name. */
+export async function pressControl(
+  world: TestWorld,
+  name: string | RegExp,
+  role = 'button',
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceApp(world);
+}
