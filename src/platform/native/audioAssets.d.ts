@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** Metro's numeric asset identifier. */
+  const assetId: number;
+  export default assetId;
+}
