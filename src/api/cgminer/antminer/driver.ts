@@ -1,0 +1,56 @@
+import type { MinerConnection } from '../../driver';
+import { isMinerError } from '../../minerError';
+import { parsePositive } from '../../replyFields';
+import { createSessionValue } from '../../session';
+import { defineDriver } from '../defineDriver';
+import { cacheWhileHashing } from '../poll';
+import { getFirstRow, sendRequest, tolerateInvalidReply } from '../rpc';
+import { DEFAULT_USERNAME, getModeNumber, readConfiguration, SLEEP_MODE } from './configuration';
+import { antminerControl } from './control';
+import { getAntminerModel } from './models';
+import { readAntminerFields } from './stats';
+
+const isCredentialRefused = createSessionValue<boolean>();
+
+/**
+ * On port 4028 a sleeping S19 looks like a faulty one, and only its web configuration tells them
+ * apart. No other poll uses a credential that is needed for writes only.
+ */
+async function readIsSleeping(connection: MinerConnection): Promise<boolean> {
+  try {
+    if (isCredentialRefused.get(connection) || !(await connection.getCredential())) return false;
+    return getModeNumber(await readConfiguration(connection)) === SLEEP_MODE;
+  } catch (error) {
+    if (!isMinerError(error) || isMinerError(error, 'aborted')) throw error;
+    if (error.kind === 'unauthorized') isCredentialRefused.set(connection, true);
+    return false;
+  }
+}
+
+/** Some recent builds report their power only when `stats` has the flag `new_api`. */
+const readNewApiPowerW = cacheWhileHashing(async (connection) => {
+  const request = { command: 'stats', new_api: true };
+  const row = getFirstRow(await tolerateInvalidReply(sendRequest(connection, request)), 'STATS');
+  return parsePositive(row.power) ?? parsePositive(row.watt);
+});
+
+export const antminerDriver = defineDriver({
+  id: 'antminer',
+  name: 'Antminer',
+  credential: { kind: 'username_password', defaultUsername: DEFAULT_USERNAME },
+  control: antminerControl,
+
+  async readFields(poll) {
+    const fields = await readAntminerFields(poll);
+    const { bodyFormat, capabilities } = getAntminerModel(poll.identity);
+    const needsPower = fields.powerW === null && bodyFormat === 'json';
+    const canSleep = !poll.identity.isAntminerPort && bodyFormat !== 'form';
+    const needsSleepCheck = canSleep && fields.hashrateHs === 0;
+    return {
+      ...fields,
+      capabilities,
+      powerW: needsPower ? await readNewApiPowerW(poll, fields.hashrateHs) : fields.powerW,
+      isPaused: fields.isPaused || (needsSleepCheck && (await readIsSleeping(poll.connection))),
+    };
+  },
+});

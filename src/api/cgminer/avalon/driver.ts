@@ -1,0 +1,52 @@
+import { findMaximum, scaleKnown } from '../../../utils/numbers';
+import { parseNonNegative, parseNumber, parsePercent, parsePositive } from '../../replyFields';
+import { cacheSlowRead } from '../../session';
+import { readCoinFields } from '../coin';
+import { defineDriver } from '../defineDriver';
+import { readBoardRows, sumBoardHashrates } from '../poll';
+import { GIGAHASH } from '../summary';
+import { avalonControl } from './control';
+import { findWorkModeId, getAvalonModel, listCapabilities, readAscsetAccess } from './models';
+import { getPowerW, getTempC, isInStandby, parseVersionToken, readTokens } from './stats';
+
+const FAN_TOKEN_NAMES = ['Fan1', 'Fan2', 'Fan3', 'Fan4'];
+
+const readCachedAscsetAccess = cacheSlowRead(readAscsetAccess);
+
+export const avalonDriver = defineDriver({
+  id: 'avalon',
+  name: 'Avalon',
+  credential: { kind: 'password' },
+  control: avalonControl,
+  readModel: async (connection) => parseVersionToken(await readTokens(connection)).model,
+
+  async readFields({ connection, cachingConnection, identity, summary }) {
+    const tokens = await readTokens(connection);
+    const version = identity.model === null ? parseVersionToken(tokens) : identity;
+    const model = getAvalonModel(version.model);
+    const rssiDbm = parseNumber(tokens.get('RSSI'));
+    // `GHSspd` is what the device displays. `MHS 5s` of a Nano 3S strays from it by up to a half.
+    const hashrateHs =
+      scaleKnown(parseNonNegative(tokens.get('GHSspd')), GIGAHASH) ??
+      summary.hashrateHs ??
+      sumBoardHashrates(await readBoardRows(connection));
+
+    return {
+      ...(await readCoinFields(cachingConnection)),
+      model: version.model,
+      firmware: version.firmware,
+      capabilities: listCapabilities(model, await readCachedAscsetAccess(cachingConnection)),
+      hashrateHs,
+      expectedHashrateHs: scaleKnown(parsePositive(tokens.get('GHSmm')), GIGAHASH),
+      tempC: getTempC(tokens),
+      powerW: getPowerW(tokens, model.powerIndex),
+      uptimeS: summary.uptimeS ?? parseNonNegative(tokens.get('Elapsed')),
+      isPaused: isInStandby(tokens),
+      workMode: findWorkModeId(model, tokens),
+      freqMHz: parsePositive(tokens.get('Freq')),
+      fanPct: parsePercent(tokens.get('FanR')),
+      fanRpm: findMaximum(FAN_TOKEN_NAMES.map((name) => parseNonNegative(tokens.get(name)))),
+      wifiRssiDbm: rssiDbm !== null && rssiDbm < 0 ? rssiDbm : null,
+    };
+  },
+});

@@ -1,0 +1,56 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import type { PoolChange } from '../../../domain/minerSettings';
+import { formatPoolUrl } from '../../../domain/poolUrl';
+import type { MinerConnection, WriteResult } from '../../driver';
+import { requireCredential } from '../../httpAuth';
+import { MinerError } from '../../minerError';
+import { createRejection } from '../../writeResults';
+import { NOT_SENT } from '../fieldWrites';
+import { canCarryPool, EMPTY_POOL_PASSWORD } from '../poolSettings';
+import { getFirstRow, readOptionalCommand, sendCommand } from '../rpc';
+import type { AvalonModel } from './models';
+
+const PRIMARY_SLOT = 0;
+/** The firmware splits the parameter at every comma, and has no escape. */
+const COMMA_PATTERN = /,/;
+const LOGIN_ERROR_PATTERN = /user(?:pass|name) err/i;
+
+/** Recent firmware lists each pool's password. */
+async function readStoredPassword(connection: MinerConnection): Promise<string | null> {
+  const row = getFirstRow(await readOptionalCommand(connection, 'pools'), 'POOLS');
+  return row.POOL === PRIMARY_SLOT && typeof row.Password === 'string' ? row.Password : null;
+}
+
+function hashNano3Password(password: string): string {
+  return `ff0000ff${bytesToHex(sha256(utf8ToBytes(password))).slice(0, 24)}`;
+}
+
+/** Stores the primary pool, which the device uses and lists only after a reboot. */
+export async function setPool(
+  connection: MinerConnection,
+  { series }: AvalonModel,
+  pool: PoolChange,
+): Promise<WriteResult> {
+  const password = (pool.password ?? (await readStoredPassword(connection))) || EMPTY_POOL_PASSWORD;
+  if (!canCarryPool({ ...pool, password }, COMMA_PATTERN)) return NOT_SENT;
+
+  const { secret } = await requireCredential(connection);
+  const webPassword = series === 'nano3' ? hashNano3Password(secret) : secret;
+  if (COMMA_PATTERN.test(webPassword)) return NOT_SENT;
+  const login = [series === 'nano3' || series === 'a' ? 'root' : 'admin', webPassword];
+  const values = [formatPoolUrl(pool), pool.worker, password];
+
+  const reply = await (series === 'a'
+    ? sendCommand(connection, 'ascset', ['0', 'setpool', ...login, ...values].join(','))
+    : sendCommand(connection, 'setpool', [...login, PRIMARY_SLOT, ...values].join(',')));
+  const isPoolEchoed = reply.message?.includes('success set') ?? false;
+  if (!isPoolEchoed && LOGIN_ERROR_PATTERN.test(reply.message ?? '')) {
+    throw new MinerError('unauthorized', `host=${connection.host} refused the credential`);
+  }
+  if (!reply.isSuccess) {
+    throw createRejection(connection.host, reply.message, [webPassword, password]);
+  }
+  return { outcome: 'needs_restart', isReadable: false };
+}

@@ -1,0 +1,64 @@
+import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import { parsePositive, parseText } from '../../replyFields';
+import { cacheSlowRead } from '../../session';
+import { getAntminerCoin } from '../coin';
+import { defineDriver } from '../defineDriver';
+import { readDeviceModel } from '../identity';
+import { cacheWhileHashing, readBoardRows, sumBoardHashrates } from '../poll';
+import { getFirstRow, getRows, readOptionalCommand } from '../rpc';
+import { readFanFields, readHottestSensorC } from '../sensors';
+import { MEGAHASH } from '../summary';
+import { formatPowerTarget } from './configuration';
+import { braiinsControl, DEFAULT_USERNAME, readCapabilities } from './control';
+
+/** Builds report `Frequency` in Hz or in MHz. */
+const MIN_FREQUENCY_IN_HZ = 1e5;
+
+const readBoardDetails = cacheWhileHashing(async (connection) => {
+  const reply = await readOptionalCommand(connection, 'devdetails');
+  const rows = getRows(reply, 'DEVDETAILS');
+  const frequency = findMaximum(rows.map((row) => parsePositive(row.Frequency)));
+  return {
+    model: parseText(rows[0]?.Model),
+    freqMHz: frequency !== null && frequency >= MIN_FREQUENCY_IN_HZ ? frequency / 1e6 : frequency,
+    // Port 4028 has no standby field, but a paused miner has shut its hashboards down.
+    areBoardsOff: reply.message === 'Unavailable',
+  };
+});
+
+const readSlowFields = cacheSlowRead(async (connection) => {
+  const boardRows = await readBoardRows(connection);
+  const nominalRate = sumKnown(boardRows.map((row) => parsePositive(row['Nominal MHS'])));
+  return {
+    ...(await readFanFields(connection)),
+    expectedHashrateHs: scaleKnown(nominalRate, MEGAHASH),
+    capabilities: await readCapabilities(connection),
+  };
+});
+
+export const braiinsDriver = defineDriver({
+  id: 'braiins',
+  name: 'Braiins OS',
+  credential: { kind: 'username_password', defaultUsername: DEFAULT_USERNAME },
+  control: braiinsControl,
+  readModel: readDeviceModel,
+
+  async readFields(poll) {
+    const { connection, summary } = poll;
+    const hashrateHs = summary.hashrateHs ?? sumBoardHashrates(await readBoardRows(connection));
+    const tempC = await readHottestSensorC(connection);
+    const tuner = getFirstRow(await readOptionalCommand(connection, 'tunerstatus'), 'TUNERSTATUS');
+    const { model, freqMHz, areBoardsOff } = await readBoardDetails(poll, hashrateHs);
+    return {
+      ...(await readSlowFields(poll.cachingConnection)),
+      model,
+      coin: getAntminerCoin(/antminer/i.test(model ?? '') ? model : null),
+      hashrateHs,
+      tempC,
+      powerW: parsePositive(tuner.ApproximateMinerPowerConsumption),
+      workMode: formatPowerTarget(parsePositive(tuner.PowerLimit)),
+      freqMHz,
+      isPaused: areBoardsOff,
+    };
+  },
+});
