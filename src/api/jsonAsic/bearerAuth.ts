@@ -1,0 +1,51 @@
+import type { HttpReply, HttpRequest, MinerConnection } from '../driver';
+import { requireCredential } from '../httpAuth';
+import { createSessionValue } from '../session';
+import { createInvalidReplyError } from './reads';
+
+interface BearerLogin {
+  /** Resolves with the reply's token field. Throws `unauthorized` for a wrong password. */
+  logIn(connection: MinerConnection, password: string): Promise<unknown>;
+  isTokenRefused(reply: HttpReply): boolean;
+}
+
+/** Whether `value` is non-empty and has only visible ASCII characters. */
+export function isHeaderToken(value: unknown): value is string {
+  return typeof value === 'string' && /^[!-~]+$/.test(value);
+}
+
+/** Logs in on first use, and keeps the token for the session. */
+export function createBearerAuth({ logIn, isTokenRefused }: BearerLogin) {
+  const tokens = createSessionValue<string>();
+
+  function sendToken(connection: MinerConnection, request: HttpRequest, token: string) {
+    const headers = { ...request.headers, Authorization: `Bearer ${token}` };
+    return connection.sendHttpRequest({ ...request, headers });
+  }
+
+  /** A request with a refused token was not executed, so repeating it does not repeat a write. */
+  async function sendWithToken(
+    connection: MinerConnection,
+    request: HttpRequest,
+  ): Promise<HttpReply> {
+    const knownToken = tokens.get(connection);
+    if (knownToken) {
+      const reply = await sendToken(connection, request, knownToken);
+      if (!isTokenRefused(reply)) return reply;
+      tokens.clear(connection);
+    }
+
+    const token = await logIn(connection, (await requireCredential(connection)).secret);
+    if (!isHeaderToken(token)) throw createInvalidReplyError(connection, 'login token');
+    const reply = await sendToken(connection, request, token);
+    // The password was accepted, so this is not `unauthorized`.
+    if (isTokenRefused(reply)) throw createInvalidReplyError(connection, 'result for a new token');
+    tokens.set(connection, token);
+    return reply;
+  }
+
+  return {
+    sendWithToken,
+    hasToken: (connection: MinerConnection) => tokens.get(connection) !== undefined,
+  };
+}

@@ -1,0 +1,60 @@
+import type { MinerReading } from '../../../domain/reading';
+import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import type { MinerConnection } from '../../driver';
+import {
+  isRecord,
+  listField,
+  nonNegativeField,
+  objectField,
+  parseNonNegative,
+  parseTemperatureC,
+  textField,
+} from '../../replyFields';
+import { defineMaximumField } from '../fields';
+import { createInvalidReplyError } from '../reads';
+import { HS_PER_MHS } from '../units';
+import { findMonitoredGroup, getCoin } from './algorithm';
+import { readEndpoint } from './api';
+
+export const UPTIME_UNIT_S = 60;
+
+const boardsField = listField(
+  objectField({
+    hashrate: nonNegativeField,
+    temp: defineMaximumField(parseTemperatureC),
+    fanspeed: defineMaximumField(parseNonNegative),
+    time: nonNegativeField,
+    accepted: nonNegativeField,
+    rejected: nonNegativeField,
+    power: nonNegativeField,
+  }),
+);
+
+/** A Byte groups its cards by algorithm in `minfos`; every other model lists `data`. */
+const devicesSchema = objectField({
+  data: boardsField,
+  minfos: listField(objectField({ name: textField, infos: boardsField })),
+});
+
+export async function readHttpMetrics(connection: MinerConnection): Promise<Partial<MinerReading>> {
+  const json = await readEndpoint(connection, '/mcb/cgminer?cgminercmd=devs');
+  if (!isRecord(json) || !(Array.isArray(json.data) || Array.isArray(json.minfos))) {
+    throw createInvalidReplyError(connection, 'data or minfos');
+  }
+  const { data, minfos } = devicesSchema.parse(json);
+  const group = findMonitoredGroup(minfos.filter(({ infos }) => infos.length > 0));
+  const boards = group?.infos ?? data;
+  // Heat and power concern the whole device, whatever each card mines.
+  const allBoards = group ? minfos.flatMap(({ infos }) => infos) : data;
+
+  return {
+    ...(group && { coin: getCoin(group.name, null) }),
+    hashrateHs: scaleKnown(sumKnown(boards.map((board) => board.hashrate)), HS_PER_MHS),
+    uptimeS: scaleKnown(findMaximum(boards.map((board) => board.time)), UPTIME_UNIT_S),
+    sharesAccepted: sumKnown(boards.map((board) => board.accepted)),
+    sharesRejected: sumKnown(boards.map((board) => board.rejected)),
+    tempC: findMaximum(allBoards.map((board) => board.temp)),
+    powerW: sumKnown(allBoards.map((board) => board.power)),
+    fanRpm: findMaximum(allBoards.map((board) => board.fanspeed)),
+  };
+}

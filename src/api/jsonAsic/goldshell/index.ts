@@ -1,0 +1,68 @@
+import type { Capability } from '../../../domain/miner';
+import { EMPTY_READING } from '../../../domain/reading';
+import type { MinerDriver } from '../../driver';
+import { objectField, textField } from '../../replyFields';
+import { cacheSlowRead } from '../../session';
+import { createInvalidReplyError, probeJson } from '../reads';
+import { getCoin } from './algorithm';
+import { goldshellControl } from './control';
+import { readHttpMetrics, UPTIME_UNIT_S } from './httpMetrics';
+import { readRpcMetrics } from './rpcMetrics';
+import { readAlgorithmName, readDeviceSetting, readWebPoolValues } from './webState';
+
+const STATUS_REQUEST = { path: '/mcb/status' };
+/** Assumed while the password is missing and the setting cannot be read. */
+const COMMON_CAPABILITIES: Capability[] = ['reboot', 'pool', 'workMode', 'identify'];
+
+const statusSchema = objectField({ model: textField, firmware: textField, mcbversion: textField });
+
+function parseStatus(json: unknown) {
+  const { model, firmware, mcbversion } = statusSchema.parse(json);
+  const isGoldshell = model?.startsWith('Goldshell') === true || mcbversion?.startsWith('MCB_');
+  return firmware !== null && isGoldshell ? { model, firmware } : null;
+}
+
+const readStatus = cacheSlowRead(async (connection) => {
+  const status = parseStatus(await probeJson(connection, STATUS_REQUEST));
+  if (!status) throw createInvalidReplyError(connection, 'Goldshell status');
+  return status;
+});
+
+export const goldshellDriver: MinerDriver = {
+  id: 'goldshell',
+  type: 'json_asic',
+  name: 'Goldshell',
+  defaultPort: 80,
+  credential: { kind: 'password' },
+  uptimeResolutionS: UPTIME_UNIT_S,
+  minRestartIntervalS: 0,
+  control: goldshellControl,
+
+  async matchFingerprint(connection) {
+    const status = parseStatus(await probeJson(connection, STATUS_REQUEST));
+    return status && { model: status.model };
+  },
+
+  async readMiner(connection) {
+    const { model, firmware } = await readStatus(connection);
+    // Only the web API separates a Byte's cards by algorithm.
+    const isByte = model?.toLowerCase().includes('byte');
+    const metrics =
+      (isByte ? null : await readRpcMetrics(connection)) ?? (await readHttpMetrics(connection));
+    const poolValues = metrics.poolUrl ? {} : await readWebPoolValues(connection);
+    const setting = await readDeviceSetting(connection, metrics.hashrateHs ?? null);
+
+    return {
+      ...EMPTY_READING,
+      coin: getCoin(await readAlgorithmName(connection), model),
+      ...metrics,
+      ...poolValues,
+      hardwareId: setting?.macAddress ?? null,
+      model,
+      firmware,
+      capabilities: setting?.capabilities ?? COMMON_CAPABILITIES,
+      workMode: setting?.workMode ?? null,
+      isPaused: setting?.isPaused ?? false,
+    };
+  },
+};
