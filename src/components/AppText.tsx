@@ -22,6 +22,7 @@ const VARIANTS = {
     maxScale: 1.6,
   },
   title: { classes: 'font-sans-semibold text-size-body', tone: 'strong' },
+  tab: { classes: 'font-sans-semibold text-size-label', tone: 'secondary', maxScale: 1.4 },
   body: { classes: 'font-sans text-size-body', tone: 'body' },
   note: { classes: 'font-sans text-size-note leading-[19px]', tone: 'secondary' },
   hero: { classes: 'font-mono-bold text-size-hero leading-[52px]', tone: 'strong', maxScale: 1.3 },

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -11,9 +12,18 @@ interface BannerProps {
   surface?: Surface;
   icon?: IconName;
   actions?: readonly (ButtonAction & { isLoading?: boolean })[];
+  /** Shown under the message, such as a button with its own state. */
+  children?: ReactNode;
 }
 
-export function Banner({ title, message, surface = 'neutral', icon, actions = [] }: BannerProps) {
+export function Banner({
+  title,
+  message,
+  surface = 'neutral',
+  icon,
+  actions = [],
+  children,
+}: BannerProps) {
   const isNeutral = surface === 'neutral';
   return (
     <View className={`flex-row gap-2.5 border px-3.5 py-3 ${SURFACE_CLASSES[surface]}`}>
@@ -33,6 +43,7 @@ export function Banner({ title, message, surface = 'neutral', icon, actions = []
             ))}
           </View>
         ) : null}
+        {children ? <View className="items-start">{children}</View> : null}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'secureTextEntry' |
   hint?: string;
   /** A unit inside the box. */
   suffix?: string;
+  /** A button inside the box. */
+  accessory?: ReactNode;
   isSecure?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -25,6 +27,7 @@ export function TextField({
   error,
   hint,
   suffix,
+  accessory,
   isSecure = false,
   className = '',
   onFocus,
@@ -77,6 +80,7 @@ export function TextField({
             {suffix}
           </AppText>
         ) : null}
+        {accessory}
         {isSecure && inputProps.value ? (
           <IconButton
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

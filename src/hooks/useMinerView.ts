@@ -1,0 +1,62 @@
+import type { Tone } from '../components/tones';
+import type { Miner } from '../domain/miner';
+import { findMinerProblem, getDisplayState, isReadingStale } from '../domain/minerCondition';
+import type { DisplayState, MinerProblem } from '../domain/minerCondition';
+import type { MinerReading } from '../domain/reading';
+import { getLiveReading, type MinerStatus } from '../domain/status';
+import { selectStatus } from '../store/fleetStore';
+import { selectThreshold } from '../store/ruleStore';
+import { usePlatform } from './usePlatform';
+import { useFleet, useMiner, useMinerStatus, useNetworkProblem, useRules } from './useStores';
+
+const STATE_TONES: Record<DisplayState, Tone> = {
+  online: 'online',
+  offline: 'fault',
+  stuck: 'fault',
+  starting: 'caution',
+  paused: 'caution',
+  pool_down: 'caution',
+  unauthorized: 'caution',
+  reconnecting: 'caution',
+  suspended: 'secondary',
+  unknown: 'secondary',
+};
+
+/** Everything that a row, a tile and the detail screen derive from one miner. */
+export interface MinerView {
+  miner: Miner;
+  status: MinerStatus;
+  /** Null while the miner is offline. */
+  reading: MinerReading | null;
+  state: DisplayState;
+  stateTone: Tone;
+  /** The values are the last known ones, and are greyed. */
+  isStale: boolean;
+  problem: MinerProblem | null;
+  maxTempC: number;
+}
+
+/** Null once the miner has been deleted. */
+export function useMinerView(minerId: string): MinerView | null {
+  const { clock } = usePlatform();
+  const miner = useMiner(minerId);
+  const status = useMinerStatus(minerId);
+  const isNetworkDown = useNetworkProblem() !== null;
+  const maxTempC = useRules((rules) => miner && selectThreshold(rules, miner).maxTempC);
+  const state = useFleet(
+    (fleet) => miner && getDisplayState(miner, selectStatus(fleet, minerId), clock.getTimeMs()),
+  );
+  if (!miner || !state || maxTempC === undefined) return null;
+
+  const isStale = isNetworkDown || isReadingStale(status);
+  return {
+    miner,
+    status,
+    reading: getLiveReading(status),
+    state,
+    stateTone: isStale && state === 'online' ? 'secondary' : STATE_TONES[state],
+    isStale,
+    problem: findMinerProblem(state, status, maxTempC),
+    maxTempC,
+  };
+}
