@@ -14,9 +14,8 @@ import {
   positiveField,
   textField,
 } from '../replyFields';
-import { cacheSlowRead } from '../session';
 import { defineMaximumField } from './fields';
-import { createInvalidReplyError, probeJson } from './reads';
+import { cacheUntilUptimeJump, createInvalidReplyError, probeJson } from './reads';
 import { HS_PER_GHS } from './units';
 
 const OVERVIEW_REQUEST = { path: '/api/overview' };
@@ -53,7 +52,7 @@ const summarySchema = objectField({
   }),
 });
 
-const readMinerInfo = cacheSlowRead(
+const readMinerInfo = cacheUntilUptimeJump(
   async (connection) =>
     overviewSchema.parse(await probeJson(connection, OVERVIEW_REQUEST)).data.minerInfo,
 );
@@ -76,7 +75,7 @@ export const fluminerDriver: MinerDriver = {
     const reply = summarySchema.parse(await requestJson(connection, { path: '/api/summary' }));
     const [summary] = reply.data.summary;
     if (reply.code !== 0 || !summary) throw createInvalidReplyError(connection, 'data.summary');
-    const info = await readMinerInfo(connection);
+    const info = await readMinerInfo(connection, summary.uptime);
     const model = info.model ?? summary.model;
 
     return {

@@ -1,7 +1,11 @@
+import { SECOND_MS } from '../../constants/time';
 import type { HttpRequest, MinerConnection } from '../driver';
 import { parseJson } from '../httpJson';
 import { isMinerError, MinerError } from '../minerError';
-import { cacheSlowRead } from '../session';
+import { cacheSlowRead, createSessionValue } from '../session';
+
+/** Above the coarsest uptime step, 60 s on a Goldshell, plus the duration of a poll. */
+const START_TIME_TOLERANCE_MS = 80 * SECOND_MS;
 
 export function createInvalidReplyError(connection: MinerConnection, expected: string): MinerError {
   return new MinerError('invalid_reply', `Reply from host=${connection.host} has no ${expected}`);
@@ -35,4 +39,23 @@ export function cacheWhileHashing<Value>(
 ): (connection: MinerConnection, hashrateHs: number | null) => Promise<Value> {
   const readCachedValue = cacheSlowRead(readValue);
   return (connection, hashrateHs) => (hashrateHs ? readCachedValue : readValue)(connection);
+}
+
+/**
+ * For the MAC address: read once a minute, and at once when the uptime jumps, because another
+ * device of the same firmware may then answer at this address.
+ */
+export function cacheUntilUptimeJump<Value>(
+  readValue: (connection: MinerConnection) => Promise<Value>,
+): (connection: MinerConnection, uptimeS: number | null) => Promise<Value> {
+  const caches = createSessionValue<{ startedAt: number; readCachedValue: typeof readValue }>();
+  return (connection, uptimeS) => {
+    const startedAt = uptimeS === null ? 0 : connection.clock.getTimeMs() - uptimeS * SECOND_MS;
+    let cache = caches.get(connection);
+    if (!cache || Math.abs(cache.startedAt - startedAt) > START_TIME_TOLERANCE_MS) {
+      cache = { startedAt, readCachedValue: cacheSlowRead(readValue) };
+      caches.set(connection, cache);
+    }
+    return cache.readCachedValue(connection);
+  };
 }

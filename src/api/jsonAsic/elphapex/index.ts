@@ -13,9 +13,13 @@ import {
   positiveField,
   textField,
 } from '../../replyFields';
-import { cacheSlowRead } from '../../session';
 import { getPoolValues } from '../poolValues';
-import { cacheWhileHashing, createInvalidReplyError, readOptional } from '../reads';
+import {
+  cacheUntilUptimeJump,
+  cacheWhileHashing,
+  createInvalidReplyError,
+  readOptional,
+} from '../reads';
 import { HS_PER_GHS, HS_PER_MHS } from '../units';
 import { CONFIG_PATH, DEFAULT_USERNAME, ELPHAPEX_CAPABILITIES, readCgi } from './api';
 import { elphapexControl } from './control';
@@ -64,7 +68,7 @@ const poolsSchema = objectField({
 const systemInfoSchema = objectField({ macaddr: macAddressField, hostname: textField });
 const workModeSchema = objectField({ 'fc-work-mode': numberField });
 
-const readSystemInfo = cacheSlowRead(async (connection) =>
+const readSystemInfo = cacheUntilUptimeJump(async (connection) =>
   systemInfoSchema.parse(await readOptional(readCgi(connection, '/cgi-bin/get_system_info.cgi'))),
 );
 
@@ -113,7 +117,7 @@ export const elphapexDriver: MinerDriver = {
     const hsPerUnit = stats.rate_unit === 'GH/s' ? HS_PER_GHS : HS_PER_MHS;
     const hashrateHs = scaleKnown(sumKnown(stats.chain.map((chain) => chain.hashrate)), hsPerUnit);
     const miningState = await readMiningState(connection, hashrateHs);
-    const systemInfo = await readSystemInfo(connection);
+    const systemInfo = await readSystemInfo(connection, stats.elapsed);
 
     return {
       ...EMPTY_READING,

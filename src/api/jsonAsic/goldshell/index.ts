@@ -50,7 +50,7 @@ export const goldshellDriver: MinerDriver = {
     const metrics =
       (isByte ? null : await readRpcMetrics(connection)) ?? (await readHttpMetrics(connection));
     const poolValues = metrics.poolUrl ? {} : await readWebPoolValues(connection);
-    const setting = await readDeviceSetting(connection, metrics.hashrateHs ?? null);
+    const setting = await readDeviceSetting(connection, metrics);
 
     return {
       ...EMPTY_READING,

@@ -19,8 +19,7 @@ import {
   temperatureField,
   textField,
 } from '../../replyFields';
-import { cacheSlowRead } from '../../session';
-import { probeJson, readOptional } from '../reads';
+import { cacheUntilUptimeJump, probeJson, readOptional } from '../reads';
 import { readData, unwrapData } from './api';
 import { CONFIG_PATH, getWorkModeId, MV_PER_VOLTAGE_UNIT, parseControlState } from './config';
 import { hammerControl } from './control';
@@ -63,7 +62,7 @@ const minerStatusSchema = objectField({
   fan_speed_rpm: nonNegativeField,
 });
 
-const readSlowValues = cacheSlowRead(async (connection) => {
+const readSlowValues = cacheUntilUptimeJump(async (connection) => {
   const info = infoSchema.parse(await readOptional(readData(connection, INFO_PATH)));
   const { capabilities } = parseControlState(await readOptional(readData(connection, CONFIG_PATH)));
   return { info, capabilities };
@@ -100,7 +99,7 @@ export const hammerDriver: MinerDriver = {
     const device = deviceStatusSchema.parse(
       await readOptional(readData(connection, '/v2/device/status')),
     );
-    const { info, capabilities } = await readSlowValues(connection);
+    const { info, capabilities } = await readSlowValues(connection, device.uptime_seconds);
     const isOnFallbackPool = status.isUsingFallbackStratum;
 
     return {
