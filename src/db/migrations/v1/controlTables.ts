@@ -1,1 +1,6 @@
-export const CONTROL_TABLES = ``;
+export const CONTROL_TABLES = `
+  CREATE TABLE saved_pools (
+    id TEXT PRIMARY KEY,
+    json TEXT NOT NULL
+  ) STRICT, WITHOUT ROWID;
+`;

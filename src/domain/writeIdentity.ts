@@ -1,0 +1,39 @@
+import type { Miner } from './miner';
+
+export interface ReportedIdentity {
+  hardwareId: string | null;
+  model: string | null;
+  poolWorker: string | null;
+}
+
+/**
+ * Why the device at the miner's address must not be written to, or null. The caller has read the
+ * device with the miner's driver, which fails for other firmware. `acceptedWorkers` must not follow
+ * the polls, or it would take over the worker of a device that has moved to this address.
+ */
+export function findIdentityProblem(
+  miner: Pick<Miner, 'hardwareId' | 'model'>,
+  reported: ReportedIdentity,
+  acceptedWorkers: readonly string[],
+): 'wrong_device' | 'unverified' | null {
+  if (miner.hardwareId !== null) {
+    if (reported.hardwareId === null) return 'unverified';
+    return reported.hardwareId === miner.hardwareId ? null : 'wrong_device';
+  }
+  if (miner.model !== null && reported.model !== miner.model) {
+    return reported.model === null ? 'unverified' : 'wrong_device';
+  }
+  if (reported.poolWorker === null) return acceptedWorkers.length === 0 ? null : 'unverified';
+  if (acceptedWorkers.length === 0) return 'unverified';
+  return acceptedWorkers.includes(reported.poolWorker) ? null : 'wrong_device';
+}
+
+/** Whether two versions of one miner's record address the same device. */
+export function hasSameTarget(first: Miner, second: Miner): boolean {
+  return (
+    first.host === second.host &&
+    first.port === second.port &&
+    first.driverId === second.driverId &&
+    (first.hardwareId === null || first.hardwareId === second.hardwareId)
+  );
+}
