@@ -1,6 +1,8 @@
-const NONE = new Set<string>();
+import { useStore } from 'zustand';
+
+import { useServices } from './useServices';
 
 /** The miners that have an unacknowledged block. */
 export function useBlockMinerIds(): ReadonlySet<string> {
-  return NONE;
+  return useStore(useServices().blocks.store, (state) => state.minerIds);
 }

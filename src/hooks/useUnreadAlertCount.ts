@@ -1,3 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useServices } from './useServices';
+
 export function useUnreadAlertCount(): number {
-  return 0;
+  return useStore(useServices().alerts.store, (state) => state.unreadCount);
 }

@@ -1,1 +1,168 @@
-export const alerts = {} as const;
+export const alerts = {
+  title: 'Alerts',
+  export: 'Export alerts',
+  exportFailed: "Couldn't export the alerts. Please try again.",
+  filter: 'Filter by kind',
+  allKinds: 'All',
+  kinds: {
+    offline: 'Offline',
+    high_temp: 'Heat',
+    low_hash: 'Hashrate',
+    best_share: 'Best share',
+    block_found: 'Blocks',
+    recovery: 'Recovery',
+    pool_changed: 'Pool',
+  },
+  deletedMiner: 'Deleted miner',
+  unread: 'New',
+  showOlder: 'Show older ({{remaining}} more)',
+  editLimits: 'Alert limits',
+  empty: {
+    title: 'No alerts',
+    message:
+      'When a miner goes offline, runs hot, slows down or finds something, it shows up here.',
+    filteredTitle: 'No alerts of this kind',
+    filteredMessage: 'Choose another filter to see the rest.',
+    showAll: 'Show all alerts',
+  },
+  loadFailed: {
+    title: "Couldn't load your alerts",
+    message: "The phone's storage didn't respond.",
+  },
+  clear: {
+    action: 'Clear history',
+    title: 'Clear all alerts?',
+    message:
+      "This removes every alert of every kind from this phone, and can't be undone. Found blocks stay on their gold cards.",
+    confirm: 'Clear all',
+  },
+  mute: {
+    heading: 'Mute',
+    oneHour: '1 h',
+    eightHours: '8 h',
+    indefinitely: 'Until I unmute',
+    mutedUntil: 'Muted until {{time}}',
+    muted: 'Muted',
+  },
+  permission: {
+    title: 'Notifications are off',
+    message: 'Alerts are still recorded here, but your phone stays silent.',
+    allow: 'Turn on notifications',
+  },
+  channels: { problems: 'Miner problems', achievements: 'Best shares and blocks' },
+  summary: {
+    title_one: '{{count}} new alert',
+    title_other: '{{count}} new alerts',
+    more_one: 'and {{count}} more',
+    more_other: 'and {{count}} more',
+  },
+  unreachable: {
+    title: "Can't reach your miners",
+    body: 'They all stopped answering at once. Your phone may be on another network, or the power or router may be down.',
+  },
+  offline: {
+    title: '{{name}} is offline',
+    no_reply: 'No answer for {{duration}}.',
+    invalid_reply: 'No readable answer for {{duration}}.',
+    other_device: 'Another device answers at its address.',
+  },
+  highTemp: {
+    title: '{{name}} is running hot',
+    body: '{{temp}}, above your {{limit}} limit.',
+  },
+  lowHash: {
+    title: '{{name}} has slowed down',
+    body: '{{rate}}, below {{percent}} of its {{average}} average.',
+  },
+  stuck: {
+    title: '{{name}} is stuck',
+    no_hashrate: 'It answers, but has stopped hashing.',
+    boot_loop: 'It keeps restarting without hashing.',
+    frozen_uptime: 'Its uptime has stopped counting.',
+    frozen_reading: 'Its readings are frozen, with no new shares.',
+    regulator: 'It reports a voltage regulator fault.',
+    overheat_protection: 'Its own overheat protection stopped it.',
+    hardware: 'It reports a hardware fault.',
+  },
+  poolDown: {
+    title: "{{name}} can't reach its pool",
+    body: "It isn't hashing. Check the pool and your internet connection.",
+  },
+  bestShare: {
+    title: 'New best on {{name}}',
+    body: '{{share}}, up from {{previous}}.',
+  },
+  recovery: {
+    rebooting: {
+      title: 'Rebooting {{name}}',
+      stuck: 'It is stuck. This is attempt {{attempt}}.',
+      overheat: 'It is too hot. This is attempt {{attempt}}.',
+    },
+    recovered: {
+      title: '{{name}} recovered',
+      body_one: 'Hashing again after {{count}} reboot.',
+      body_other: 'Hashing again after {{count}} reboots.',
+    },
+    gave_up: {
+      title: 'Auto-recovery gave up on {{name}}',
+      body_one: "{{count}} reboot didn't help. Please check the miner.",
+      body_other: "{{count}} reboots didn't help. Please check the miner.",
+    },
+    run_limit: {
+      title: 'Auto-recovery paused for {{name}}',
+      body_one: 'It needed help {{count}} time in 24 hours. Please check the miner.',
+      body_other: 'It needed help {{count}} times in 24 hours. Please check the miner.',
+    },
+    downclocked: {
+      title: '{{name}} was slowed to cool down',
+      frequency: 'From {{fromMHz}} to {{toMHz}} MHz.',
+      both: 'From {{fromMHz}} to {{toMHz}} MHz, and from {{fromMv}} to {{toMv}} mV.',
+    },
+    action_failed: {
+      reboot: "Couldn't reboot {{name}}",
+      downclock: "Couldn't slow down {{name}}",
+      unauthorized: 'It needs its password or key.',
+      identity_mismatch: 'Another device answers at its address, so nothing was sent.',
+      no_reply: "It didn't answer.",
+      rejected: 'It refused the request.',
+    },
+  },
+  pool: {
+    changed: '{{name}} changed pool',
+    workerChanged: '{{name}} changed worker',
+    fallback: '{{name}} is on its fallback pool',
+    workerAtPool: '{{worker}} at {{pool}}',
+    current: 'Now {{current}}.',
+    previousAndCurrent: 'Was {{previous}}, now {{current}}.',
+  },
+  poolNotice: {
+    changed: {
+      title: 'Pool or worker changed',
+      message:
+        "This app didn't make the change. If you didn't either, your rewards may be going to someone else.",
+      accept: 'Accept change',
+    },
+    fallback: {
+      title: 'On the fallback pool',
+      message: "The miner isn't using its main pool. Check that the fallback pays you.",
+      accept: 'Accept fallback',
+    },
+    before: 'Before',
+    now: 'Now',
+    edit: 'Change pool',
+  },
+  csv: {
+    columns: {
+      time: 'Time (UTC)',
+      miner: 'Miner',
+      type: 'Type',
+      kind: 'Kind',
+      title: 'Alert',
+      message: 'Details',
+      notified: 'Notified',
+    },
+    deletedMiner: '{{name}} (deleted miner)',
+    yes: 'Yes',
+    no: 'No',
+  },
+} as const;
