@@ -1,18 +1,110 @@
 import type { ScenarioContext } from '../scenario';
 
-export async function showDashboard({
-  loadDemoFleet,
-  pressControl,
-  runPolls,
-  capture,
-}: ScenarioContext) {
+const LONGEST_NAME = 'Wohnzimmerheizung hinter dem Bücherregal';
+
+async function openDemoFleet({ loadDemoFleet, pressControl, runPolls }: ScenarioContext) {
+  await loadDemoFleet();
+  await pressControl('Not now');
+  await runPolls(1);
+}
+
+/** Scrolls the list or pane at `widthFraction` of the window. */
+async function scrollBy({ page }: ScenarioContext, distance: number, widthFraction = 0.3) {
+  await page.mouse.move((page.viewportSize()?.width ?? 0) * widthFraction, 300);
+  await page.mouse.wheel(0, distance);
+}
+
+export async function showEmptyFleet({ pressControl, capture }: ScenarioContext) {
   await pressControl('Not now');
   await capture('fleet-empty');
-  await loadDemoFleet();
-  await runPolls(1);
+  await pressControl('Add miner');
+  await capture('fleet-add');
+}
+
+export async function showHealthyFleet(context: ScenarioContext) {
+  const { pressControl, capture } = context;
+  await openDemoFleet(context);
   await capture('fleet-list');
   await pressControl('Grid view', 'radio');
   await capture('fleet-grid');
-  await pressControl('Add miner');
-  await capture('fleet-add');
+  await pressControl(/^Desk Gamma/);
+  await capture('miner-detail');
+  await scrollBy(context, 2000, 0.8);
+  await capture('miner-detail-end');
+}
+
+export async function showProblems(context: ScenarioContext) {
+  const { getDevice, runPolls, pressControl, capture } = context;
+  await openDemoFleet(context);
+  getDevice('porch-ultra').faults.isOffline = true;
+  getDevice('office-qaxe').faults.isStuck = true;
+  getDevice('shelf-supra').faults.tempC = 84;
+  getDevice('hall-heater').settings.isPaused = true;
+  getDevice('shed-z15').faults.isPoolDown = true;
+  getDevice('garage-doge').secret = 'changed-password';
+  getDevice('garage-doge').reboot();
+  await runPolls(4, 60_000);
+  await capture('fleet-problems');
+  await scrollBy(context, 2000);
+  await capture('fleet-problems-end');
+  await scrollBy(context, -2000);
+  await pressControl('Grid view', 'radio');
+  await scrollBy(context, 2000);
+  await capture('fleet-problems-grid');
+  await scrollBy(context, -2000);
+  await pressControl(/^Porch Ultra/);
+  await capture('miner-offline');
+}
+
+export async function showBlock(context: ScenarioContext) {
+  const { page, getDevice, runPolls, capture } = context;
+  await openDemoFleet(context);
+  getDevice('desk-gamma').findBlock();
+  await runPolls(1);
+  await page.getByText('Block found').first().click();
+  await capture('fleet-block');
+}
+
+export async function showNetworkProblems(context: ScenarioContext) {
+  const { setConditions, skipTime, capture } = context;
+  await openDemoFleet(context);
+  await skipTime(240_000);
+  await setConditions({ isOnWifi: false });
+  await capture('fleet-no-wifi');
+  await setConditions({ isOnWifi: true, localNetworkPermission: 'denied' });
+  await capture('fleet-permission-denied');
+}
+
+export async function showSearchAndDeletion(context: ScenarioContext) {
+  const { page, pressControl, capture } = context;
+  await openDemoFleet(context);
+  await page.evaluate(async (name) => {
+    const { miners } = await window.preview.loadServices();
+    const [first] = miners.store.getState().miners.values();
+    if (first) await miners.addMiners([{ ...first, name, hardwareId: null }]);
+  }, LONGEST_NAME);
+  await context.runPolls(1);
+  await pressControl(/^Sort by/);
+  await capture('fleet-sort');
+  await pressControl('Temperature', 'radio');
+  await page.getByLabel('Search miners').fill('gamma');
+  await capture('fleet-search');
+
+  const row = await page.getByRole('button', { name: /^Desk Gamma/ }).boundingBox();
+  if (!row) throw new Error('The row of Desk Gamma is not visible');
+  await page.mouse.move(row.x + row.width - 20, row.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(row.x + 40, row.y + 20, { steps: 10 });
+  await page.mouse.up();
+  await capture('fleet-delete');
+  await pressControl('Cancel');
+  await page.getByLabel('Search miners').fill('antminer s9');
+  await capture('fleet-search-empty');
+}
+
+export async function showAlwaysOn(context: ScenarioContext) {
+  await openDemoFleet(context);
+  await context.pressControl('Settings');
+  await context.pressControl(/^Always-on/);
+  await context.capture('fleet-always-on');
 }

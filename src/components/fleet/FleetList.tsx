@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 
 import { layout } from '../../constants/theme';
 import type { FleetSection } from '../../domain/fleetOrder';
@@ -17,7 +17,11 @@ import { MinerListItem } from './MinerListItem';
 import { MinerTile } from './MinerTile';
 
 const ESTIMATED_ITEM_HEIGHT = 64;
-const CONTENT_STYLE = { paddingHorizontal: layout.gutter, paddingBottom: layout.gutter };
+const CONTENT_STYLE = {
+  paddingLeft: layout.gutter,
+  paddingRight: layout.gutter,
+  paddingBottom: layout.gutter,
+};
 
 function renderItem({ item }: { item: FleetListItem }) {
   switch (item.kind) {
@@ -60,6 +64,17 @@ function renderItem({ item }: { item: FleetListItem }) {
   }
 }
 
+function renderScrollView(props: ScrollViewProps) {
+  return (
+    <ScrollView
+      {...props}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      indicatorStyle="white"
+    />
+  );
+}
+
 const getItemKey = (item: FleetListItem) => item.key;
 const getItemType = (item: FleetListItem) => item.kind;
 
@@ -93,10 +108,7 @@ export function FleetList({ sections, header }: FleetListProps) {
         maintainVisibleContentPosition={false}
         ListHeaderComponent={header}
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
-        indicatorStyle="white"
+        renderScrollComponent={renderScrollView}
         contentContainerStyle={CONTENT_STYLE}
         style={{ flex: 1 }}
       />

@@ -7,7 +7,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useFleet } from '../../hooks/useStores';
 import type { Formatter } from '../../i18n/formatter';
 import type { FleetState } from '../../store/fleetStore';
-import { joinDetails } from '../miner/minerText';
+import { joinDetails, joinFigures } from '../miner/minerText';
 import { SectionHeading } from '../SectionHeading';
 
 function summarizeSection(state: FleetState, minerIds: string[], formatter: Formatter): string {
@@ -19,7 +19,7 @@ function summarizeSection(state: FleetState, minerIds: string[], formatter: Form
       const hashrate = formatter.formatRate(hashrateHs, coin);
       return algorithms.length > 1 ? `${ALGORITHM_NAMES[coin]} ${hashrate}` : hashrate;
     });
-  return joinDetails([
+  return joinFigures([
     ...hashrates,
     power && formatter.formatWatts(power.powerW, power.isEstimated),
   ]);

@@ -7,7 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useMinerView } from '../../hooks/useMinerView';
 import { AppText } from '../AppText';
 import { MinerSparkline } from '../history/MinerSparkline';
-import { formatCoreReadings, joinDetails } from '../miner/minerText';
+import { formatCoreReadings, joinFigures } from '../miner/minerText';
 import { type Surface, SURFACE_CLASSES } from '../tones';
 import { useFleetActions } from './fleetActions';
 import { MinerButton, MinerName, MinerNextStep, MinerNotes, StateLabel } from './MinerItemParts';
@@ -64,7 +64,7 @@ export const MinerListItem = memo(function MinerListItem({
           <View className="gap-1 pl-4">
             {view.reading ? (
               <AppText variant="detail">
-                {joinDetails([
+                {joinFigures([
                   temp,
                   power,
                   t('fleet.item.best', { share: bestShare }),

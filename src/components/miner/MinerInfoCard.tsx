@@ -5,7 +5,7 @@ import type { MinerView } from '../../hooks/useMinerView';
 import { MISSING_VALUE } from '../../i18n/formatter';
 import { Card } from '../Card';
 import { ValueRow } from '../Rows';
-import { joinDetails } from './minerText';
+import { joinFigures } from './minerText';
 
 /** The last known configuration, which stays useful while the miner is offline. */
 export function MinerInfoCard({ view }: { view: MinerView }) {
@@ -14,7 +14,7 @@ export function MinerInfoCard({ view }: { view: MinerView }) {
   const { miner } = view;
   const { reading } = view.status;
   const valueTone = view.isStale ? 'secondary' : 'strong';
-  const tuning = joinDetails([
+  const tuning = joinFigures([
     reading?.freqMHz ? `${Math.round(reading.freqMHz)} MHz` : null,
     reading?.voltageMv ? `${Math.round(reading.voltageMv)} mV` : null,
     typeof reading?.fanPct === 'number' &&

@@ -6,8 +6,15 @@ import type { MinerView } from '../../hooks/useMinerView';
 import type { Formatter } from '../../i18n/formatter';
 import type { Tone } from '../tones';
 
-export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+type OptionalText = string | null | undefined | false;
+
+export function joinDetails(parts: readonly OptionalText[]): string {
+  return parts.filter(Boolean).join('\u00a0· ');
+}
+
+/** Like `joinDetails` for short figures: a line breaks between them, never before a unit. */
+export function joinFigures(parts: readonly OptionalText[]): string {
+  return joinDetails(parts.map((part) => part && part.replaceAll(' ', '\u00a0')));
 }
 
 /** The four readings that every presentation of a miner shows. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE_MS } from '../../constants/time';
 import type { MinerProblem } from '../../domain/minerCondition';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -14,6 +15,6 @@ export function useProblemSentence(problem: MinerProblem, view: MinerView): stri
   const { sinceAt } = problem;
   return joinDetails([
     describeProblem(problem, view, t, formatter),
-    sinceAt !== null && formatter.formatAge(sinceAt, nowMs),
+    sinceAt !== null && nowMs - sinceAt >= MINUTE_MS && formatter.formatAge(sinceAt, nowMs),
   ]);
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { DeleteMinerSheet } from '../../components/fleet/DeleteMinerSheet';
@@ -39,7 +39,10 @@ export function Dashboard({ selectedMinerId, onOpenMiner }: DashboardProps) {
   const actions = useMemo(
     () => ({
       selectedMinerId,
-      openMiner: onOpenMiner,
+      openMiner(minerId: string) {
+        Keyboard.dismiss();
+        onOpenMiner(minerId);
+      },
       requestDeletion: setDeletingMinerId,
       requestCredential: setUnlockingMinerId,
     }),

@@ -72,9 +72,7 @@ export const fleet = {
     done: '{{name}} was deleted.',
   },
   alwaysOn: {
-    title: 'Always-on display',
     exit: 'Exit always-on display',
-    allHashing: 'All miners are hashing',
     more_one: 'and {{count}} more',
     more_other: 'and {{count}} more',
     block: 'Block reported',

@@ -45,7 +45,7 @@ export const miner = {
     regulatorTemp: 'Regulator',
     fan: 'Fan',
     signal: 'Wi-Fi',
-    sessionBest: 'Since boot',
+    sessionBest: 'Session best',
     shares: 'Shares',
     rpm: '{{speed}} rpm',
   },
