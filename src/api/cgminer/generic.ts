@@ -34,11 +34,11 @@ export const genericDriver = defineDriver({
   name: 'CGMiner',
   credential: null,
 
-  async readFields({ connection, cachingConnection, summary }) {
+  async readFields({ connection, summary }) {
     const boardRows = await readBoardRows(connection);
     return {
-      ...(await readCoinFields(cachingConnection)),
-      capabilities: await readCachedCapabilities(cachingConnection),
+      ...(await readCoinFields(connection)),
+      capabilities: await readCachedCapabilities(connection),
       hashrateHs: summary.hashrateHs ?? sumBoardHashrates(boardRows),
       tempC: findMaximum(boardRows.map((row) => parseTemperatureC(row.Temperature))),
       fanRpm: findMaximum(boardRows.map((row) => parseNonNegative(row['Fan Speed']))),

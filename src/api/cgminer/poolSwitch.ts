@@ -53,7 +53,7 @@ export async function switchPool(
 ): Promise<WriteResult> {
   if (!canCarryPool(pool, escapesCommas ? undefined : /,/)) return NOT_SENT;
 
-  // `pools` shows no password, so a new one needs a new entry.
+  // `pools` shows no password, so a new one needs a new entry, which replaces the previous one.
   const previousEntry = await findNewestEntry(connection, pool);
   const needsNewEntry = !previousEntry || pool.password !== null;
   if (needsNewEntry) await addPool(connection, pool);
@@ -69,11 +69,14 @@ export async function switchPool(
       throw createRejection(connection.host, `${formatPoolUrl(pool)}: Dead`);
     }
     await sendWriteCommand(connection, 'switchpool', String(poolId));
-    return ACCEPTED;
   } catch (error) {
     if (needsNewEntry && isMinerError(error, 'rejected')) {
       await sendCommand(connection, 'removepool', String(poolId));
     }
     throw error;
   }
+  if (needsNewEntry && previousEntry && previousEntry.poolId !== null) {
+    await sendCommand(connection, 'removepool', String(previousEntry.poolId));
+  }
+  return ACCEPTED;
 }

@@ -73,7 +73,7 @@ export async function readPools(connection: MinerConnection): Promise<PoolEntry[
 }
 
 /** Several pools can be `Stratum Active` at once; the one with the lowest priority gets the work. */
-export function findActivePool(pools: PoolEntry[]): PoolEntry | undefined {
+function findActivePool(pools: PoolEntry[]): PoolEntry | undefined {
   return (
     pools.find((pool) => pool.isAlive && pool.isStratumActive) ?? pools.find((pool) => pool.isAlive)
   );

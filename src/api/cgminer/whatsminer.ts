@@ -67,7 +67,7 @@ export const whatsminerDriver = defineDriver({
     const hashrateHs = summaryHashrateHs ?? sumBoardHashrates(boardRows);
     const findBoardTempC = (key: string) =>
       findMaximum(boardRows.map((row) => parseTemperatureC(row[key])));
-    const info = await readDeviceInfo(poll.cachingConnection);
+    const info = await readDeviceInfo(poll.connection);
 
     return {
       ...info,
@@ -86,7 +86,7 @@ export const whatsminerDriver = defineDriver({
       workMode: summary['Power Mode'],
       freqMHz: summary.freq_avg,
       fanRpm: findMaximum([summary['Fan Speed In'], summary['Fan Speed Out']]),
-      isPaused: await readIsPoweredOff(poll, hashrateHs),
+      isPaused: await readIsPoweredOff(poll.connection, hashrateHs),
     };
   },
 });

@@ -1,5 +1,5 @@
 import type { SimulatedMiner } from '../../simulatedMiner';
-import type { SimulatedPool } from '../../simulatorProfile';
+import type { SimulatedPool, SimulatedSettings } from '../../simulatorProfile';
 import { answerWithRows, buildPoolRows, type Row } from './commonReplies';
 import { denyAccess, type CommandHandlers, type RpcAnswer } from './envelope';
 import { applySettings } from './settingsWrites';
@@ -14,7 +14,7 @@ export function createPoolCommands(
   miner: SimulatedMiner,
   getFirmwareFields: (priority: number) => Row,
 ): CommandHandlers {
-  const addedPools = new Set<SimulatedPool>();
+  let configuredPools: SimulatedPool[] | null = null;
   let knownPools: SimulatedPool[] = [];
 
   function listPoolsById(): SimulatedPool[] {
@@ -26,8 +26,15 @@ export function createPoolCommands(
   const listOtherPools = (pool: SimulatedPool) =>
     miner.settings.pools.filter((otherPool) => otherPool !== pool);
 
+  function changePools(settings: Partial<SimulatedSettings>): void {
+    configuredPools ??= listPoolsById();
+    applySettings(miner, settings);
+  }
+
   miner.onReboot(() => {
-    miner.settings.pools = listPoolsById().filter((pool) => !addedPools.has(pool));
+    miner.settings.pools = configuredPools ?? miner.settings.pools;
+    configuredPools = null;
+    knownPools = [];
   });
 
   return {
@@ -48,8 +55,7 @@ export function createPoolCommands(
         return { status: 'E', code: 53, message: `Invalid addpool details '${parameter}'` };
       }
       const pool = { url, worker, password };
-      addedPools.add(pool);
-      applySettings(miner, { pools: [...miner.settings.pools, pool] });
+      changePools({ pools: [...miner.settings.pools, pool] });
       return { code: 55, message: `Added pool ${listPoolsById().length - 1}: '${url}'` };
     },
 
@@ -57,7 +63,7 @@ export function createPoolCommands(
       if (miner.faults.refusesWrites) return denyAccess('switchpool');
       const pool = listPoolsById()[Number(parameter)];
       if (!pool) return INVALID_POOL_ID;
-      applySettings(miner, { pools: [pool, ...listOtherPools(pool)], activePoolIndex: 0 });
+      changePools({ pools: [pool, ...listOtherPools(pool)], activePoolIndex: 0 });
       return { code: 27, message: `Switching to pool ${parameter}:'${pool.url}'` };
     },
 
@@ -65,7 +71,7 @@ export function createPoolCommands(
       if (miner.faults.refusesWrites) return denyAccess('removepool');
       const pool = listPoolsById()[Number(parameter)];
       if (!pool) return INVALID_POOL_ID;
-      applySettings(miner, { pools: listOtherPools(pool) });
+      changePools({ pools: listOtherPools(pool) });
       return { code: 68, message: `Removed pool ${parameter}:'${pool.url}'` };
     },
   };

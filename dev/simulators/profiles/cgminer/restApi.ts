@@ -18,7 +18,7 @@ export interface RestApi {
 export function createRestHandler(miner: SimulatedMiner, api: RestApi): HttpHandler {
   return ({ method, path, headers, body: bodyText }): SimulatedHttpReply => {
     const route = `${method} ${path.replace('/api/v1', '')}`;
-    const body = JSON.parse(bodyText || '{}') as never;
+    const body = JSON.parse(bodyText || '{}') as Record<string, unknown>;
     const token = `token-${miner.bootedAt}`;
 
     if (route === api.loginRoute) {
@@ -35,6 +35,6 @@ export function createRestHandler(miner: SimulatedMiner, api: RestApi): HttpHand
     if (method !== 'GET' && miner.faults.refusesWrites) {
       return replyWithJson({ message: 'The miner is busy' }, 500);
     }
-    return replyWithJson(handler(body) ?? {});
+    return replyWithJson(handler(body as never) ?? {});
   };
 }

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../../../constants/time';
+import { listChangedFields } from '../../../domain/changeValidation';
 import type { FanSetting, SettingsChange, WorkModeOption } from '../../../domain/minerSettings';
 import type { DriverControl, HttpRequest, MinerConnection } from '../../driver';
 import { withJsonBody } from '../../httpJson';
@@ -6,7 +7,7 @@ import { parseFlag, parsePercent, parsePositive } from '../../replyFields';
 import { cacheSlowRead } from '../../session';
 import { ACCEPTED, assignResult, attemptWrite } from '../../writeResults';
 import { createControlState } from '../controlState';
-import { listChangedFields, NOT_SENT } from '../fieldWrites';
+import { NOT_SENT } from '../fieldWrites';
 import { identifyFirmware } from '../identity';
 import { canCarryPool, parsePoolAddress, replacePrimarySlot } from '../poolSettings';
 import { assertWriteSucceeded } from '../webApi';

@@ -21,7 +21,7 @@ async function readIsSleeping(connection: MinerConnection): Promise<boolean> {
     if (isCredentialRefused.get(connection) || !(await connection.getCredential())) return false;
     return getModeNumber(await readConfiguration(connection)) === SLEEP_MODE;
   } catch (error) {
-    if (!isMinerError(error) || isMinerError(error, 'aborted')) throw error;
+    if (!isMinerError(error) || error.kind === 'aborted') throw error;
     if (error.kind === 'unauthorized') isCredentialRefused.set(connection, true);
     return false;
   }
@@ -49,7 +49,9 @@ export const antminerDriver = defineDriver({
     return {
       ...fields,
       capabilities,
-      powerW: needsPower ? await readNewApiPowerW(poll, fields.hashrateHs) : fields.powerW,
+      powerW: needsPower
+        ? await readNewApiPowerW(poll.connection, fields.hashrateHs)
+        : fields.powerW,
       isPaused: fields.isPaused || (needsSleepCheck && (await readIsSleeping(poll.connection))),
     };
   },

@@ -20,7 +20,7 @@ export const avalonDriver = defineDriver({
   control: avalonControl,
   readModel: async (connection) => parseVersionToken(await readTokens(connection)).model,
 
-  async readFields({ connection, cachingConnection, identity, summary }) {
+  async readFields({ connection, identity, summary }) {
     const tokens = await readTokens(connection);
     const version = identity.model === null ? parseVersionToken(tokens) : identity;
     const model = getAvalonModel(version.model);
@@ -32,10 +32,10 @@ export const avalonDriver = defineDriver({
       sumBoardHashrates(await readBoardRows(connection));
 
     return {
-      ...(await readCoinFields(cachingConnection)),
+      ...(await readCoinFields(connection)),
       model: version.model,
       firmware: version.firmware,
-      capabilities: listCapabilities(model, await readCachedAscsetAccess(cachingConnection)),
+      capabilities: listCapabilities(model, await readCachedAscsetAccess(connection)),
       hashrateHs,
       expectedHashrateHs: scaleKnown(parsePositive(tokens.get('GHSmm')), GIGAHASH),
       tempC: getTempC(tokens),

@@ -45,8 +45,7 @@ export async function setPool(
   const reply = await (series === 'a'
     ? sendCommand(connection, 'ascset', ['0', 'setpool', ...login, ...values].join(','))
     : sendCommand(connection, 'setpool', [...login, PRIMARY_SLOT, ...values].join(',')));
-  const isPoolEchoed = reply.message?.includes('success set') ?? false;
-  if (!isPoolEchoed && LOGIN_ERROR_PATTERN.test(reply.message ?? '')) {
+  if (LOGIN_ERROR_PATTERN.test(reply.message ?? '')) {
     throw new MinerError('unauthorized', `host=${connection.host} refused the credential`);
   }
   if (!reply.isSuccess) {

@@ -20,7 +20,10 @@ const readBoardDetails = cacheWhileHashing(async (connection) => {
   const frequency = findMaximum(rows.map((row) => parsePositive(row.Frequency)));
   return {
     model: parseText(rows[0]?.Model),
-    freqMHz: frequency !== null && frequency >= MIN_FREQUENCY_IN_HZ ? frequency / 1e6 : frequency,
+    freqMHz:
+      frequency !== null && frequency >= MIN_FREQUENCY_IN_HZ
+        ? Math.round(frequency / 1e6)
+        : frequency,
     // Port 4028 has no standby field, but a paused miner has shut its hashboards down.
     areBoardsOff: reply.message === 'Unavailable',
   };
@@ -43,14 +46,13 @@ export const braiinsDriver = defineDriver({
   control: braiinsControl,
   readModel: readDeviceModel,
 
-  async readFields(poll) {
-    const { connection, summary } = poll;
+  async readFields({ connection, summary }) {
     const hashrateHs = summary.hashrateHs ?? sumBoardHashrates(await readBoardRows(connection));
     const tempC = await readHottestSensorC(connection);
     const tuner = getFirstRow(await readOptionalCommand(connection, 'tunerstatus'), 'TUNERSTATUS');
-    const { model, freqMHz, areBoardsOff } = await readBoardDetails(poll, hashrateHs);
+    const { model, freqMHz, areBoardsOff } = await readBoardDetails(connection, hashrateHs);
     return {
-      ...(await readSlowFields(poll.cachingConnection)),
+      ...(await readSlowFields(connection)),
       model,
       coin: getAntminerCoin(/antminer/i.test(model ?? '') ? model : null),
       hashrateHs,

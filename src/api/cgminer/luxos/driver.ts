@@ -19,10 +19,10 @@ export const luxosDriver = defineDriver({
   control: luxosControl,
 
   async readFields(poll) {
-    const { connection, cachingConnection } = poll;
+    const { connection } = poll;
     const fields = await readAntminerFields(poll);
     const power = getFirstRow(await readOptionalCommand(connection, 'power'), 'POWER');
-    const config = await readPollConfig(poll, fields.hashrateHs);
+    const config = await readPollConfig(connection, fields.hashrateHs);
     return {
       ...fields,
       hardwareId: config.MACAddr,
@@ -31,8 +31,8 @@ export const luxosDriver = defineDriver({
       tempC: (await readHottestSensorC(connection)) ?? fields.tempC,
       powerW: parsePositive(power.Watts),
       workMode: config.Profile,
-      fanPct: (await readCachedFanFields(cachingConnection)).fanPct,
-      networkDifficulty: (await readCoinFields(cachingConnection)).networkDifficulty,
+      fanPct: (await readCachedFanFields(connection)).fanPct,
+      networkDifficulty: (await readCoinFields(connection)).networkDifficulty,
       isPaused: config.CurtailMode === 'Sleep',
     };
   },

@@ -1,9 +1,10 @@
+import { listChangedFields } from '../../../domain/changeValidation';
 import type { Capability } from '../../../domain/miner';
 import type { DriverControl, HttpRequest, MinerConnection } from '../../driver';
 import { withJsonBody } from '../../httpJson';
 import { ACCEPTED, assignResult, attemptWrite, NEEDS_RESTART } from '../../writeResults';
 import { createControlState } from '../controlState';
-import { listChangedFields, NOT_SENT } from '../fieldWrites';
+import { NOT_SENT } from '../fieldWrites';
 import { canCarryPool, parsePoolAddress } from '../poolSettings';
 import {
   assertWriteSucceeded,
