@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TextStyle } from 'react-native';
+
+import { fontSizes } from '../../constants/theme';
+import type { HistoryWindow } from '../../domain/history/ranges';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
+import { AppText } from '../AppText';
+import { getTimeFormat, listTimeTicks, type ValueAxis } from './axes';
+import { createScales, type PlotFrame } from './plotGeometry';
+
+const MAX_LABEL_SCALE = 1.3;
+/** The advance of every JetBrains Mono glyph, in em. */
+const GLYPH_WIDTH_EM = 0.6;
+const LINE_HEIGHT = 14;
+const LABEL_GAP = 6;
+
+/** The sizes of axis labels at the user's font scale, in points. */
+export function useLabelMetrics() {
+  const scale = Math.min(useLayout().fontScale, MAX_LABEL_SCALE);
+  return {
+    lineHeight: LINE_HEIGHT * scale,
+    measureLabel: (glyphCount: number) =>
+      Math.ceil(glyphCount * fontSizes.label * GLYPH_WIDTH_EM * scale) + LABEL_GAP,
+  };
+}
+
+function AxisLabel({ text, style }: { text: string; style: TextStyle }) {
+  return (
+    <AppText
+      variant="detail"
+      numberOfLines={1}
+      selectable={false}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      style={{ position: 'absolute', fontSize: fontSizes.label, lineHeight: LINE_HEIGHT, ...style }}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+/** Positioned at the right of the plot. */
+export const ValueLabels = memo(function ValueLabels(props: { frame: PlotFrame; axis: ValueAxis }) {
+  const { lineHeight } = useLabelMetrics();
+  const { scaleY } = createScales(props.frame);
+  const left = props.frame.width + LABEL_GAP - 1;
+  return props.axis.ticks.map(({ value, label }) => (
+    <AxisLabel key={value} text={label} style={{ left, top: scaleY(value) - lineHeight / 2 }} />
+  ));
+});
+
+export const TimeLabels = memo(function TimeLabels(props: {
+  window: HistoryWindow;
+  width: number;
+}) {
+  const { window, width } = props;
+  const { t } = useTranslation();
+  const { measureLabel } = useLabelMetrics();
+  const formatTime = getTimeFormat(useFormatter(), window.rangeId, 'tick');
+  // One spare glyph for a label with more digits. The first label extends a whole width from its
+  // tick and the second half a width, which sets the least distance of two ticks.
+  const labelWidth = measureLabel(formatTime(window.fromAt).length + 1);
+  const ticks = listTimeTicks(window, width / (1.5 * labelWidth));
+  const lastIndex = ticks.length - 1;
+
+  return ticks.map((tickAt, index) => {
+    if (index === 0) return <AxisLabel key={index} text={formatTime(tickAt)} style={{ left: 0 }} />;
+    if (index === lastIndex) {
+      const style = { width: labelWidth, left: width - labelWidth, textAlign: 'right' } as const;
+      return <AxisLabel key={index} text={t('common.time.now')} style={style} />;
+    }
+    const left = (width * index) / lastIndex - labelWidth / 2;
+    const style = { width: labelWidth, left, textAlign: 'center' } as const;
+    return <AxisLabel key={index} text={formatTime(tickAt)} style={style} />;
+  });
+});
