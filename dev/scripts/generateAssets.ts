@@ -1,9 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { chromium } from 'playwright-core';
-
+import { launchChromium } from '../browser/chromium';
 import { synthesizeCelebrationWav } from './assets/celebrationSound';
 import { listImageAssets } from './assets/images';
 
@@ -12,8 +10,7 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets');
 async function generateAssets(): Promise<void> {
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'celebration.wav'), synthesizeCelebrationWav());
 
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage();
     for (const image of listImageAssets()) {

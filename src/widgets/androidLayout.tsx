@@ -6,8 +6,8 @@ import { formatSummaryLines } from './summaryText';
 import type { WidgetSnapshot } from './widgetSnapshot';
 
 /** From this width, the statistics are beside the hashrate instead of below it. */
-const WIDE_LAYOUT_MIN_WIDTH_DP = 280;
-const STATISTICS_WIDTH_DP = 150;
+const WIDE_LAYOUT_MIN_WIDTH_DP = 300;
+const STATISTICS_WIDTH_DP = 140;
 
 // The library calls these functions outside React, so they use no hook and no fragment.
 
