@@ -103,7 +103,14 @@ function evaluateHashrate(evaluation: Evaluation, observation: Observation, read
   const { now, status } = observation;
   const { hashrateHs } = reading;
   // A hashrate of 0 is for the stoppage rule to judge.
-  if (!hashrateHs || !isHashing(status) || isRampingUp(observation)) return;
+  if (!hashrateHs || !isHashing(status) || isRampingUp(observation)) {
+    // The polls that confirm an incident must be consecutive.
+    if (state.lowHashrate?.alertedAt === null) {
+      state.lowHashrate = null;
+      state.frozenAverageHs = null;
+    }
+    return;
+  }
   if (hasTuningChanged(state.average, reading)) {
     state.average = EMPTY_AVERAGE;
     state.frozenAverageHs = null;

@@ -13,6 +13,13 @@ import { onMinerIdRemoved } from './minerStateCache';
 
 const storedLastReadId = defineStoredValue('lastReadAlertId', z.number());
 
+/** Few enough that one type's history does not push the next type out of reach. */
+export const FIRST_PAGE_ROW_COUNTS: Record<MinerType, number> = {
+  axeos: 15,
+  json_asic: 15,
+  cgminer: 15,
+};
+
 export interface AlertSection {
   minerType: MinerType;
   /** Includes the alerts beyond those that were read. */

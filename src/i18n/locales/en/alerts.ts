@@ -16,7 +16,6 @@ export const alerts = {
   deletedMiner: 'Deleted miner',
   unread: 'New',
   showOlder: 'Show older ({{remaining}} more)',
-  editLimits: 'Alert limits',
   empty: {
     title: 'No alerts',
     message:
@@ -24,6 +23,7 @@ export const alerts = {
     filteredTitle: 'No alerts of this kind',
     filteredMessage: 'Choose another filter to see the rest.',
     showAll: 'Show all alerts',
+    reviewLimits: 'Review alert limits',
   },
   loadFailed: {
     title: "Couldn't load your alerts",
