@@ -75,3 +75,7 @@ export function findChangeProblem(
   }
   return null;
 }
+
+export function hasEditableSettings(capabilities: readonly Capability[]): boolean {
+  return SETTINGS_FIELDS.some((field) => capabilities.includes(FIELD_CAPABILITIES[field]));
+}

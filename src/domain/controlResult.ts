@@ -53,6 +53,11 @@ export function createFailure(
 }
 
 /** Whether the device has stored the value, now or for its next start. */
-export function isStored(result: { outcome: string } | undefined): boolean {
+export function isStored(result: FieldResult | undefined): boolean {
   return result?.outcome === 'applied' || result?.outcome === 'needs_restart';
+}
+
+/** Whether the device took the value, as far as it can tell. Sending it again would add nothing. */
+export function isAccepted(result: FieldResult | undefined): boolean {
+  return isStored(result) || (result?.outcome === 'unconfirmed' && result.cause === 'not_readable');
 }

@@ -1,18 +1,8 @@
 import type { ActionResult, FieldResult } from './controlResult';
 import type { Capability, Miner, MiningMode } from './miner';
-import type { WorkModeLevel } from './minerSettings';
+import type { ControlState, WorkModeLevel, WorkModeOption } from './minerSettings';
 import type { SavedPool } from './savedPool';
 import type { MinerStatus } from './status';
-
-export const GROUP_ACTION_KINDS = [
-  'pool',
-  'workMode',
-  'mode',
-  'reboot',
-  'pause',
-  'resume',
-] as const;
-export type GroupActionKind = (typeof GROUP_ACTION_KINDS)[number];
 
 export type GroupAction =
   | { kind: 'pool'; pool: SavedPool }
@@ -20,6 +10,8 @@ export type GroupAction =
   /** Changes `Miner.mode` only, and sends nothing. */
   | { kind: 'mode'; mode: MiningMode }
   | { kind: 'reboot' | 'pause' | 'resume' };
+
+export type GroupActionKind = GroupAction['kind'];
 
 export type SkipReason =
   | 'unsupported'
@@ -35,7 +27,12 @@ export type SkipReason =
   | 'edited'
   | 'stopped';
 
-export type GroupResult = FieldResult | ActionResult | { outcome: 'skipped'; reason: SkipReason };
+export interface SkippedResult {
+  outcome: 'skipped';
+  reason: SkipReason;
+}
+
+export type GroupResult = FieldResult | ActionResult | SkippedResult;
 
 export type ResultCategory = 'succeeded' | 'unconfirmed' | 'failed' | 'skipped';
 
@@ -51,11 +48,22 @@ export function isOtherCoin(action: GroupAction, miner: Miner): boolean {
   return action.kind === 'pool' && action.pool.coin !== miner.coin;
 }
 
-/** Why the preview leaves `miner` out of `action`, or null. */
+/** The device's own mode for `level`, or why there is nothing to write. */
+export function findGroupWorkMode(
+  state: ControlState,
+  level: WorkModeLevel,
+): WorkModeOption | SkipReason {
+  const workMode = state.workModes.find((option) => option.level === level);
+  if (!workMode) return 'no_such_mode';
+  return workMode.id === state.settings.workMode ? 'already_set' : workMode;
+}
+
+/** Why the preview leaves `miner` out of `action`, or null. `state` is given once it has been read. */
 export function findSkipReason(
   action: GroupAction,
   miner: Miner,
   status: MinerStatus,
+  state?: ControlState,
 ): SkipReason | null {
   if (action.kind === 'mode') return miner.mode === action.mode ? 'already_set' : null;
   if (isOtherCoin(action, miner)) return 'other_coin';
@@ -64,6 +72,10 @@ export function findSkipReason(
   if (status.state === 'unauthorized') return 'locked';
   if (!miner.capabilities.includes(REQUIRED_CAPABILITIES[action.kind])) return 'unsupported';
 
+  if (action.kind === 'workMode' && state) {
+    const workMode = findGroupWorkMode(state, action.level);
+    return typeof workMode === 'string' ? workMode : null;
+  }
   const isPaused = status.reading?.isPaused ?? false;
   if (action.kind === 'pause' && isPaused) return 'already_paused';
   return action.kind === 'resume' && !isPaused ? 'not_paused' : null;

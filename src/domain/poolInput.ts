@@ -99,3 +99,9 @@ export function isSamePool(first: PoolAddress | null, second: PoolAddress): bool
     first.worker === second.worker
   );
 }
+
+/** Splits the port off a pasted URL. Null when the URL does not end in one. */
+export function separateUrlPort(typedUrl: string): Pick<PoolInput, 'url' | 'port'> | null {
+  const [, url, port] = /^(.+):(\d{1,5})\/?$/.exec(typedUrl.trim()) ?? [];
+  return url && port ? { url, port } : null;
+}

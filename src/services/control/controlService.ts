@@ -1,5 +1,5 @@
 import type { ControlFailure } from '../../domain/controlResult';
-import type { SettingsChange } from '../../domain/minerSettings';
+import type { ControlState, SettingsChange } from '../../domain/minerSettings';
 import { runDetached } from '../../utils/runDetached';
 import { createSerialQueue, type SerialQueue } from '../../utils/serialQueue';
 import type { ControlDependencies } from './controlDependencies';
@@ -7,6 +7,8 @@ import { convertToFailure, createDeviceAccess } from './deviceAccess';
 import { createDeviceActions, type RebootOptions } from './deviceActions';
 import { createIdentifySignal } from './identifySignal';
 import { createSettingsWriter, type ChangeDeriver, type SettingsOptions } from './settingsWriter';
+
+export type ControlStateResult = ControlFailure | { outcome: 'read'; state: ControlState };
 
 export type ControlService = ReturnType<typeof createControlService>;
 
@@ -35,7 +37,7 @@ export function createControlService(dependencies: ControlDependencies) {
   );
 
   return {
-    readControlState: (minerId: string) =>
+    readControlState: (minerId: string): Promise<ControlStateResult> =>
       runOperation(minerId, async () => {
         const { state } = await access.verifyDevice(minerId);
         return { outcome: 'read' as const, state };

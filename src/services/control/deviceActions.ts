@@ -41,7 +41,7 @@ export function createDeviceActions(
   ): Promise<ActionResult> {
     const device = await verifyDevice(minerId, { oneTimeCode });
     const { miner, reading, state, driver, connection } = device;
-    const reboot = device.control.reboot?.bind(device.control);
+    const { reboot } = device.control;
     requireCapability(device, 'reboot');
     if (!reboot) throw new ControlRefusal('unsupported');
 
@@ -73,7 +73,7 @@ export function createDeviceActions(
     oneTimeCode: string | undefined,
   ): Promise<PauseResult> {
     const device = await verifyDevice(minerId, { oneTimeCode });
-    const sendPauseState = device.control.setPaused?.bind(device.control);
+    const sendPauseState = device.control.setPaused;
     requireCapability(device, 'pause');
     if (!sendPauseState) throw new ControlRefusal('unsupported');
 

@@ -1,6 +1,17 @@
-import { createFailure, isStored } from '../../domain/controlResult';
-import { isOtherCoin, type GroupAction, type GroupResult } from '../../domain/groupAction';
-import type { SkipReason } from '../../domain/groupAction';
+import {
+  createFailure,
+  isAccepted,
+  type ControlFailure,
+  type FieldResult,
+} from '../../domain/controlResult';
+import {
+  findGroupWorkMode,
+  isOtherCoin,
+  type GroupAction,
+  type GroupResult,
+  type SkippedResult,
+  type SkipReason,
+} from '../../domain/groupAction';
 import type { MinerType, MiningMode } from '../../domain/miner';
 import type { SettingsChange, SettingsField, WorkModeLevel } from '../../domain/minerSettings';
 import { isSamePool } from '../../domain/poolInput';
@@ -24,8 +35,8 @@ export function createGroupStep({ miners, control, savedPools }: GroupDependenci
     minerId: string,
     field: SettingsField,
     deriveChange: (snapshot: DeviceSnapshot) => SettingsChange | SkipReason,
-  ): Promise<GroupResult> {
-    let skipped: GroupResult | undefined;
+  ): Promise<FieldResult | ControlFailure | SkippedResult> {
+    let skipped: SkippedResult | undefined;
     const result = await control.applySettings(minerId, (snapshot) => {
       const change = deriveChange(snapshot);
       if (typeof change !== 'string') return change;
@@ -54,18 +65,17 @@ export function createGroupStep({ miners, control, savedPools }: GroupDependenci
       return isSet && !pool.hasPassword ? 'already_set' : { pool: { ...address, password } };
     });
     const isOnPool =
-      isStored(result) ||
-      (result.outcome === 'skipped' && result.reason === 'already_set') ||
-      (result.outcome === 'unconfirmed' && result.cause === 'not_readable');
+      result.outcome === 'skipped'
+        ? result.reason === 'already_set'
+        : result.outcome !== 'failed' && isAccepted(result);
     if (isOnPool) await setMiningMode(minerId, pool.mode).catch(logError);
     return result;
   }
 
   function setWorkMode(minerId: string, level: WorkModeLevel): Promise<GroupResult> {
     return applyField(minerId, 'workMode', ({ state }) => {
-      const workMode = state.workModes.find((option) => option.level === level)?.id;
-      if (workMode === undefined) return 'no_such_mode';
-      return workMode === state.settings.workMode ? 'already_set' : { workMode };
+      const workMode = findGroupWorkMode(state, level);
+      return typeof workMode === 'string' ? workMode : { workMode: workMode.id };
     });
   }
 

@@ -41,7 +41,7 @@ export function createIdentifySignal(
 
   return async function startSignal(minerId: string): Promise<ActionResult> {
     const device = await verifyDevice(minerId);
-    const identify = device.control.identify?.bind(device.control);
+    const { identify } = device.control;
     requireCapability(device, 'identify');
     if (!identify) throw new ControlRefusal('unsupported');
 

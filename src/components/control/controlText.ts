@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+
+import type { ControlFailure, FieldResult } from '../../domain/controlResult';
+import type { PoolAddress, WorkModeOption } from '../../domain/minerSettings';
+
+export interface ResultMessage {
+  kind: 'success' | 'caution' | 'error';
+  message: string;
+}
+
+export function describeFailure(t: TFunction, { reason, deviceMessage }: ControlFailure): string {
+  return reason === 'rejected' && deviceMessage
+    ? t('control.results.deviceMessage', { message: deviceMessage })
+    : t(`control.failures.${reason}`);
+}
+
+export function describeFieldResult(t: TFunction, result: FieldResult): ResultMessage {
+  switch (result.outcome) {
+    case 'applied':
+      return { kind: 'success', message: t('control.results.applied') };
+    case 'needs_restart':
+      return { kind: 'caution', message: t('control.results.needs_restart') };
+    case 'unconfirmed':
+      return { kind: 'caution', message: t(`control.results.${result.cause}`) };
+    case 'rejected': {
+      const failure = { outcome: 'failed', reason: 'rejected' } as const;
+      return { kind: 'error', message: describeFailure(t, { ...result, ...failure }) };
+    }
+  }
+}
+
+export function formatPoolEndpoint({ host, port }: PoolAddress): string {
+  return `${host}:${port}`;
+}
+
+/** "400 MHz · 1100 mV", or an empty string for a mode whose values are not known. */
+export function formatModeValues({ freqMHz, voltageMv }: WorkModeOption): string {
+  return [freqMHz && `${freqMHz} MHz`, voltageMv && `${voltageMv} mV`].filter(Boolean).join(' · ');
+}
+
+/** "Default → Eco · 400 MHz · 1100 mV". `currentId` is null for tuning that matches no mode. */
+export function formatModeChange(t: TFunction, currentId: string | null, mode: WorkModeOption) {
+  const transition = `${currentId ?? t('control.tuning.customMode')} → ${mode.id}`;
+  return [transition, formatModeValues(mode)].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { GroupActionKind } from '../../domain/groupAction';
+import { MINING_MODES, type MinerType } from '../../domain/miner';
+import { WORK_MODE_LEVELS } from '../../domain/minerSettings';
+import { useSavedPools } from '../../hooks/useSavedPools';
+import { AppText } from '../AppText';
+import { Card, CardBody } from '../Card';
+import { SavedPoolSheet } from '../control/SavedPoolSheet';
+import { ControlRow, NavigationRow } from '../Rows';
+import { SegmentedControl } from '../SegmentedControl';
+import { type GroupSetup, listOfferedPools } from './groupSetup';
+
+const ACTION_ROWS: GroupActionKind[][] = [
+  ['pool', 'workMode', 'mode'],
+  ['reboot', 'pause', 'resume'],
+];
+
+interface GroupSetupCardProps {
+  setup: GroupSetup;
+  /** The types that the fleet has. */
+  types: MinerType[];
+  onChange: (changes: Partial<GroupSetup>) => void;
+}
+
+export function GroupSetupCard({ setup, types, onChange }: GroupSetupCardProps) {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { kind } = setup;
+  const pools = listOfferedPools(setup, useSavedPools());
+  const pool = pools.find(({ id }) => id === setup.poolId);
+  const hasPoolChoice = kind === 'pool' || kind === 'mode';
+  const noPoolText = t(kind === 'pool' ? 'groups.setup.choosePool' : 'groups.setup.keepPools');
+
+  return (
+    <>
+      <Card>
+        <View className="px-3.5 pb-2 pt-3">
+          <AppText variant="label">{t('groups.setup.type')}</AppText>
+          <SegmentedControl
+            label={t('groups.setup.type')}
+            options={types.map((value) => ({ value, label: t(`common.minerTypes.${value}`) }))}
+            value={setup.type}
+            onChange={(type) => onChange({ type })}
+          />
+          <AppText variant="label" className="pt-2">
+            {t('groups.setup.action')}
+          </AppText>
+          {ACTION_ROWS.map((kinds) => (
+            <SegmentedControl
+              key={kinds.join()}
+              label={t('groups.setup.action')}
+              options={kinds.map((value) => ({ value, label: t(`groups.actions.${value}`) }))}
+              value={kind}
+              onChange={(nextKind) => onChange({ kind: nextKind, poolId: null })}
+            />
+          ))}
+        </View>
+        {kind === 'workMode' ? (
+          <ControlRow label={t('groups.setup.level')}>
+            <SegmentedControl
+              label={t('groups.setup.level')}
+              options={WORK_MODE_LEVELS.map((value) => ({
+                value,
+                label: t(`groups.levels.${value}`),
+              }))}
+              value={setup.level}
+              onChange={(level) => onChange({ level })}
+            />
+          </ControlRow>
+        ) : null}
+        {kind === 'mode' ? (
+          <ControlRow label={t('groups.setup.mode')}>
+            <SegmentedControl
+              label={t('groups.setup.mode')}
+              options={MINING_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
+              value={setup.mode}
+              onChange={(mode) => onChange({ mode, poolId: null })}
+            />
+          </ControlRow>
+        ) : null}
+        {hasPoolChoice ? (
+          <NavigationRow
+            label={t(kind === 'pool' ? 'groups.setup.pool' : 'groups.setup.alsoSwitch')}
+            value={pool?.name ?? noPoolText}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        ) : null}
+        {kind === 'mode' && pool ? (
+          <NavigationRow
+            label={t('groups.setup.keepPools')}
+            trailingIcon="close"
+            onPress={() => onChange({ poolId: null })}
+          />
+        ) : null}
+        <CardBody>
+          <AppText variant="note">{t(`groups.notes.${pool ? 'pool' : kind}`)}</AppText>
+        </CardBody>
+      </Card>
+      <SavedPoolSheet
+        isVisible={isSheetVisible}
+        pools={pools}
+        onSelect={({ id }) => onChange({ poolId: id })}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
