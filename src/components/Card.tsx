@@ -26,7 +26,7 @@ export function Card({
   return (
     <View testID={testID} className={`border ${SURFACE_CLASSES[surface]} ${className}`}>
       {heading ? (
-        <View className="min-h-10 flex-row flex-wrap items-center justify-between gap-x-3 px-3.5">
+        <View className="min-h-10 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-3.5">
           <AppText variant="label" role="heading" className="shrink py-2">
             {heading}
           </AppText>

@@ -14,7 +14,9 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, accessory, tone, className = '' }: SectionHeadingProps) {
   return (
-    <View className={`flex-row flex-wrap items-center justify-between gap-x-3 ${className}`}>
+    <View
+      className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${className}`}
+    >
       <AppText variant="label" tone={tone} role="heading" className="shrink">
         {title}
       </AppText>

@@ -58,7 +58,7 @@ function Segment<Value>({ option, selection, className = '' }: SegmentProps<Valu
 }
 
 /** Fills a column and hugs its content in a row. Segments that do not fit wrap. */
-export function SegmentedControl<Value>(selection: SelectionProps<Value>) {
+export function SegmentedControl<const Value>(selection: SelectionProps<Value>) {
   return (
     <View
       role="radiogroup"
@@ -73,7 +73,7 @@ export function SegmentedControl<Value>(selection: SelectionProps<Value>) {
 }
 
 /** One scrolling line of chips, which extends under the screen's gutters. */
-export function FilterChips<Value>(selection: SelectionProps<Value>) {
+export function FilterChips<const Value>(selection: SelectionProps<Value>) {
   return (
     <ScrollView
       horizontal

@@ -1,5 +1,6 @@
 import type { ScenarioContext } from '../scenario';
 
+const LONG_PRESS_MS = 900;
 const LONGEST_NAME = 'Wohnzimmerheizung hinter dem Bücherregal';
 
 async function openDemoFleet({ loadDemoFleet, pressControl, runPolls }: ScenarioContext) {
@@ -90,12 +91,7 @@ export async function showSearchAndDeletion(context: ScenarioContext) {
   await page.getByLabel('Search miners').fill('gamma');
   await capture('fleet-search');
 
-  const row = await page.getByRole('button', { name: /^Desk Gamma/ }).boundingBox();
-  if (!row) throw new Error('The row of Desk Gamma is not visible');
-  await page.mouse.move(row.x + row.width - 20, row.y + 20);
-  await page.mouse.down();
-  await page.mouse.move(row.x + 40, row.y + 20, { steps: 10 });
-  await page.mouse.up();
+  await page.getByRole('button', { name: /^Desk Gamma/ }).click({ delay: LONG_PRESS_MS });
   await capture('fleet-delete');
   await pressControl('Cancel');
   await page.getByLabel('Search miners').fill('antminer s9');
