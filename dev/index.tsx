@@ -1,10 +1,12 @@
 import '../global.css';
 
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 
 import { App } from '../App';
 import { createServiceLoader } from '../src/services/createServices';
 import { loadDemoFleet } from './demo/loadDemoFleet';
+import { DevPanel } from './panel/DevPanel';
 import type { PreviewHandle } from './previewHandle';
 import { createPreviewPlatform } from './standIns/createPreviewPlatform';
 
@@ -16,9 +18,15 @@ const preview: PreviewHandle = {
   loadDemoFleet: () => loadServices().then(loadDemoFleet),
 };
 window.preview = preview;
+const isPanelVisible = new URLSearchParams(location.search).get('panel') !== 'hidden';
 
 function PreviewRoot() {
-  return <App platform={preview.platform} loadServices={loadServices} />;
+  return (
+    <View style={{ flex: 1 }}>
+      <App platform={preview.platform} loadServices={loadServices} />
+      {isPanelVisible && <DevPanel preview={preview} />}
+    </View>
+  );
 }
 
 registerRootComponent(PreviewRoot);

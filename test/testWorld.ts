@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 
 import { addToFleet } from '../dev/simulators/addToFleet';
 import { createMemoryTransports } from '../dev/simulators/memoryTransports';
@@ -13,6 +14,9 @@ import { MemoryDatabase } from './adapters/memoryDatabase';
 import { MemoryPhone } from './adapters/memoryPhone';
 import type { MemoryCloud } from './adapters/memorySyncStore';
 import { ManualClock } from './manualClock';
+
+// Every request in flight listens to one abort signal, and Node warns from 10 listeners on.
+setMaxListeners(1000);
 
 export interface WorldOptions {
   /** Shared by the installations of a sync test. */

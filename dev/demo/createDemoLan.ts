@@ -1,12 +1,9 @@
 import type { Clock } from '../../src/platform/clock';
-import { SIMULATOR_PROFILES } from '../simulators/profiles';
 import { SimulatedLan } from '../simulators/simulatedLan';
 import { DEMO_DEVICES } from './demoDevices';
 
 export function createDemoLan(clock: Clock): SimulatedLan {
   const lan = new SimulatedLan(clock);
-  for (const { profileId, ...options } of DEMO_DEVICES) {
-    if (SIMULATOR_PROFILES.some(({ id }) => id === profileId)) lan.addMiner(profileId, options);
-  }
+  for (const { profileId, ...options } of DEMO_DEVICES) lan.addMiner(profileId, options);
   return lan;
 }

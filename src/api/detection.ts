@@ -1,10 +1,11 @@
 import { DEFAULT_PORTS, type MinerType } from '../domain/miner';
 import { createConnection } from './connection';
-import type { DeviceFingerprint, HttpReply, MinerDriver } from './driver';
+import type { DeviceFingerprint, MinerDriver } from './driver';
 import { isMinerError, MinerError } from './minerError';
 import { DRIVERS } from './registry';
 import { REQUEST_TIMEOUT_MS, type MinerNetwork } from './transport/minerNetwork';
 import type { RequestPriority } from './transport/requestQueue';
+import { shareReplies } from './transport/sharedReplies';
 
 const FIRST_HTTP_REQUEST = { path: '/api/system/info' };
 const FIRST_TCP_PAYLOAD = JSON.stringify({ command: 'version' });
@@ -26,61 +27,22 @@ export interface DetectedDevice extends DeviceFingerprint {
   port: number;
 }
 
+/** `refused` shows that a host may exist; `silent` that every probe timed out. */
+const PRESENCES = ['answered', 'refused', 'silent'] as const;
+
 export interface HostProbe {
-  /** `refused` shows that a host may exist; `silent` that every probe timed out. */
-  presence: 'answered' | 'refused' | 'silent';
+  presence: (typeof PRESENCES)[number];
   /** Null when no driver recognises the host. */
   identifyDevice(): Promise<DetectedDevice | null>;
-}
-
-/** Shares replies between the drivers' fingerprints, and stops using a port that gave none. */
-function shareReplies(network: MinerNetwork): MinerNetwork {
-  function createMemo<Reply>() {
-    const replies = new Map<string, Promise<Reply>>();
-    const closedPorts = new Map<number, MinerError>();
-    const openPorts = new Set<number>();
-
-    async function sendOnce(port: number, send: () => Promise<Reply>): Promise<Reply> {
-      const closedError = closedPorts.get(port);
-      if (closedError) throw closedError;
-      try {
-        const reply = await send();
-        openPorts.add(port);
-        return reply;
-      } catch (error) {
-        const isClosed = isMinerError(error, 'unreachable') && !openPorts.has(port);
-        if (isClosed || isMinerError(error, 'timeout')) closedPorts.set(port, error);
-        throw error;
-      }
-    }
-
-    return (port: number, requestKey: string, send: () => Promise<Reply>) => {
-      const key = `${port} ${requestKey}`;
-      const reply = replies.get(key) ?? sendOnce(port, send);
-      replies.set(key, reply);
-      return reply;
-    };
-  }
-
-  const memoizeHttp = createMemo<HttpReply>();
-  const memoizeTcp = createMemo<string>();
-  return {
-    ...network,
-    sendHttpRequest: (destination, request) =>
-      memoizeHttp(destination.port, `${request.path} ${request.body ?? ''}`, () =>
-        network.sendHttpRequest(destination, request),
-      ),
-    sendTcpRequest: (destination, payload) =>
-      memoizeTcp(destination.port, payload, () => network.sendTcpRequest(destination, payload)),
-  };
 }
 
 async function matchDrivers(
   network: MinerNetwork,
   target: DetectionTarget,
+  drivers: MinerDriver[],
 ): Promise<DetectedDevice | null> {
   const session = {};
-  for (const driver of DRIVERS) {
+  for (const driver of drivers) {
     if (target.type && driver.type !== target.type) continue;
     const port = target.port ?? driver.defaultPort;
     const connection = createConnection(network, { ...target, port, type: driver.type, session });
@@ -131,15 +93,24 @@ export async function probeHost(
       FIRST_TCP_PAYLOAD,
     );
 
-  const replies: Promise<unknown>[] = [];
-  if (target.type !== 'cgminer') replies.push(probeHttp());
-  if (!target.type || target.type === 'cgminer') replies.push(probeTcp());
+  const [http, tcp] = await Promise.all([
+    target.type === 'cgminer' ? 'silent' : classifyProbe(probeHttp()),
+    target.type && target.type !== 'cgminer' ? 'silent' : classifyProbe(probeTcp()),
+  ] as const);
+  const presence = PRESENCES.find((value) => value === http || value === tcp) ?? 'silent';
 
-  const results = await Promise.all(replies.map(classifyProbe));
-  const presence = (['answered', 'refused'] as const).find((value) => results.includes(value));
+  // A host that refused the TCP port exists, so its HTTP server gets the full timeout.
+  const isHttpSlow = http === 'silent' && tcp === 'refused' && probeTimeoutMs < REQUEST_TIMEOUT_MS;
+  const drivers = DRIVERS.filter((driver) => {
+    if (driver.type === 'cgminer') return tcp === 'answered';
+    return driver.defaultPort === DEFAULT_PORTS[driver.type] || tcp !== 'answered';
+  });
   return {
-    presence: presence ?? 'silent',
-    identifyDevice: async () => (presence ? matchDrivers(network, target) : null),
+    presence,
+    identifyDevice: async () =>
+      presence === 'silent'
+        ? null
+        : matchDrivers(isHttpSlow ? shareReplies(sourceNetwork) : network, target, drivers),
   };
 }
 

@@ -20,10 +20,14 @@ export function applyLearnedFields(
   if (isUnchanged) return null;
 
   const learned = { ...miner, type, driverId, port, model, hardwareId, capabilities };
-  if (miner.model !== null || reading?.powerW !== null) return learned;
+  if (miner.model !== null || !reading) return learned;
+
+  // The first reading of a miner that was added while it was unreachable or locked.
+  const nameplatePowerW = reading.powerW === null ? getModelProfile(learned).nameplatePowerW : null;
   return {
     ...learned,
-    estimatedPowerW: miner.estimatedPowerW ?? getModelProfile(learned).nameplatePowerW,
+    coin: reading.coin ?? miner.coin,
+    estimatedPowerW: miner.estimatedPowerW ?? nameplatePowerW,
   };
 }
 

@@ -8,6 +8,8 @@ import { createEarningsService } from './earningsService';
 import { createHistoryService } from './history/historyService';
 import { startForegroundPolling } from './polling/foregroundSchedule';
 import { createRecoveryService } from './recovery/recoveryService';
+import { createRediscoveryService } from './rediscoveryService';
+import { createScanService } from './scanService';
 import { createSyncService } from './sync/syncService';
 import { createWidgetService } from './widgetService';
 
@@ -16,6 +18,8 @@ export type Services = Awaited<ReturnType<typeof createServices>>;
 /** Opens the database and loads every store. Starts no timer, so the background task can use it. */
 export async function createServices(platform: PlatformAdapters) {
   const core = await createCoreServices(platform);
+  const scan = createScanService(core);
+  const rediscovery = await createRediscoveryService(core);
   const history = await createHistoryService(core);
   const earnings = await createEarningsService(core);
   const monitoring = { ...core, history, earnings, ...(await createAlertServices(core)) };
@@ -23,7 +27,7 @@ export async function createServices(platform: PlatformAdapters) {
   const recovery = await createRecoveryService(controlling);
   const sync = await createSyncService(monitoring);
   const widgets = await createWidgetService(monitoring);
-  const withWidgets = { ...controlling, recovery, sync, widgets };
+  const withWidgets = { ...controlling, scan, rediscovery, recovery, sync, widgets };
   return { ...withWidgets, background: await createBackgroundService(withWidgets) };
 }
 

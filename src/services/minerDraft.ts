@@ -13,9 +13,9 @@ function guessMiningMode({ driver, reading }: InspectedDevice): MiningMode {
 /** The miner that a detected device becomes unless the user changes something. */
 export function createMinerDraft(device: InspectedDevice): NewMiner {
   const { host, port, driver, model, reading } = device;
-  const identity = { type: driver.type, driverId: driver.id, model };
+  const identity = { type: driver.type, driverId: driver.id, model: reading?.model ?? null };
   const name = reading?.hostname ?? model ?? driver.name;
-  const reportsPower = typeof reading?.powerW === 'number';
+  const needsEstimate = reading?.powerW === null;
   return {
     ...identity,
     name: Array.from(name).slice(0, MAX_MINER_NAME_LENGTH).join('').trim(),
@@ -25,6 +25,6 @@ export function createMinerDraft(device: InspectedDevice): NewMiner {
     coin: reading?.coin ?? null,
     mode: guessMiningMode(device),
     capabilities: reading?.capabilities ?? [],
-    estimatedPowerW: reportsPower ? null : getModelProfile(identity).nameplatePowerW,
+    estimatedPowerW: needsEstimate ? getModelProfile(identity).nameplatePowerW : null,
   };
 }

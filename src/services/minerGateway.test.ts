@@ -1,0 +1,126 @@
+import type { SimulatedMiner } from '../../dev/simulators/simulatedMiner';
+import { TestWorld } from '../../test/testWorld';
+
+const WRONG_CREDENTIAL = { username: null, secret: 'wrong-secret' };
+
+function countAuthorizedRequests(device: SimulatedMiner): number {
+  return device.requests.filter(({ headers }) => headers.authorization ?? headers['x-api-key'])
+    .length;
+}
+
+describe('another device at the address', () => {
+  it.each(['bitaxe', 'hammer', 'avalon-q'])(
+    'gives none of its values to a %s',
+    async (profileId) => {
+      const world = await TestWorld.launch();
+      const { id, device } = await world.addMiner(profileId);
+      const stranger = world.addDevice(profileId, { faults: { tempC: 111 } });
+
+      world.lan.moveMiner(stranger, device.address);
+      await world.advancePolls(1);
+
+      expect(world.getStatus(id).failureReason).toBe('other_device');
+      expect(world.getStatus(id).reading?.tempC).toBeLessThan(111);
+    },
+  );
+
+  it('is not taken for a firmware update of a miner without a MAC address', async () => {
+    const world = await TestWorld.launch();
+    const { id, device } = await world.addMiner('antminer');
+
+    world.lan.moveMiner(world.addDevice('bitaxe'), device.address);
+    await world.advancePolls(1);
+
+    expect(world.services.miners.getMiner(id)?.driverId).toBe('antminer');
+  });
+
+  it('gets no credential when its fingerprint differs', async () => {
+    const world = await TestWorld.launch();
+    const { device } = await world.addMiner('elphapex');
+    const stranger = world.addDevice('antminer');
+    world.stop();
+
+    world.lan.moveMiner(stranger, device.address);
+    await world.restart();
+    await world.advancePolls(8);
+
+    expect(countAuthorizedRequests(stranger)).toBe(0);
+  });
+});
+
+describe('detection', () => {
+  it('follows a firmware update to another protocol', async () => {
+    const world = await TestWorld.launch();
+    const { id, device } = await world.addMiner('hammer_legacy');
+
+    world.addDevice('hammer', { address: device.address });
+    await world.advancePolls(1);
+
+    expect(world.services.miners.getMiner(id)).toMatchObject({
+      type: 'json_asic',
+      driverId: 'hammer',
+    });
+  });
+
+  it('completes a miner that was saved while it was unreachable', async () => {
+    const world = await TestWorld.launch();
+    const fields = { type: 'axeos', port: 80, driverId: null, model: null, coin: 'BTC' } as const;
+
+    const { id } = await world.addMiner('antminer-l7', {
+      fields: { ...fields, estimatedPowerW: null },
+    });
+
+    expect(world.services.miners.getMiner(id)).toMatchObject({
+      type: 'cgminer',
+      port: 4028,
+      coin: 'LTC',
+      estimatedPowerW: 3425,
+    });
+  });
+});
+
+describe.each(['kbox', 'elphapex'])('the credential of a %s', (profileId) => {
+  async function launchWithWrongCredential() {
+    const world = await TestWorld.launch();
+    const testMiner = await world.addMiner(profileId, { fields: { credential: WRONG_CREDENTIAL } });
+    return { world, ...testMiner };
+  }
+
+  it('gives the unauthorized state when it is wrong', async () => {
+    const { world, id } = await launchWithWrongCredential();
+
+    expect(world.getStatus(id).state).toBe('unauthorized');
+  });
+
+  it('is not sent again after a refusal', async () => {
+    const { world, device } = await launchWithWrongCredential();
+    device.requests.length = 0;
+
+    await world.advancePolls(30);
+
+    expect(countAuthorizedRequests(device)).toBe(0);
+  });
+
+  it('is used as soon as it is corrected', async () => {
+    const { world, id, device } = await launchWithWrongCredential();
+
+    await world.services.credentials.saveCredential(id, {
+      username: null,
+      secret: device.secret ?? '',
+    });
+    await world.advancePolls(1);
+
+    expect(world.getStatus(id).state).toBe('online');
+  });
+
+  it('changes no state while the secure store is locked', async () => {
+    const world = await TestWorld.launch();
+    const { id } = await world.addMiner(profileId);
+    world.phone.conditions.isSecretStoreLocked = true;
+
+    await world.restart();
+    await world.advancePolls(10);
+
+    expect(world.getStatus(id)).toMatchObject({ state: 'online', consecutiveFailures: 0 });
+  });
+});
