@@ -103,6 +103,8 @@ export async function createAlertMonitor(dependencies: Dependencies) {
   polling.addBatchListener(notifications.deliverNotifications);
 
   return {
+    stateStore: cache.store,
+
     /** Stores an alert outside the rules and their repeat window. Deliver it after the commit. */
     recordAlert(transaction: Transaction, miner: Miner, details: AlertDetails): Promise<void> {
       const createdAt = platform.clock.getTimeMs();
