@@ -25,6 +25,7 @@ const VARIANTS = {
   tab: { classes: 'font-sans-semibold text-size-label', tone: 'secondary', maxScale: 1.4 },
   body: { classes: 'font-sans text-size-body', tone: 'body' },
   note: { classes: 'font-sans text-size-note leading-[19px]', tone: 'secondary' },
+  giant: { classes: 'font-mono-bold text-size-giant leading-[124px]', tone: 'strong', maxScale: 1 },
   hero: { classes: 'font-mono-bold text-size-hero leading-[52px]', tone: 'strong', maxScale: 1.3 },
   figure: { classes: 'font-mono-bold text-size-figure', tone: 'strong', maxScale: 1.5 },
   unit: { classes: 'font-mono text-size-stack-title', tone: 'secondary', maxScale: 1.5 },

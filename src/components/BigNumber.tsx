@@ -4,8 +4,10 @@ import type { Quantity } from '../i18n/formatter';
 import { AppText } from './AppText';
 import type { Tone } from './tones';
 
+const UNIT_VARIANTS = { giant: 'figure', hero: 'unit', figure: 'detail' } as const;
+
 interface BigNumberProps extends Quantity {
-  size?: 'hero' | 'figure';
+  size?: keyof typeof UNIT_VARIANTS;
   tone?: Tone;
 }
 
@@ -19,7 +21,9 @@ export function BigNumber({ value, unit, size = 'hero', tone }: BigNumberProps) 
       <AppText variant={size} tone={tone}>
         {value}
       </AppText>
-      <AppText variant={size === 'hero' ? 'unit' : 'detail'}>{unit}</AppText>
+      <AppText variant={UNIT_VARIANTS[size]} tone="secondary">
+        {unit}
+      </AppText>
     </View>
   );
 }

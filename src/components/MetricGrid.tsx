@@ -17,9 +17,11 @@ interface MetricGridProps {
   metrics: readonly Metric[];
   /** The grid uses fewer columns when the text does not fit. */
   columnCount?: number;
+  /** `figure` is for short values in wide cells. */
+  valueVariant?: 'value' | 'figure';
 }
 
-export function MetricGrid({ metrics, columnCount = 3 }: MetricGridProps) {
+export function MetricGrid({ metrics, columnCount = 3, valueVariant = 'value' }: MetricGridProps) {
   const { width: windowWidth, fontScale } = useLayout();
   const [width, handleLayout] = useMeasuredWidth(windowWidth - 2 * layout.gutter - 2);
   const columnWidths = calculateColumnWidths(
@@ -37,10 +39,10 @@ export function MetricGrid({ metrics, columnCount = 3 }: MetricGridProps) {
     <View onLayout={handleLayout}>
       {rows.map((rowMetrics, row) => (
         <View key={row} className={`flex-row ${row > 0 ? 'border-t border-divider' : ''}`}>
-          {columnWidths.map((minWidth, column) => {
+          {columnWidths.map((flex, column) => {
             const metric = rowMetrics[column];
             return (
-              <View key={column} className="flex-1" style={{ minWidth }}>
+              <View key={column} style={{ flex }}>
                 {metric ? (
                   <View
                     accessible
@@ -48,7 +50,7 @@ export function MetricGrid({ metrics, columnCount = 3 }: MetricGridProps) {
                     className={`grow gap-0.5 py-2.5 pr-2 ${column > 0 ? 'border-l border-divider pl-3' : 'pl-3.5'}`}
                   >
                     <AppText variant="label">{metric.label}</AppText>
-                    <AppText variant="value" tone={metric.tone}>
+                    <AppText variant={valueVariant} tone={metric.tone}>
                       {metric.value}
                     </AppText>
                   </View>

@@ -60,14 +60,18 @@ function Segment<Value>({ option, selection, className = '' }: SegmentProps<Valu
 /** Fills a column and hugs its content in a row. Segments that do not fit wrap. */
 export function SegmentedControl<const Value>(selection: SelectionProps<Value>) {
   return (
-    <View
-      role="radiogroup"
-      aria-label={selection.label}
-      className="max-w-full flex-row flex-wrap pl-px"
-    >
-      {selection.options.map((option) => (
-        <Segment key={option.label} option={option} selection={selection} className="-ml-px grow" />
-      ))}
+    // Without the outer column, Yoga stretches a row of growing children across its parent row.
+    <View role="radiogroup" aria-label={selection.label} className="max-w-full">
+      <View className="flex-row flex-wrap pl-px">
+        {selection.options.map((option) => (
+          <Segment
+            key={option.label}
+            option={option}
+            selection={selection}
+            className="-ml-px grow"
+          />
+        ))}
+      </View>
     </View>
   );
 }

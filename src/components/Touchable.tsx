@@ -17,10 +17,11 @@ export function Touchable({
   ...props
 }: TouchableProps) {
   const { haptics } = usePlatform();
+  const isDimmed = props.disabled && !props['aria-busy'];
   return (
     <Pressable
       role={role}
-      className={`min-h-touch min-w-touch active:opacity-60 ${props.disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-touch min-w-touch active:opacity-60 ${isDimmed ? 'opacity-50' : ''} ${className}`}
       onPress={() => {
         haptics.playHaptic(haptic);
         onPress();

@@ -17,7 +17,7 @@ function calculateCellWidth({ label, value }: MetricText, fontScale: number): nu
   return Math.ceil(Math.max(labelWidth, valueWidth) * fontScale) + CELL_INSET;
 }
 
-/** The minimum width of each column: `maxColumnCount` columns if they fit, else two, else one. */
+/** The relative width of each column: `maxColumnCount` columns if they fit, else two, else one. */
 export function calculateColumnWidths(
   metrics: readonly MetricText[],
   maxColumnCount: number,
@@ -29,7 +29,8 @@ export function calculateColumnWidths(
     const columnWidths = Array.from({ length: columnCount }, (_, column) =>
       Math.max(0, ...cellWidths.filter((_width, index) => index % columnCount === column)),
     );
+    if (Math.max(...columnWidths) * columnCount <= availableWidth) return columnWidths.fill(1);
     if (columnWidths.reduce((sum, width) => sum + width, 0) <= availableWidth) return columnWidths;
   }
-  return [0];
+  return [1];
 }

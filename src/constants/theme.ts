@@ -32,6 +32,7 @@ export const fontFamilies = {
 } as const;
 
 export const fontSizes = {
+  giant: 112,
   hero: 44,
   display: 34,
   screenTitle: 26,

@@ -23,6 +23,34 @@ describe('getDisplayState', () => {
 });
 
 describe('findMinerProblem', () => {
+  const CONTEXT = {
+    maxTempC: 70,
+    highTempAlertedAt: null,
+    lowHashrateAlertedAt: null,
+    usualHashrateHs: null,
+  };
+
+  it('dates a high temperature from its alert', () => {
+    const status = buildStatus({ reading: buildReading({ tempC: 84 }) });
+
+    expect(findMinerProblem('online', status, { ...CONTEXT, highTempAlertedAt: 5 })).toEqual({
+      kind: 'high_temp',
+      sinceAt: 5,
+    });
+  });
+
+  it.each([
+    [null, undefined],
+    [5, 'low_hashrate'],
+  ])(
+    'judges a low hashrate with lowHashrateAlertedAt=%s as %s',
+    (lowHashrateAlertedAt, expected) => {
+      const context = { ...CONTEXT, lowHashrateAlertedAt, usualHashrateHs: 2e12 };
+
+      expect(findMinerProblem('online', buildStatus(), context)?.kind).toBe(expected);
+    },
+  );
+
   it.each([
     [70, undefined],
     [70.5, 'high_temp'],
@@ -30,25 +58,28 @@ describe('findMinerProblem', () => {
   ])('judges tempC=%s against maxTempC=70 as %s', (tempC, expected) => {
     const status = buildStatus({ reading: buildReading({ tempC }) });
 
-    expect(findMinerProblem('online', status, 70)?.kind).toBe(expected);
+    expect(findMinerProblem('online', status, CONTEXT)?.kind).toBe(expected);
   });
 
   it('prefers a device fault to the stuck reason', () => {
     const reading = buildReading({ fault: 'regulator' });
     const status = buildStatus({ reading, stuckReason: 'no_hashrate', stateSinceAt: 5 });
 
-    expect(findMinerProblem('stuck', status, 70)).toEqual({ kind: 'regulator', sinceAt: 5 });
+    expect(findMinerProblem('stuck', status, CONTEXT)).toEqual({ kind: 'regulator', sinceAt: 5 });
   });
 
   it('names another device at the address of an offline miner', () => {
     const status = buildStatus({ failureReason: 'other_device', lastSeenAt: 5 });
 
-    expect(findMinerProblem('offline', status, 70)).toEqual({ kind: 'other_device', sinceAt: 5 });
+    expect(findMinerProblem('offline', status, CONTEXT)).toEqual({
+      kind: 'other_device',
+      sinceAt: 5,
+    });
   });
 
   it('reports nothing for a suspended miner', () => {
     const status = buildStatus({ reading: buildReading({ tempC: 99 }) });
 
-    expect(findMinerProblem('suspended', status, 70)).toBeNull();
+    expect(findMinerProblem('suspended', status, CONTEXT)).toBeNull();
   });
 });

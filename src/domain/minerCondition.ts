@@ -8,9 +8,25 @@ import type { FailureReason, MinerState, MinerStatus, StuckReason } from './stat
 export type DisplayState = MinerState | 'suspended' | 'reconnecting';
 
 export interface MinerProblem {
-  kind: FailureReason | StuckReason | DeviceFault | 'pool_down' | 'unauthorized' | 'high_temp';
-  /** Null where the status does not record the start. */
+  kind:
+    | FailureReason
+    | StuckReason
+    | DeviceFault
+    | 'pool_down'
+    | 'unauthorized'
+    | 'high_temp'
+    | 'low_hashrate';
+  /** Null where the start is not recorded. */
   sinceAt: number | null;
+}
+
+/** A miner's limit, and what the alert rules have found out about it. */
+export interface AlertContext {
+  maxTempC: number;
+  highTempAlertedAt: number | null;
+  lowHashrateAlertedAt: number | null;
+  /** The 1-hour average before the hashrate fell. */
+  usualHashrateHs: number | null;
 }
 
 /** One lost reply is common on Wi-Fi, and must not make a row flicker. */
@@ -34,7 +50,7 @@ export function getDisplayState(miner: Miner, status: MinerStatus, now: number):
 export function findMinerProblem(
   state: DisplayState,
   status: MinerStatus,
-  maxTempC: number,
+  { maxTempC, highTempAlertedAt, lowHashrateAlertedAt, usualHashrateHs }: AlertContext,
 ): MinerProblem | null {
   const { reading, failureReason, stateSinceAt } = status;
   const fault = reading?.fault ?? null;
@@ -53,7 +69,12 @@ export function findMinerProblem(
       return { kind: state, sinceAt: null };
     default:
       if (fault) return { kind: fault, sinceAt: null };
-      if ((reading?.tempC ?? -Infinity) > maxTempC) return { kind: 'high_temp', sinceAt: null };
+      if ((reading?.tempC ?? -Infinity) > maxTempC) {
+        return { kind: 'high_temp', sinceAt: highTempAlertedAt };
+      }
+      if (state === 'online' && lowHashrateAlertedAt !== null && usualHashrateHs !== null) {
+        return { kind: 'low_hashrate', sinceAt: lowHashrateAlertedAt };
+      }
       return state === 'pool_down' ? { kind: state, sinceAt: stateSinceAt } : null;
   }
 }

@@ -1,12 +1,15 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
 import type { Tone } from '../components/tones';
 import type { Miner } from '../domain/miner';
 import { findMinerProblem, getDisplayState, isReadingStale } from '../domain/minerCondition';
-import type { DisplayState, MinerProblem } from '../domain/minerCondition';
+import type { AlertContext, DisplayState, MinerProblem } from '../domain/minerCondition';
 import type { MinerReading } from '../domain/reading';
 import { getLiveReading, type MinerStatus } from '../domain/status';
 import { selectStatus } from '../store/fleetStore';
 import { selectThreshold } from '../store/ruleStore';
-import { usePlatform } from './usePlatform';
+import { useServices } from './useServices';
 import { useFleet, useMiner, useMinerStatus, useNetworkProblem, useRules } from './useStores';
 
 const STATE_TONES: Record<DisplayState, Tone> = {
@@ -33,21 +36,34 @@ export interface MinerView {
   /** The values are the last known ones, and are greyed. */
   isStale: boolean;
   problem: MinerProblem | null;
-  maxTempC: number;
+  alertContext: AlertContext;
 }
 
 /** Null once the miner has been deleted. */
 export function useMinerView(minerId: string): MinerView | null {
-  const { clock } = usePlatform();
+  const { alerts, platform } = useServices();
   const miner = useMiner(minerId);
   const status = useMinerStatus(minerId);
   const isNetworkDown = useNetworkProblem() !== null;
   const maxTempC = useRules((rules) => miner && selectThreshold(rules, miner).maxTempC);
   const state = useFleet(
-    (fleet) => miner && getDisplayState(miner, selectStatus(fleet, minerId), clock.getTimeMs()),
+    (fleet) =>
+      miner && getDisplayState(miner, selectStatus(fleet, minerId), platform.clock.getTimeMs()),
+  );
+  const incidents = useStore(
+    alerts.stateStore,
+    useShallow(({ states }) => {
+      const alertState = states.get(minerId);
+      return {
+        highTempAlertedAt: alertState?.highTemp?.alertedAt ?? null,
+        lowHashrateAlertedAt: alertState?.lowHashrate?.alertedAt ?? null,
+        usualHashrateHs: alertState?.frozenAverageHs ?? null,
+      };
+    }),
   );
   if (!miner || !state || maxTempC === undefined) return null;
 
+  const alertContext = { maxTempC, ...incidents };
   const isStale = isNetworkDown || isReadingStale(status);
   return {
     miner,
@@ -56,7 +72,7 @@ export function useMinerView(minerId: string): MinerView | null {
     state,
     stateTone: isStale && state === 'online' ? 'secondary' : STATE_TONES[state],
     isStale,
-    problem: findMinerProblem(state, status, maxTempC),
-    maxTempC,
+    problem: findMinerProblem(state, status, alertContext),
+    alertContext,
   };
 }

@@ -15,6 +15,28 @@ async function scrollBy({ page }: ScenarioContext, distance: number, widthFracti
   await page.mouse.wheel(0, distance);
 }
 
+/** Adds a device whose readings need a key, without the key. */
+function addLockedMiner({ page, getDevice }: ScenarioContext) {
+  return page.evaluate(async (host) => {
+    const { miners } = await window.preview.loadServices();
+    await miners.addMiners([
+      {
+        name: 'Cellar KBox',
+        host,
+        port: 80,
+        type: 'json_asic',
+        driverId: null,
+        model: null,
+        hardwareId: null,
+        coin: 'BTC',
+        mode: 'solo',
+        capabilities: [],
+        estimatedPowerW: null,
+      },
+    ]);
+  }, getDevice('kbox').address);
+}
+
 export async function showEmptyFleet({ pressControl, capture }: ScenarioContext) {
   await pressControl('Not now');
   await capture('fleet-empty');
@@ -42,8 +64,8 @@ export async function showProblems(context: ScenarioContext) {
   getDevice('shelf-supra').faults.tempC = 84;
   getDevice('hall-heater').settings.isPaused = true;
   getDevice('shed-z15').faults.isPoolDown = true;
-  getDevice('garage-doge').secret = 'changed-password';
-  getDevice('garage-doge').reboot();
+  getDevice('attic-hammer').faults.hashrateFactor = 0.4;
+  await addLockedMiner(context);
   await runPolls(4, 60_000);
   await capture('fleet-problems');
   await scrollBy(context, 2000);

@@ -22,6 +22,12 @@ interface ViewProps {
   view: MinerView;
 }
 
+/** Lightens the box of the miner that the detail pane shows. */
+export function SelectionTint({ minerId }: { minerId: string }) {
+  const { selectedMinerId } = useFleetActions();
+  return minerId === selectedMinerId ? <View className="absolute inset-0 bg-divider" /> : null;
+}
+
 /** Opens the miner. Deleting is a long press and an accessibility action. */
 export function MinerButton({
   view,
@@ -52,21 +58,26 @@ export function MinerButton({
       onAccessibilityAction={() => requestDeletion(miner.id)}
       onPress={() => openMiner(miner.id)}
       onLongPress={() => requestDeletion(miner.id)}
-      className={`${className} ${isSelected ? 'bg-strong/10' : ''}`}
+      className={className}
     >
       {children}
     </Touchable>
   );
 }
 
-export function MinerName({ view, className = '' }: ViewProps & { className?: string }) {
+interface MinerNameProps extends ViewProps {
+  variant?: 'title' | 'stackTitle';
+  className?: string;
+}
+
+export function MinerName({ view, variant = 'title', className = '' }: MinerNameProps) {
   const isDimmed = view.stateTone === 'secondary';
   const healthyTone = isDimmed ? 'body' : 'strong';
   return (
     <View className={`flex-row items-center gap-2 ${className}`}>
       <StatusDot tone={view.stateTone} />
       <AppText
-        variant="title"
+        variant={variant}
         tone={view.stateTone === 'fault' ? 'faultText' : healthyTone}
         numberOfLines={2}
         className="shrink"

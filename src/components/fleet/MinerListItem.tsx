@@ -10,7 +10,14 @@ import { MinerSparkline } from '../history/MinerSparkline';
 import { formatCoreReadings, joinFigures } from '../miner/minerText';
 import { type Surface, SURFACE_CLASSES } from '../tones';
 import { useFleetActions } from './fleetActions';
-import { MinerButton, MinerName, MinerNextStep, MinerNotes, StateLabel } from './MinerItemParts';
+import {
+  MinerButton,
+  MinerName,
+  MinerNextStep,
+  MinerNotes,
+  SelectionTint,
+  StateLabel,
+} from './MinerItemParts';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface MinerListItemProps {
@@ -44,6 +51,7 @@ export const MinerListItem = memo(function MinerListItem({
         testID={`miner-item-${surface}`}
         className={`${edgeClasses} ${SURFACE_CLASSES[surface]}`}
       >
+        <SelectionTint minerId={minerId} />
         <MinerButton view={view} className="gap-1 px-3.5 py-3">
           <View className="flex-row items-center gap-2.5">
             <MinerName view={view} className="flex-1" />

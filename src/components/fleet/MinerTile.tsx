@@ -8,7 +8,14 @@ import { AppText } from '../AppText';
 import { BigNumber } from '../BigNumber';
 import { formatCoreReadings, getTempTone, getValueTone } from '../miner/minerText';
 import { SURFACE_CLASSES } from '../tones';
-import { MinerButton, MinerName, MinerNextStep, MinerNotes, StateLabel } from './MinerItemParts';
+import {
+  MinerButton,
+  MinerName,
+  MinerNextStep,
+  MinerNotes,
+  SelectionTint,
+  StateLabel,
+} from './MinerItemParts';
 
 export const MinerTile = memo(function MinerTile({ minerId }: { minerId: string }) {
   const { t } = useTranslation();
@@ -27,6 +34,7 @@ export const MinerTile = memo(function MinerTile({ minerId }: { minerId: string 
 
   return (
     <View className={`grow border ${SURFACE_CLASSES.neutral}`}>
+      <SelectionTint minerId={minerId} />
       <MinerButton view={view} className="grow gap-1.5 px-3.5 py-3">
         <View className="gap-0.5">
           <MinerName view={view} />

@@ -13,12 +13,15 @@ interface TotalsHeadlineProps {
   totals: FleetTotals;
   tone: Tone;
   accessory?: ReactNode;
+  /** For reading from across a room. */
+  isLarge?: boolean;
 }
 
 /** The leading algorithm's hashrate, with the other algorithms and the efficiency below it. */
-export function TotalsHeadline({ totals, tone, accessory }: TotalsHeadlineProps) {
+export function TotalsHeadline({ totals, tone, accessory, isLarge = false }: TotalsHeadlineProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const figureVariant = isLarge ? 'unit' : 'detail';
   const [leader, ...others] = totals.algorithms;
   const figures = others.map(({ coin, hashrateHs }) => ({
     label: ALGORITHM_NAMES[coin],
@@ -39,12 +42,16 @@ export function TotalsHeadline({ totals, tone, accessory }: TotalsHeadlineProps)
         </AppText>
         {accessory}
       </View>
-      <BigNumber {...formatter.splitRate(leader?.hashrateHs, leader?.coin ?? null)} tone={tone} />
+      <BigNumber
+        {...formatter.splitRate(leader?.hashrateHs, leader?.coin ?? null)}
+        size={isLarge ? 'giant' : 'hero'}
+        tone={tone}
+      />
       <View className="flex-row flex-wrap gap-x-5 gap-y-0.5">
         {figures.map(({ label, value }) => (
-          <AppText key={label} variant="detail">
+          <AppText key={label} variant={figureVariant}>
             {`${label} `}
-            <AppText variant="detail" tone={tone}>
+            <AppText variant={figureVariant} tone={tone}>
               {value}
             </AppText>
           </AppText>

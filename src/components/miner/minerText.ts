@@ -38,13 +38,15 @@ export function getTempTone(view: MinerView): Tone {
 
 export function describeProblem(
   { kind }: MinerProblem,
-  { miner, reading, maxTempC }: MinerView,
+  { miner, reading, alertContext }: MinerView,
   t: TFunction,
   formatter: Formatter,
 ): string {
   return t(`miner.problems.${kind}`, {
     host: miner.host,
     temp: formatter.formatTemp(reading?.tempC),
-    limit: formatter.formatTemp(maxTempC),
+    limit: formatter.formatTemp(alertContext.maxTempC),
+    hashrate: formatter.formatRate(reading?.hashrateHs, miner.coin),
+    usual: formatter.formatRate(alertContext.usualHashrateHs, miner.coin),
   });
 }

@@ -5,7 +5,7 @@ import type { MinerProblem } from '../../domain/minerCondition';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { MinerView } from '../../hooks/useMinerView';
-import { describeProblem, joinDetails } from './minerText';
+import { describeProblem, joinDetails, joinFigures } from './minerText';
 
 /** "84°C, above your 80°C limit · 2 h". It starts a timer, so only a miner with a problem uses it. */
 export function useProblemSentence(problem: MinerProblem, view: MinerView): string {
@@ -15,6 +15,8 @@ export function useProblemSentence(problem: MinerProblem, view: MinerView): stri
   const { sinceAt } = problem;
   return joinDetails([
     describeProblem(problem, view, t, formatter),
-    sinceAt !== null && nowMs - sinceAt >= MINUTE_MS && formatter.formatAge(sinceAt, nowMs),
+    sinceAt !== null &&
+      nowMs - sinceAt >= MINUTE_MS &&
+      joinFigures([formatter.formatAge(sinceAt, nowMs)]),
   ]);
 }

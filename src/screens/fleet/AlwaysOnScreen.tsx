@@ -21,10 +21,11 @@ import { useFleet, useNetworkProblem } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectFleetTotals } from '../../store/fleetStore';
 
-const ROW_HEIGHT = 36;
+const MIN_TABLET_SIDE = 700;
 /** The height that the clock, the totals and the margins take from the list. */
 const RESERVED_HEIGHT = { portrait: 440, landscape: 160 };
-const MIN_ROW_COUNT = 3;
+/** What the larger totals of a tablet add to that. */
+const LARGE_TOTALS_HEIGHT = 120;
 
 export function AlwaysOnScreen({ navigation }: ScreenProps<'AlwaysOn'>) {
   const { t } = useTranslation();
@@ -41,7 +42,10 @@ export function AlwaysOnScreen({ navigation }: ScreenProps<'AlwaysOn'>) {
 
   const { x, y } = calculateBurnInOffset(nowMs);
   const isLandscape = width > height;
-  const listHeight = height / fontScale - RESERVED_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
+  const isLarge = Math.min(width, height) / fontScale >= MIN_TABLET_SIDE;
+  const reservedHeight = isLandscape
+    ? RESERVED_HEIGHT.landscape
+    : RESERVED_HEIGHT.portrait + (isLarge ? LARGE_TOTALS_HEIGHT : 0);
   const columnClasses = isLandscape ? 'flex-1' : '';
 
   return (
@@ -65,15 +69,17 @@ export function AlwaysOnScreen({ navigation }: ScreenProps<'AlwaysOn'>) {
         >
           <View className={`gap-4 ${columnClasses}`}>
             <FleetNotices />
-            <TotalsHeadline totals={totals} tone={tone} />
+            <TotalsHeadline totals={totals} tone={tone} isLarge={isLarge} />
             <View className="border border-outline">
-              <MetricGrid metrics={metrics} columnCount={2} />
+              <MetricGrid
+                metrics={metrics}
+                columnCount={2}
+                valueVariant={isLarge ? 'figure' : 'value'}
+              />
             </View>
           </View>
           <View className={columnClasses}>
-            <GlanceList
-              maxRowCount={Math.max(MIN_ROW_COUNT, Math.floor(listHeight / ROW_HEIGHT))}
-            />
+            <GlanceList height={height / fontScale - reservedHeight} isLarge={isLarge} />
           </View>
         </View>
       </View>

@@ -17,6 +17,7 @@ export const miner = {
     pool_down: "Can't reach its pool",
     unauthorized: 'Needs a password or key',
     high_temp: '{{temp}}, above your {{limit}} limit',
+    low_hashrate: '{{hashrate}}, down from its usual {{usual}}',
     pool_changed: 'Its pool or worker changed',
   },
   advice: {
@@ -33,6 +34,7 @@ export const miner = {
     pool_down: 'Check your internet connection and the pool settings.',
     unauthorized: 'Enter it once to see the readings. It stays on this device.',
     high_temp: 'Check its fan and airflow, or choose a cooler work mode.',
+    low_hashrate: 'Heat, a weak power supply or a failing chip can cause this.',
   },
   metrics: {
     temp: 'Temp',
