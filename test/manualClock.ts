@@ -27,7 +27,7 @@ export class ManualClock implements Clock {
     return this.timers.size;
   }
 
-  getTimeMs = (): number => this.wallClockOffsetMs + this.elapsedMs;
+  getTimeMs = (): number => Math.floor(this.wallClockOffsetMs + this.elapsedMs);
 
   startTimer = (delayMs: number, callback: () => void) => {
     const timer = { dueAtMs: this.elapsedMs + delayMs, callback };
@@ -46,6 +46,13 @@ export class ManualClock implements Clock {
   async advanceTime(durationMs: number): Promise<void> {
     const endMs = this.elapsedMs + durationMs;
     do await this.waitForIdle();
+    while (this.fireNextTimers(endMs));
+    this.elapsedMs = endMs;
+  }
+
+  /** Like `advanceTime`, without waiting for the work that the timers start. */
+  fireDueTimers(durationMs: number): void {
+    const endMs = this.elapsedMs + durationMs;
     while (this.fireNextTimers(endMs));
     this.elapsedMs = endMs;
   }

@@ -7,12 +7,13 @@ import { seedHistory } from './seedHistory';
 
 const DEMO_KWH_RATE = 0.2;
 
-/** Adds the named demo devices that the fleet lacks, with history. */
+/** Adds every simulator with history, except the demo devices that are left for Scan to find. */
 export async function loadDemoFleet(services: Services): Promise<void> {
   const fleet = [...services.miners.store.getState().miners.values()];
   const simulators = await callBridge<SimulatorSummary[]>({ action: 'list' });
   const entries = simulators.flatMap(({ address, hostname, secret, faults }) => {
-    const name = DEMO_DEVICES.find((device) => device.hostname === hostname)?.name;
+    const demoDevice = DEMO_DEVICES.find((device) => device.hostname === hostname);
+    const name = demoDevice ? demoDevice.name : hostname;
     const isAdded = fleet.some(({ host }) => host === address);
     return name && !isAdded && !faults.isOffline
       ? [{ host: address, secret, fields: { name } }]

@@ -22,6 +22,8 @@ export interface DeviceReply {
   reading: MinerReading | null;
 }
 
+type PollOptions = Pick<ConnectionOptions, 'priority' | 'signal'>;
+
 /** What the gateway remembers about one miner between polls. */
 interface PollState {
   endpoint: string;
@@ -105,7 +107,7 @@ export function createMinerGateway({
   async function readWithDriver(
     miner: Miner,
     driver: MinerDriver,
-    signal: AbortSignal,
+    options: PollOptions,
   ): Promise<MinerReading | null> {
     const state = getPollState(miner);
     let offeredCredential: Credential | null = null;
@@ -117,12 +119,7 @@ export function createMinerGateway({
     }
     const readOnce = () =>
       driver.readMiner(
-        connectMiner(miner, driver, {
-          priority: 'poll',
-          session: state.session,
-          signal,
-          getCredential,
-        }),
+        connectMiner(miner, driver, { ...options, session: state.session, getCredential }),
       );
 
     try {
@@ -144,18 +141,18 @@ export function createMinerGateway({
     }
   }
 
-  async function detectAgain(miner: Miner, signal: AbortSignal): Promise<DeviceReply> {
+  async function detectAgain(miner: Miner, options: PollOptions): Promise<DeviceReply> {
     const defaultPort = findDriver(miner.driverId)?.defaultPort ?? DEFAULT_PORTS[miner.type];
     const port = miner.port === defaultPort ? undefined : miner.port;
-    const target = { host: miner.host, port, priority: 'poll' as const, signal };
+    const target = { ...options, host: miner.host, port };
     return inspectDevice(network, target, await detectDevice(network, target), null);
   }
 
-  async function readDevice(miner: Miner, signal: AbortSignal): Promise<DeviceReply> {
+  async function readDevice(miner: Miner, options: PollOptions): Promise<DeviceReply> {
     const driver = findDriver(miner.driverId);
-    if (!driver) return detectAgain(miner, signal);
+    if (!driver) return detectAgain(miner, options);
     try {
-      return { driver, port: miner.port, reading: await readWithDriver(miner, driver, signal) };
+      return { driver, port: miner.port, reading: await readWithDriver(miner, driver, options) };
     } catch (error) {
       // A firmware update can change the protocol, and a refusal can mean another kind of device.
       const state = getPollState(miner);
@@ -163,7 +160,7 @@ export function createMinerGateway({
       const isDue = Math.abs(now - (state.detectedAt ?? 0)) >= MIN_DETECTION_INTERVAL_MS;
       if (!isDue || !isMinerError(error, 'invalid_reply', 'unreachable')) throw error;
       state.detectedAt = now;
-      const reply = await detectAgain(miner, signal).catch(() => null);
+      const reply = await detectAgain(miner, options).catch(() => null);
       if (!reply || (reply.driver === driver && !reply.reading)) throw error;
       return reply;
     }
@@ -174,8 +171,8 @@ export function createMinerGateway({
     connectMiner,
 
     /** Throws `identity_mismatch` when another device answers at the miner's address. */
-    async pollDevice(miner: Miner, signal: AbortSignal): Promise<DeviceReply> {
-      const reply = await readDevice(miner, signal);
+    async pollDevice(miner: Miner, options: PollOptions): Promise<DeviceReply> {
+      const reply = await readDevice(miner, options);
       const { driver, reading } = reply;
       if (isSameDevice(miner, { type: driver.type, driverId: driver.id, reading })) return reply;
       getPollState(miner).session = {};

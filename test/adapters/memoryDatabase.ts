@@ -40,7 +40,25 @@ export class MemoryDatabase implements SqlDatabase {
     });
   }
 
-  /** The committed content. Exporting rolls back an open transaction and resets the pragmas. */
+  /** Fails every statement after the next `statementCount`, as if the process had ended there. */
+  killAfterStatements(statementCount: number): { hasHappened: boolean } {
+    const kill = { hasHappened: false };
+    const lastStatement = this.statementCount + statementCount;
+    this.beforeStatement = () => {
+      kill.hasHappened ||= this.statementCount >= lastStatement;
+      if (kill.hasHappened) throw new Error('The process was killed');
+    };
+    return kill;
+  }
+
+  /** Drops what was not committed, as the next open of the file after a kill does. */
+  recoverFromKill(): void {
+    this.beforeStatement = () => undefined;
+    // SAVEPOINT is valid inside and outside a transaction, so ROLLBACK always has one to end.
+    this.engine.exec('SAVEPOINT recovery; ROLLBACK');
+  }
+
+  /** Exporting reopens the connection, which resets the pragmas. */
   exportFile(): Uint8Array {
     const fileBytes = this.engine.export();
     this.engine.exec('PRAGMA foreign_keys = ON');

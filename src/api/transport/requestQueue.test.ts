@@ -39,6 +39,15 @@ it('runs no more than maxConcurrency requests', async () => {
   expect(queue.startedNames).toEqual(['a', 'b']);
 });
 
+it('keeps half of the slots free of retries', async () => {
+  const queue = createRecordedQueue(4);
+
+  for (const name of ['a', 'b', 'c']) await queue.addRequest(name, name, 'retry');
+  await queue.addRequest('poll', 'd');
+
+  expect(queue.startedNames).toEqual(['a', 'b', 'poll']);
+});
+
 it('starts a waiting poll before an earlier scan', async () => {
   const queue = createRecordedQueue(1);
   await queue.addRequest('running', 'a');

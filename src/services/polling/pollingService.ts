@@ -55,10 +55,11 @@ export function createPollingService(dependencies: Dependencies) {
   let currentPeriod: PollingPeriod | null = null;
 
   async function readAndRecord(polledMiner: Miner, period: PollingPeriod): Promise<void> {
+    const priority = publisher.getStatus(polledMiner.id).consecutiveFailures > 0 ? 'retry' : 'poll';
     let reply: DeviceReply | null = null;
     let result: PollResult | null;
     try {
-      reply = await gateway.pollDevice(polledMiner, period.controller.signal);
+      reply = await gateway.pollDevice(polledMiner, { priority, signal: period.controller.signal });
       result = reply.reading
         ? { kind: 'reading', reading: reply.reading }
         : { kind: 'unauthorized' };
@@ -104,11 +105,8 @@ export function createPollingService(dependencies: Dependencies) {
   }
 
   async function pollFleet(period: PollingPeriod): Promise<void> {
-    // Miners that failed last time go last, so that their timeouts hold no slot that others need.
-    const hasFailed = (miner: Miner) => publisher.getStatus(miner.id).consecutiveFailures > 0;
     const fleet = [...miners.store.getState().miners.values()];
-    const ordered = [...fleet.filter((miner) => !hasFailed(miner)), ...fleet.filter(hasFailed)];
-    await Promise.all(ordered.map((miner) => startPoll(miner, period)));
+    await Promise.all(fleet.map((miner) => startPoll(miner, period)));
   }
 
   async function pollAndCommit(period: PollingPeriod): Promise<PollBatch | null> {
