@@ -4,7 +4,7 @@ import { base64 } from '@scure/base';
 
 import type { Credential } from '../domain/miner';
 import type { HttpReply, HttpRequest, MinerConnection } from './driver';
-import { MinerError } from './minerError';
+import { isMinerError, MinerError } from './minerError';
 import { createSessionValue } from './session';
 
 interface Challenge {
@@ -13,6 +13,7 @@ interface Challenge {
 }
 
 const lastChallenge = createSessionValue<Challenge>();
+const refusedCredential = createSessionValue<Credential>();
 
 /** Throws `unauthorized` when no usable credential is stored. */
 export async function requireCredential(connection: MinerConnection): Promise<Credential> {
@@ -20,6 +21,29 @@ export async function requireCredential(connection: MinerConnection): Promise<Cr
   if (!credential)
     throw new MinerError('unauthorized', `No credential for host=${connection.host}`);
   return credential;
+}
+
+/**
+ * For the pause state of a miner that is not hashing, the only value for which a poll uses a
+ * credential that is otherwise needed for writes only. Null when none is stored or the read fails.
+ * A refused credential is not sent again in this session.
+ */
+export async function readWithStoredCredential<Value>(
+  connection: MinerConnection,
+  readValue: (connection: MinerConnection) => Promise<Value>,
+): Promise<Value | null> {
+  let credential: Credential | null = null;
+  try {
+    credential = await connection.getCredential();
+    const refused = refusedCredential.get(connection);
+    const isRefused =
+      refused?.secret === credential?.secret && refused?.username === credential?.username;
+    return credential && !isRefused ? await readValue(connection) : null;
+  } catch (error) {
+    if (!isMinerError(error) || error.kind === 'aborted') throw error;
+    if (credential && error.kind === 'unauthorized') refusedCredential.set(connection, credential);
+    return null;
+  }
 }
 
 function hashFields(...fields: string[]): string {

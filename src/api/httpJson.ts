@@ -1,5 +1,6 @@
 import type { HttpReply, HttpRequest, MinerConnection } from './driver';
 import { MinerError } from './minerError';
+import { isRecord } from './replyFields';
 
 /** Undefined when `text` is not JSON. */
 export function parseJson(text: string): unknown {
@@ -32,6 +33,20 @@ export async function requestJson(
   request: HttpRequest,
 ): Promise<unknown> {
   return parseJsonReply(connection, await connection.sendHttpRequest(request));
+}
+
+/** Null unless the reply is status 200 with a JSON object. */
+export function parseObjectReply(reply: HttpReply): Record<string, unknown> | null {
+  const json = reply.status === 200 ? parseJson(reply.body) : null;
+  return isRecord(json) ? json : null;
+}
+
+/** For fingerprints and optional values, where status 401 is a missing object and no error. */
+export async function probeJson(
+  connection: MinerConnection,
+  request: HttpRequest,
+): Promise<Record<string, unknown> | null> {
+  return parseObjectReply(await connection.sendHttpRequest(request));
 }
 
 export function withJsonBody(request: HttpRequest, body: unknown): HttpRequest {

@@ -6,6 +6,7 @@ import { z } from 'zod';
 const MAX_TEXT_LENGTH = 255;
 /** 127 and 127.875 are the open-circuit and short-circuit codes of the EMC2101 sensor. */
 const SENSOR_FAULT_TEMP_C = 127;
+const MIN_RSSI_DBM = -127;
 /** Larger values are overflow sentinels, such as 2^64 − 1. */
 const MAX_DIFFICULTY = 2 ** 63;
 /** Keeps every sum and unit conversion finite. No reported quantity comes near it. */
@@ -42,6 +43,11 @@ export function parsePercent(value: unknown): number | null {
 export function parseTemperatureC(value: unknown): number | null {
   const number = parsePositive(value);
   return number !== null && number < SENSOR_FAULT_TEMP_C ? number : null;
+}
+
+export function parseRssiDbm(value: unknown): number | null {
+  const number = parseNumber(value);
+  return number !== null && number < 0 && number > MIN_RSSI_DBM ? number : null;
 }
 
 export function parseText(value: unknown): string | null {
@@ -88,10 +94,13 @@ export const nonNegativeField = defineField(parseNonNegative);
 export const positiveField = defineField(parsePositive);
 export const percentField = defineField(parsePercent);
 export const temperatureField = defineField(parseTemperatureC);
+export const rssiField = defineField(parseRssiDbm);
 export const textField = defineField(parseText);
 export const flagField = defineField(parseFlag);
 export const shareDifficultyField = defineField(parseShareDifficulty);
 export const macAddressField = defineField(normalizeMacAddress);
+/** For text that must not be truncated: a token, or an error whose passwords are not yet masked. */
+export const rawField = defineField((value) => value);
 
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);

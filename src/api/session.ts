@@ -15,18 +15,34 @@ export function createSessionValue<Value>() {
   };
 }
 
-/** Wraps a read of slow-changing values so that it reaches the device once per `maxAgeMs`. */
+type DeviceRead<Value> = (connection: MinerConnection) => Promise<Value>;
+
+/**
+ * Wraps a read of slow-changing values so that it reaches the device once per `maxAgeMs`, and at
+ * once when `key` differs from that of the previous call.
+ */
 export function cacheSlowRead<Value>(
-  readValue: (connection: MinerConnection) => Promise<Value>,
+  readValue: DeviceRead<Value>,
   maxAgeMs = MINUTE_MS,
-): (connection: MinerConnection) => Promise<Value> {
-  const cache = createSessionValue<{ value: Value; readAt: number }>();
-  return async (connection) => {
+): (connection: MinerConnection, key?: unknown) => Promise<Value> {
+  const cache = createSessionValue<{ value: Value; readAt: number; key: unknown }>();
+  return async (connection, key) => {
     const now = connection.clock.getTimeMs();
     const entry = cache.get(connection);
-    if (entry && Math.abs(now - entry.readAt) < maxAgeMs) return entry.value;
+    if (entry && entry.key === key && Math.abs(now - entry.readAt) < maxAgeMs) return entry.value;
     const value = await readValue(connection);
-    cache.set(connection, { value, readAt: now });
+    cache.set(connection, { value, readAt: now, key });
     return value;
   };
+}
+
+/**
+ * For the pool and pause state, which decides between stuck, paused and pool down. It is read on
+ * every poll without a hashrate, on the first poll after that, and otherwise as by `cacheSlowRead`.
+ */
+export function cacheWhileHashing<Value>(
+  readValue: DeviceRead<Value>,
+): (connection: MinerConnection, hashrateHs: number | null, key?: string) => Promise<Value> {
+  const readCachedValue = cacheSlowRead(readValue);
+  return (connection, hashrateHs, key) => readCachedValue(connection, hashrateHs ? key : Symbol());
 }

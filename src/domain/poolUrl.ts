@@ -1,3 +1,5 @@
+import type { PoolAddress } from './minerSettings';
+
 export const STRATUM_SCHEME = 'stratum+tcp://';
 
 const POOL_URL_PATTERN = /^(?:([a-z][a-z0-9+]*):\/\/)?(?:[^@/]*@)?([^\s:/#@]+)(?::(\d{1,5}))?/i;
@@ -30,4 +32,32 @@ export function normalizePoolUrl(
   const port = parts.port ?? separatePort;
   const scheme = parts.scheme ? `${parts.scheme}://` : STRATUM_SCHEME;
   return `${scheme}${parts.host}${port ? `:${port}` : ''}`;
+}
+
+/** Null without a host, or when neither the text nor `separatePort` has a port. */
+export function parsePoolAddress(
+  hostOrUrl: string | null | undefined,
+  worker: string | null | undefined,
+  separatePort: number | null = null,
+): PoolAddress | null {
+  const parts = splitPoolUrl(hostOrUrl ?? '');
+  const port = parts?.port ?? separatePort;
+  return parts && port ? { host: parts.host, port, worker: worker ?? '' } : null;
+}
+
+export function hasSameEndpoint(
+  pool: PoolAddress,
+  other: Pick<PoolUrlParts, 'host' | 'port'> | null,
+): boolean {
+  return other?.port === pool.port && other.host.toLowerCase() === pool.host.toLowerCase();
+}
+
+/**
+ * The URL to write for `pool`. An unchanged host and port keep `storedUrl`, whose scheme, path and
+ * fragment can select TLS, a Stratum V2 key or `#xnsub`.
+ */
+export function resolvePoolUrl(pool: PoolAddress, storedUrl: string | null | undefined): string {
+  return storedUrl && hasSameEndpoint(pool, splitPoolUrl(storedUrl))
+    ? storedUrl
+    : formatPoolUrl(pool);
 }

@@ -1,5 +1,5 @@
 import { createBitaxeProfile } from '../../../dev/simulators/profiles/axeos/bitaxe';
-import { connectAxeos } from '../../../test/axeosHarness';
+import { connectControl } from '../../../test/controlHarness';
 
 const READ_PROTECTED_PROFILE = createBitaxeProfile({
   id: 'read-protected',
@@ -9,14 +9,14 @@ const READ_PROTECTED_PROFILE = createBitaxeProfile({
 });
 
 it('recognises a read-protected Bitaxe without sending the password', async () => {
-  const { driver, connection, miner } = connectAxeos(READ_PROTECTED_PROFILE);
+  const { driver, connection, miner } = connectControl(READ_PROTECTED_PROFILE);
 
   expect(await driver.matchFingerprint(connection)).toEqual({ model: null });
   expect(miner.requests.map(({ headers }) => headers.authorization)).toEqual([undefined]);
 });
 
 it('polls with one request once the challenge is known', async () => {
-  const { readMiner, miner } = connectAxeos(READ_PROTECTED_PROFILE);
+  const { readMiner, miner } = connectControl(READ_PROTECTED_PROFILE);
   await readMiner();
   miner.requests.length = 0;
 
@@ -29,13 +29,13 @@ it.each([
   ['wrong', { username: null, secret: 'other' }],
 ])('fails a poll as unauthorized when the password is %s', async (_, credential) => {
   const getCredential = () => Promise.resolve(credential);
-  const { readMiner } = connectAxeos(READ_PROTECTED_PROFILE, {}, { getCredential });
+  const { readMiner } = connectControl(READ_PROTECTED_PROFILE, {}, { getCredential });
 
   await expect(readMiner()).rejects.toMatchObject({ kind: 'unauthorized' });
 });
 
 it('reboots a write-protected Bitaxe once, with the password', async () => {
-  const { reboot, miner } = connectAxeos('bitaxe-2.16', { secret: 'hunter2' });
+  const { reboot, miner } = connectControl('bitaxe-2.16', { secret: 'hunter2' });
 
   await reboot();
 
@@ -45,7 +45,7 @@ it('reboots a write-protected Bitaxe once, with the password', async () => {
 
 it('fails a write as unauthorized without the password', async () => {
   const getCredential = () => Promise.resolve(null);
-  const { writeSettings, miner } = connectAxeos('bitaxe-2.16', {}, { getCredential });
+  const { writeSettings, miner } = connectControl('bitaxe-2.16', {}, { getCredential });
 
   await expect(writeSettings({ freqMHz: 490 })).rejects.toMatchObject({ kind: 'unauthorized' });
   expect(miner.settings.freqMHz).toBe(525);

@@ -1,10 +1,11 @@
 import {
-  connectAxeos,
-  listWrites,
+  connectControl,
   NEW_POOL,
   NEW_POOL_KEYS,
-  overrideInfo,
-} from '../../../test/axeosHarness';
+  POOL_WITHOUT_PASSWORD,
+} from '../../../test/controlHarness';
+import { overrideInfo } from '../../../test/profileOverrides';
+import { listWrites } from '../../../test/requestLog';
 import { ACCEPTED, NEEDS_RESTART } from '../writeResults';
 
 const PATCH = 'PATCH /api/system';
@@ -22,14 +23,14 @@ const TLS_PROFILE = overrideInfo('bitaxe', { primaryPoolIndex: 3, pools: [TLS_EN
 
 describe('control state', () => {
   it("takes the ranges from the device's options", async () => {
-    const state = await connectAxeos('bitaxe').readState();
+    const state = await connectControl('bitaxe').readControlState();
 
     expect(state.frequencyRange).toMatchObject({ min: 400, max: 625 });
     expect(state.voltageRange).toMatchObject({ min: 1000, max: 1250 });
   });
 
   it('takes the ranges from the model when the route redirects', async () => {
-    const state = await connectAxeos('bitaxe-2.4').readState();
+    const state = await connectControl('bitaxe-2.4').readControlState();
 
     expect(state.frequencyRange).toMatchObject({ min: 400, max: 575 });
     expect(state.voltageRange).toMatchObject({ min: 1100, max: 1300 });
@@ -38,7 +39,7 @@ describe('control state', () => {
   it('shows the configured settings, also outside the range', async () => {
     const settings = { freqMHz: 850, isFanAuto: false, fanPct: 57, activePoolIndex: 1 };
 
-    expect((await connectAxeos('bitaxe', { settings }).readState()).settings).toEqual({
+    expect((await connectControl('bitaxe', { settings }).readControlState()).settings).toEqual({
       pool: { host: 'pool.example', port: 3333, worker: 'bc1qexample.miner-41' },
       workMode: null,
       freqMHz: 850,
@@ -53,14 +54,14 @@ describe('pool', () => {
     ['bitaxe-2.4', NEW_POOL_KEYS],
     ['bitaxe-2.12', { ...NEW_POOL_KEYS, useFallbackStratum: 0 }],
   ])('writes the flat keys on %s', async (profileId, expectedBody) => {
-    const { writeSettings, miner } = connectAxeos(profileId);
+    const { writeSettings, miner } = connectControl(profileId);
 
-    expect(await writeSettings({ pool: NEW_POOL })).toEqual({ pool: NEEDS_RESTART });
+    expect(await writeSettings({ pool: POOL_WITHOUT_PASSWORD })).toEqual({ pool: NEEDS_RESTART });
     expect(listWrites(miner)).toEqual([[PATCH, expectedBody]]);
   });
 
   it('edits a copy of the primary entry of pools[], and turns TLS and V2 off', async () => {
-    const { writeSettings, miner } = connectAxeos(TLS_PROFILE);
+    const { writeSettings, miner } = connectControl(TLS_PROFILE);
 
     await writeSettings({ pool: { ...NEW_POOL, password: 'd=512' } });
 
@@ -70,21 +71,21 @@ describe('pool', () => {
   });
 
   it('keeps TLS and V2 when only the worker changes', async () => {
-    const { writeSettings, miner } = connectAxeos(TLS_PROFILE);
+    const { writeSettings, miner } = connectControl(TLS_PROFILE);
 
-    await writeSettings({ pool: { ...NEW_POOL, host: 'pool.example', port: 3333 } });
+    await writeSettings({ pool: { ...POOL_WITHOUT_PASSWORD, host: 'pool.example', port: 3333 } });
 
-    const expectedEntry = { ...TLS_ENTRY, stratumUser: NEW_POOL.worker };
+    const expectedEntry = { ...TLS_ENTRY, stratumUser: POOL_WITHOUT_PASSWORD.worker };
     expect(listWrites(miner)).toEqual([[PATCH, { pools: [expectedEntry], useFallbackStratum: 0 }]]);
   });
 
   it.each(['bitaxe-2.4', 'bitaxe', 'bitaxe-2.16'])(
     'keeps the stored password and the fallback pool on %s',
     async (profileId) => {
-      const { writeSettings, miner } = connectAxeos(profileId);
+      const { writeSettings, miner } = connectControl(profileId);
       const fallbackPool = { ...miner.settings.pools[1] };
 
-      await writeSettings({ pool: NEW_POOL });
+      await writeSettings({ pool: POOL_WITHOUT_PASSWORD });
 
       expect(miner.settings.pools).toEqual([
         { url: 'stratum+tcp://solo.example:4444', worker: 'bc1qnew.rig', password: 'pool-secret' },
@@ -94,16 +95,18 @@ describe('pool', () => {
   );
 
   it('needs no restart on 2.16', async () => {
-    const results = await connectAxeos('bitaxe-2.16').writeSettings({ pool: NEW_POOL });
+    const results = await connectControl('bitaxe-2.16').writeSettings({
+      pool: POOL_WITHOUT_PASSWORD,
+    });
 
     expect(results).toEqual({ pool: ACCEPTED });
   });
 
   it('sends nothing when pools[] names no primary entry', async () => {
     const profile = overrideInfo('bitaxe', { primaryPoolIndex: undefined });
-    const { writeSettings, miner } = connectAxeos(profile);
+    const { writeSettings, miner } = connectControl(profile);
 
-    expect(await writeSettings({ pool: NEW_POOL })).toMatchObject({
+    expect(await writeSettings({ pool: POOL_WITHOUT_PASSWORD })).toMatchObject({
       pool: { outcome: 'rejected' },
     });
     expect(listWrites(miner)).toEqual([]);
@@ -122,7 +125,7 @@ describe('tuning and fan', () => {
     [{ fan: { mode: 'auto' } }, { autofanspeed: 1 }],
     [{ fan: { mode: 'manual', speedPct: 80 } }, { autofanspeed: 0, manualFanSpeed: 80 }],
   ] as const)('writes only the keys of %j', async (change, expectedBody) => {
-    const { writeSettings, miner } = connectAxeos('bitaxe');
+    const { writeSettings, miner } = connectControl('bitaxe');
 
     await writeSettings(change);
 
@@ -130,16 +133,16 @@ describe('tuning and fan', () => {
   });
 
   it('reports the written preset in the control state and in a poll', async () => {
-    const { writeSettings, readState, readMiner } = connectAxeos('bitaxe');
+    const { writeSettings, readControlState, readMiner } = connectControl('bitaxe');
 
     await writeSettings({ workMode: 'Eco' });
 
-    expect((await readState()).settings.workMode).toBe('Eco');
+    expect((await readControlState()).settings.workMode).toBe('Eco');
     expect((await readMiner()).workMode).toBe('Eco');
   });
 
   it('writes the fan duty to fanspeed before 2.11', async () => {
-    const { writeSettings, miner } = connectAxeos('bitaxe-2.4');
+    const { writeSettings, miner } = connectControl('bitaxe-2.4');
 
     await writeSettings({ fan: { mode: 'manual', speedPct: 80 } });
 
@@ -150,7 +153,10 @@ describe('tuning and fan', () => {
     ['bitaxe-2.4', NEEDS_RESTART],
     ['bitaxe-2.12', ACCEPTED],
   ])('reports when the frequency takes effect on %s', async (profileId, expectedResult) => {
-    const results = await connectAxeos(profileId).writeSettings({ freqMHz: 450, voltageMv: 1150 });
+    const results = await connectControl(profileId).writeSettings({
+      freqMHz: 450,
+      voltageMv: 1150,
+    });
 
     expect(results).toEqual({ freqMHz: expectedResult, voltageMv: ACCEPTED });
   });
@@ -159,7 +165,9 @@ describe('tuning and fan', () => {
     [{ workMode: 'Default' }, { frequency: 490, coreVoltage: 1166, overheat_mode: 0 }],
     [{ freqMHz: 490 }, { frequency: 490 }],
   ])('releases the overheat latch only with both values: %j', async (change, expectedBody) => {
-    const { writeSettings, miner } = connectAxeos(overrideInfo('bitaxe-2.4', { overheat_mode: 1 }));
+    const { writeSettings, miner } = connectControl(
+      overrideInfo('bitaxe-2.4', { overheat_mode: 1 }),
+    );
 
     await writeSettings(change);
 
@@ -169,7 +177,7 @@ describe('tuning and fan', () => {
 
 describe('actions', () => {
   it('reboots with one request', async () => {
-    const { reboot, miner } = connectAxeos('bitaxe');
+    const { reboot, miner } = connectControl('bitaxe');
 
     await reboot();
 
@@ -177,14 +185,14 @@ describe('actions', () => {
   });
 
   it('identifies with a signal that ends by itself', async () => {
-    const { identify, miner } = connectAxeos('bitaxe');
+    const { identify, miner } = connectControl('bitaxe');
 
     expect(await identify()).toBeNull();
     expect(listWrites(miner)).toEqual([['POST /api/system/identify']]);
   });
 
   it('pauses and resumes', async () => {
-    const { setPaused, miner } = connectAxeos('bitaxe');
+    const { setPaused, miner } = connectControl('bitaxe');
 
     await setPaused(true);
     await setPaused(false);
@@ -193,6 +201,8 @@ describe('actions', () => {
   });
 
   it('treats the redirect of an unknown route as a refusal', async () => {
-    await expect(connectAxeos('bitaxe-2.4').identify()).rejects.toMatchObject({ kind: 'rejected' });
+    await expect(connectControl('bitaxe-2.4').identify()).rejects.toMatchObject({
+      kind: 'rejected',
+    });
   });
 });

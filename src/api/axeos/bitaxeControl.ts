@@ -1,7 +1,9 @@
 import type { ControlState, PoolChange, SettingsChange } from '../../domain/minerSettings';
+import { hasSameEndpoint } from '../../domain/poolUrl';
 import type { DriverControl, HttpRequest, MinerConnection, WriteResults } from '../driver';
+import { parseObjectReply } from '../httpJson';
 import { isRecord } from '../replyFields';
-import { assignResult, createRejection, NEEDS_RESTART } from '../writeResults';
+import { assignResult, createRejection, NEEDS_RESTART, requireSuccess } from '../writeResults';
 import { readBitaxeInfo, sendBitaxeRequest } from './bitaxeAuth';
 import { bitaxeInfoSchema, hasRelease, listBaseCapabilities } from './bitaxeInfo';
 import {
@@ -11,18 +13,11 @@ import {
   buildPoolKeys,
   buildTuningKeys,
   createPatchRequest,
-  isSameEndpoint,
 } from './flatSettings';
 import { findBitaxeOptions } from './modelTables';
-import { parseObjectReply, type JsonObject } from './systemInfo';
-import { ASIC_REQUEST, buildControlState, parseTuningOptions, resolveTuning } from './tuning';
-import {
-  createPauseRequest,
-  MASKED_PASSWORD,
-  requireSuccess,
-  RESTART_REQUEST,
-  writeFields,
-} from './writes';
+import type { JsonObject } from './systemInfo';
+import { ASIC_REQUEST, buildTunableState, parseTuningOptions, resolveTuning } from './tuning';
+import { createPauseRequest, MASKED_PASSWORD, RESTART_REQUEST, writeFields } from './writes';
 
 const AUTO_FAN_MODE = 1;
 const PLAIN_TRANSPORT_KEYS = { stratumTLS: 0, stratumProtocol: 'SV1' };
@@ -44,7 +39,7 @@ function buildPoolBody(
   if (typeof id !== 'number') return null;
   const storedEntry = infoJson.pools.filter(isRecord).find((entry) => entry.id === id);
   const poolKeys = buildPoolKeys({ ...pool, password: pool.password ?? MASKED_PASSWORD });
-  const transportKeys = isSameEndpoint(pool, state) ? {} : PLAIN_TRANSPORT_KEYS;
+  const transportKeys = hasSameEndpoint(pool, state.settings.pool) ? {} : PLAIN_TRANSPORT_KEYS;
   return { pools: [{ ...storedEntry, id, ...poolKeys, ...transportKeys }], ...selectionKeys };
 }
 
@@ -78,7 +73,7 @@ export const bitaxeControl: DriverControl = {
     const info = bitaxeInfoSchema.parse(infoJson);
     const asicJson = parseObjectReply(await sendBitaxeRequest(connection, ASIC_REQUEST));
     const options = parseTuningOptions(asicJson, findBitaxeOptions(info));
-    return buildControlState(listBaseCapabilities(infoJson), buildFlatSettings(info), options);
+    return buildTunableState(listBaseCapabilities(infoJson), buildFlatSettings(info), options);
   },
 
   async writeSettings(connection, change, state) {

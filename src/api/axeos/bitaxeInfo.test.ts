@@ -1,13 +1,14 @@
-import { connectAxeos, overrideInfo } from '../../../test/axeosHarness';
+import { connectControl } from '../../../test/controlHarness';
+import { overrideInfo } from '../../../test/profileOverrides';
 
 const STOPPED_KEYS = { hashRate: 0, expectedHashrate: 0 };
 
 function readWithKeys(keys: object, profileId = 'bitaxe') {
-  return connectAxeos(overrideInfo(profileId, keys)).readMiner();
+  return connectControl(overrideInfo(profileId, keys)).readMiner();
 }
 
 it('reads the identity, tuning and health of a Gamma', async () => {
-  const { readMiner, miner } = connectAxeos('bitaxe');
+  const { readMiner, miner } = connectControl('bitaxe');
 
   expect(await readMiner()).toMatchObject({
     hardwareId: miner.macAddress,
@@ -31,7 +32,7 @@ it('reads the identity, tuning and health of a Gamma', async () => {
 });
 
 it('reads a rounded best share with its resolution', async () => {
-  const { readMiner, miner } = connectAxeos('bitaxe-2.4');
+  const { readMiner, miner } = connectControl('bitaxe-2.4');
   miner.bestShare = 4_293_000_000;
 
   expect(await readMiner()).toMatchObject({ bestShare: 4.29e9, bestShareResolution: 1e7 });
@@ -59,7 +60,7 @@ it('omits the stored fan duty that early firmware reports in automatic mode', as
 });
 
 it('reports the fallback pool while it is in use', async () => {
-  const { readMiner } = connectAxeos('bitaxe', { settings: { activePoolIndex: 1 } });
+  const { readMiner } = connectControl('bitaxe', { settings: { activePoolIndex: 1 } });
 
   expect(await readMiner()).toMatchObject({
     poolUrl: 'stratum+tcp://backup.example:3333',
@@ -72,7 +73,7 @@ it.each([
   ['bitaxe-2.12', 1],
   ['bitaxe', 2],
 ])('reports two blocks on %s as blockCount=%s', async (profileId, expectedCount) => {
-  const { readMiner, miner } = connectAxeos(profileId);
+  const { readMiner, miner } = connectControl(profileId);
   miner.findBlock();
   miner.findBlock();
 
@@ -86,19 +87,19 @@ it('treats a height and difficulty of 0 as unknown', async () => {
 });
 
 it('does not mistake a pause for a pool outage', async () => {
-  const { readMiner } = connectAxeos('bitaxe', { settings: { isPaused: true } });
+  const { readMiner } = connectControl('bitaxe', { settings: { isPaused: true } });
 
   expect(await readMiner()).toMatchObject({ isPaused: true, isPoolConnected: null, tempC: null });
 });
 
 it('detects a pool outage although poolConnectionInfo is stale', async () => {
-  const { readMiner } = connectAxeos('bitaxe', { faults: { isPoolDown: true } });
+  const { readMiner } = connectControl('bitaxe', { faults: { isPoolDown: true } });
 
   expect(await readMiner()).toMatchObject({ hashrateHs: 0, isPoolConnected: false, fault: null });
 });
 
 it('does not mistake a stall for a pool outage', async () => {
-  const { readMiner } = connectAxeos('bitaxe', { faults: { isStuck: true } });
+  const { readMiner } = connectControl('bitaxe', { faults: { isStuck: true } });
 
   expect(await readMiner()).toMatchObject({ hashrateHs: 0, isPoolConnected: true });
 });

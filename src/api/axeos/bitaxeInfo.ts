@@ -11,9 +11,10 @@ import {
   positiveField,
   textField,
 } from '../replyFields';
+import { HS_PER_GHS } from '../units';
 import { buildFlatReading, calculateExpectedHashrateHs, flatInfoSchema } from './flatInfo';
 import { findBitaxeBoard, findBitaxeOptions } from './modelTables';
-import { HS_PER_GHS, type JsonObject } from './systemInfo';
+import type { JsonObject } from './systemInfo';
 import { buildPresets, findPresetId, TUNING_CAPABILITIES } from './tuning';
 
 export const bitaxeInfoSchema = flatInfoSchema.extend({

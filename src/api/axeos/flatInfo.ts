@@ -4,23 +4,17 @@ import { normalizePoolUrl } from '../../domain/poolUrl';
 import { EMPTY_READING, type MinerReading } from '../../domain/reading';
 import { findMaximum, scaleKnown } from '../../utils/numbers';
 import {
-  defineField,
   flagField,
   macAddressField,
   nonNegativeField,
-  parseNumber,
   percentField,
   positiveField,
+  rssiField,
   shareDifficultyField,
   temperatureField,
   textField,
 } from '../replyFields';
-import { HS_PER_GHS } from './systemInfo';
-
-export const rssiField = defineField((value) => {
-  const rssiDbm = parseNumber(value);
-  return rssiDbm !== null && rssiDbm < 0 && rssiDbm > -127 ? rssiDbm : null;
-});
+import { HS_PER_GHS } from '../units';
 
 /** The keys of `/api/system/info` that Bitaxe shares with its forks. */
 export const flatInfoSchema = z.object({

@@ -2,13 +2,14 @@ import type { Capability } from '../../domain/miner';
 import type { WorkModeOption } from '../../domain/minerSettings';
 import type { MinerReading } from '../../domain/reading';
 import { scaleKnown } from '../../utils/numbers';
+import { createControlState } from '../controlState';
 import type { DriverControl, MinerDriver } from '../driver';
 import { flagField, nonNegativeField, textField } from '../replyFields';
-import { NEEDS_RESTART } from '../writeResults';
+import { NEEDS_RESTART, SHOWN_AFTER_RESTART } from '../writeResults';
 import { buildFlatReading, flatInfoSchema } from './flatInfo';
 import { buildFlatPoolBody, buildFlatSettings, createPatchRequest } from './flatSettings';
 import { AXEOS_DRIVER_DEFAULTS, createInfoReaders, readInfo, type JsonObject } from './systemInfo';
-import { RESTART_REQUEST, sendAction, SHOWN_AFTER_RESTART, writeFields } from './writes';
+import { RESTART_REQUEST, sendAction, writeFields } from './writes';
 
 /** The index is the `boot_mode`. Mode 2, custom tuning, is not offered. */
 const WORK_MODES: WorkModeOption[] = [
@@ -43,15 +44,8 @@ const hammerControl: DriverControl = {
   async readControlState(connection) {
     const infoJson = await readInfo(connection, 'hammer_legacy');
     const { capabilities, workMode, voltageMv } = buildHammerReading(infoJson);
-    return {
-      capabilities,
-      settings: { ...buildFlatSettings(flatInfoSchema.parse(infoJson)), workMode, voltageMv },
-      workModes: capabilities.includes('workMode') ? WORK_MODES : [],
-      frequencyRange: null,
-      voltageRange: null,
-      fanRange: null,
-      needsOneTimeCode: false,
-    };
+    const settings = { ...buildFlatSettings(flatInfoSchema.parse(infoJson)), workMode, voltageMv };
+    return createControlState(capabilities, settings, { workModes: WORK_MODES });
   },
 
   async writeSettings(connection, change, state) {

@@ -1,12 +1,12 @@
+import { replyWithJson } from '../../../dev/simulators/simulatorProfile';
+import { connectControl } from '../../../test/controlHarness';
+import { START_TIME_MS } from '../../../test/manualClock';
+import { overrideInfo, overrideReply } from '../../../test/profileOverrides';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
 import fc from 'fast-check';
 
-import { replyWithJson } from '../../../dev/simulators/simulatorProfile';
-import { connectAxeos, overrideInfo, overrideReply } from '../../../test/axeosHarness';
-import { START_TIME_MS } from '../../../test/manualClock';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
-
 function connectWithStatistics(statistics: unknown) {
-  return connectAxeos(
+  return connectControl(
     overrideReply('bitaxe', '/api/system/statistics', () => replyWithJson(statistics)),
   );
 }
@@ -19,7 +19,7 @@ describe.each([
   it('covers the period from sinceAt, oldest first', async () => {
     const sinceAt = START_TIME_MS - 3 * HOUR_MS;
 
-    const samples = await connectAxeos(profileId).readHistory(sinceAt);
+    const samples = await connectControl(profileId).readHistory(sinceAt);
 
     const times = [sinceAt - 1, ...samples.map(({ sampledAt }) => sampledAt), START_TIME_MS + 1];
     const gapsMs = times.slice(1).map((time, index) => time - (times[index] ?? 0));
@@ -28,13 +28,13 @@ describe.each([
   });
 
   it('converts the units', async () => {
-    const [sample] = await connectAxeos(profileId).readHistory(START_TIME_MS - HOUR_MS);
+    const [sample] = await connectControl(profileId).readHistory(START_TIME_MS - HOUR_MS);
 
     expect(sample).toMatchObject(expectedValues);
   });
 
   it(`reads a week's gap with ${expectedRequestCount} GET requests`, async () => {
-    const { readHistory, miner } = connectAxeos(profileId);
+    const { readHistory, miner } = connectControl(profileId);
 
     await readHistory(START_TIME_MS - 7 * DAY_MS);
 
@@ -47,12 +47,12 @@ describe.each([
 it.each(['bitaxe-2.4', 'bitaxe-2.12', 'nmaxe-2'])(
   'is empty on %s, which has no log',
   async (id) => {
-    expect(await connectAxeos(id).readHistory(0)).toEqual([]);
+    expect(await connectControl(id).readHistory(0)).toEqual([]);
   },
 );
 
 it('stops reading a Nerd at its last boot', async () => {
-  const { readHistory, miner } = connectAxeos('nerd');
+  const { readHistory, miner } = connectControl('nerd');
   miner.bootedAt = START_TIME_MS - HOUR_MS;
 
   expect(await readHistory(START_TIME_MS - DAY_MS)).toHaveLength(61);
@@ -62,7 +62,7 @@ it('stops reading a Nerd at its last boot', async () => {
 it("ignores a Nerd's older history format", async () => {
   const profile = overrideInfo('nerd', { history: { timestamps: [0], hashrate_10m: [100] } });
 
-  expect(await connectAxeos(profile).readHistory(START_TIME_MS - HOUR_MS)).toEqual([]);
+  expect(await connectControl(profile).readHistory(START_TIME_MS - HOUR_MS)).toEqual([]);
 });
 
 it('finds the columns of Bitaxe 2.9 by label', async () => {

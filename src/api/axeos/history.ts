@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import type { Sample } from '../../domain/reading';
 import { findMaximum, scaleKnown } from '../../utils/numbers';
 import type { HttpRequest, MinerConnection } from '../driver';
+import { parseObjectReply } from '../httpJson';
 import {
   flagField,
   listField,
@@ -15,8 +16,9 @@ import {
   positiveField,
   textField,
 } from '../replyFields';
+import { HS_PER_GHS } from '../units';
 import { sendBitaxeRequest } from './bitaxeAuth';
-import { HS_PER_GHS, INFO_REQUEST, parseObjectReply, type JsonObject } from './systemInfo';
+import { INFO_REQUEST, type JsonObject } from './systemInfo';
 
 /** A reply holds up to about 250 kB, which an ESP32 sends slowly. */
 const HISTORY_TIMEOUT_MS = 10 * SECOND_MS;

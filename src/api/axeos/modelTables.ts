@@ -29,7 +29,7 @@ const GAMMA_DUO = defineOptions([350, 375, 380, 400, 410], 400, BM1370_VOLTAGES,
 const GAMMA_HEX = defineOptions([...BM1370_FREQUENCIES, 690], 690, BM1370_VOLTAGES, 1200);
 const NAJA_DUO = defineOptions([327, 350, 375, 380, 400, 410], 327, BM1370_VOLTAGES, 1000);
 
-export interface BitaxeBoard {
+interface BitaxeBoard {
   model: string;
   asicModel: string;
   asicCount: number;

@@ -1,14 +1,9 @@
 import { createNerdProfile } from '../../../dev/simulators/profiles/axeos/nerd';
 import { NERD_ONE_TIME_CODE } from '../../../dev/simulators/profiles/axeos/nerdOtp';
 import { replyWithJson } from '../../../dev/simulators/simulatorProfile';
-import {
-  connectAxeos,
-  listWrites,
-  NEW_POOL,
-  NEW_POOL_KEYS,
-  overrideInfo,
-  overrideReply,
-} from '../../../test/axeosHarness';
+import { connectControl, NEW_POOL_KEYS, POOL_WITHOUT_PASSWORD } from '../../../test/controlHarness';
+import { overrideInfo, overrideReply } from '../../../test/profileOverrides';
+import { listWrites } from '../../../test/requestLog';
 import { ACCEPTED, NEEDS_RESTART } from '../writeResults';
 
 const PATCH = 'PATCH /api/system';
@@ -27,24 +22,24 @@ describe('reading', () => {
     [{ stratum: undefined, isUsingFallbackStratum: true }, { isOnFallbackPool: true }],
     [{ defaultFrequency: 700 }, { workMode: null }],
   ])('reads %j as %j', async (keys, expected) => {
-    expect(await connectAxeos(overrideInfo('nerd', keys)).readMiner()).toMatchObject(expected);
+    expect(await connectControl(overrideInfo('nerd', keys)).readMiner()).toMatchObject(expected);
   });
 
   it('reports the fallback pool while it is in use', async () => {
-    const reading = await connectAxeos('nerd', { settings: { activePoolIndex: 1 } }).readMiner();
+    const reading = await connectControl('nerd', { settings: { activePoolIndex: 1 } }).readMiner();
 
     expect(reading.poolUrl).toBe('stratum+tcp://backup.example:3333');
   });
 
   it('reports a pool outage with one request on 1.0', async () => {
-    const { readMiner, miner } = connectAxeos('nerd', { faults: { isPoolDown: true } });
+    const { readMiner, miner } = connectControl('nerd', { faults: { isPoolDown: true } });
 
     expect((await readMiner()).isPoolConnected).toBe(false);
     expect(miner.requests).toHaveLength(1);
   });
 
   it('reads the pause of 2.x from the dashboard route', async () => {
-    const { setPaused, readMiner, miner } = connectAxeos('nerd-2');
+    const { setPaused, readMiner, miner } = connectControl('nerd-2');
 
     await setPaused(true);
 
@@ -60,7 +55,7 @@ describe('reading', () => {
       replyWithJson({ system: { boardError } }),
     );
 
-    const reading = await connectAxeos(profile, { faults: { isStuck: true } }).readMiner();
+    const reading = await connectControl(profile, { faults: { isStuck: true } }).readMiner();
 
     expect(reading.fault).toBe(expectedFault);
   });
@@ -68,7 +63,7 @@ describe('reading', () => {
 
 describe('writes', () => {
   it.each([
-    [{ pool: NEW_POOL }, { ...NEW_POOL_KEYS, stratumTLS: false, stratumProtocol: 0 }],
+    [{ pool: POOL_WITHOUT_PASSWORD }, { ...NEW_POOL_KEYS, stratumTLS: false, stratumProtocol: 0 }],
     [{ workMode: 'Eco' }, { frequency: 500, coreVoltage: 1140 }],
     [
       { freqMHz: 575, voltageMv: 1130 },
@@ -77,7 +72,7 @@ describe('writes', () => {
     [{ fan: { mode: 'auto' } }, { autofanspeed: 2 }],
     [{ fan: { mode: 'manual', speedPct: 70 } }, { autofanspeed: 0, manualFanSpeed: 70 }],
   ] as const)('writes %j', async (change, expectedBody) => {
-    const { writeSettings, miner } = connectAxeos('nerd');
+    const { writeSettings, miner } = connectControl('nerd');
 
     await writeSettings(change);
 
@@ -88,43 +83,43 @@ describe('writes', () => {
     [{}, ACCEPTED],
     [{ stratum: undefined }, NEEDS_RESTART],
   ])('reports when a pool change takes effect', async (keys, expectedResult) => {
-    const { writeSettings } = connectAxeos(overrideInfo('nerd', keys));
+    const { writeSettings } = connectControl(overrideInfo('nerd', keys));
 
-    expect(await writeSettings({ pool: NEW_POOL })).toEqual({ pool: expectedResult });
+    expect(await writeSettings({ pool: POOL_WITHOUT_PASSWORD })).toEqual({ pool: expectedResult });
   });
 });
 
 describe('one-time code', () => {
   it('is announced in the control state', async () => {
-    expect((await connectAxeos('nerd-otp').readState()).needsOneTimeCode).toBe(true);
+    expect((await connectControl('nerd-otp').readControlState()).needsOneTimeCode).toBe(true);
   });
 
   it('authorises all fields in one request, also when typed with a space', async () => {
     const oneTimeCode = NERD_ONE_TIME_CODE.replace(/^\d{3}/, '$& ');
-    const { writeSettings, miner } = connectAxeos('nerd-otp', {}, { oneTimeCode });
+    const { writeSettings, miner } = connectControl('nerd-otp', {}, { oneTimeCode });
 
-    const results = await writeSettings({ pool: NEW_POOL, freqMHz: 550 });
+    const results = await writeSettings({ pool: POOL_WITHOUT_PASSWORD, freqMHz: 550 });
 
     expect(results).toEqual({ pool: ACCEPTED, freqMHz: ACCEPTED });
     expect(listWrites(miner)).toHaveLength(1);
   });
 
   it.each([null, '', '12345', '123456\r\nX: y'])('sends no write with %j', async (oneTimeCode) => {
-    const { writeSettings, miner } = connectAxeos('nerd-otp', {}, { oneTimeCode });
+    const { writeSettings, miner } = connectControl('nerd-otp', {}, { oneTimeCode });
 
     await expect(writeSettings({ freqMHz: 550 })).rejects.toMatchObject({ kind: 'one_time_code' });
     expect(listWrites(miner)).toEqual([]);
   });
 
   it('does not retry a wrong code', async () => {
-    const { writeSettings, miner } = connectAxeos('nerd-otp', {}, { oneTimeCode: '000000' });
+    const { writeSettings, miner } = connectControl('nerd-otp', {}, { oneTimeCode: '000000' });
 
     await expect(writeSettings({ freqMHz: 550 })).rejects.toMatchObject({ kind: 'one_time_code' });
     expect(listWrites(miner)).toHaveLength(1);
   });
 
   it("passes on the device's lockout message", async () => {
-    const { writeSettings } = connectAxeos('nerd-otp', {}, { oneTimeCode: '000000' });
+    const { writeSettings } = connectControl('nerd-otp', {}, { oneTimeCode: '000000' });
     await Promise.allSettled(Array.from({ length: 5 }, () => writeSettings({ freqMHz: 550 })));
 
     await expect(writeSettings({ freqMHz: 550 })).rejects.toMatchObject({
@@ -133,7 +128,7 @@ describe('one-time code', () => {
   });
 
   it('is not needed for a reboot from 1.0.36 on', async () => {
-    const { reboot, miner } = connectAxeos('nerd-otp');
+    const { reboot, miner } = connectControl('nerd-otp');
 
     await reboot();
 
@@ -142,7 +137,7 @@ describe('one-time code', () => {
 
   it('is needed for a reboot on 1.0.35', async () => {
     const profile = createNerdProfile({ id: 'nerd-1.0.35', version: 'v1.0.35', hasOtp: true });
-    const { reboot, miner } = connectAxeos(profile);
+    const { reboot, miner } = connectControl(profile);
 
     await expect(reboot()).rejects.toMatchObject({ kind: 'one_time_code' });
     expect(listWrites(miner)).toEqual([]);

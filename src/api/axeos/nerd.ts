@@ -2,16 +2,12 @@ import { z } from 'zod';
 
 import type { DeviceFault, MinerReading } from '../../domain/reading';
 import type { MinerConnection, MinerDriver } from '../driver';
+import { parseObjectReply } from '../httpJson';
 import { numberField, objectField, textField } from '../replyFields';
 import { readNerdHistory } from './history';
 import { nerdControl } from './nerdControl';
 import { buildNerdReading } from './nerdInfo';
-import {
-  AXEOS_DRIVER_DEFAULTS,
-  createInfoReaders,
-  isVersionAtLeast,
-  parseObjectReply,
-} from './systemInfo';
+import { AXEOS_DRIVER_DEFAULTS, createInfoReaders, isVersionAtLeast } from './systemInfo';
 
 const FAULTS_BY_BOARD_ERROR = new Map<number | null, DeviceFault>([
   [1, 'overheat_protection'],

@@ -1,7 +1,8 @@
 import type { DriverControl, HttpReply, HttpRequest, MinerConnection } from '../driver';
+import { probeJson } from '../httpJson';
 import { MinerError } from '../minerError';
 import { parseText } from '../replyFields';
-import { NEEDS_RESTART } from '../writeResults';
+import { NEEDS_RESTART, requireSuccess } from '../writeResults';
 import {
   buildFanKeys,
   buildFlatPoolBody,
@@ -11,15 +12,9 @@ import {
 } from './flatSettings';
 import { findNerdOptions } from './modelTables';
 import { listBaseCapabilities, nerdInfoSchema } from './nerdInfo';
-import { isVersionAtLeast, parseObjectReply, readInfo } from './systemInfo';
-import { ASIC_REQUEST, buildControlState, parseTuningOptions } from './tuning';
-import {
-  createPauseRequest,
-  requireSuccess,
-  RESTART_REQUEST,
-  sendAction,
-  writeFields,
-} from './writes';
+import { isVersionAtLeast, readInfo } from './systemInfo';
+import { ASIC_REQUEST, buildTunableState, parseTuningOptions } from './tuning';
+import { createPauseRequest, RESTART_REQUEST, sendAction, writeFields } from './writes';
 
 const AUTO_FAN_MODE = 2;
 /** The firmware ignores a value of another JSON type. */
@@ -49,10 +44,10 @@ async function sendWrite(
 export const nerdControl: DriverControl = {
   async readControlState(connection) {
     const info = nerdInfoSchema.parse(await readInfo(connection, 'nerd'));
-    const asicJson = parseObjectReply(await connection.sendHttpRequest(ASIC_REQUEST));
+    const asicJson = await probeJson(connection, ASIC_REQUEST);
     const options = parseTuningOptions(asicJson, findNerdOptions(info.deviceModel));
     return {
-      ...buildControlState(listBaseCapabilities(info), buildFlatSettings(info), options),
+      ...buildTunableState(listBaseCapabilities(info), buildFlatSettings(info), options),
       needsOneTimeCode: info.otp === true,
     };
   },

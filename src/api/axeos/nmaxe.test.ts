@@ -1,14 +1,15 @@
-import { connectAxeos, listWrites, NEW_POOL, overrideInfo } from '../../../test/axeosHarness';
-import { ACCEPTED, NEEDS_RESTART } from '../writeResults';
+import { connectControl, NEW_POOL, POOL_WITHOUT_PASSWORD } from '../../../test/controlHarness';
+import { overrideInfo } from '../../../test/profileOverrides';
+import { listWrites } from '../../../test/requestLog';
+import { ACCEPTED, NEEDS_RESTART, SHOWN_AFTER_RESTART } from '../writeResults';
 import { buildNmaxeReading } from './nmaxeInfo';
-import { SHOWN_AFTER_RESTART } from './writes';
 
 const MINING_PATCH = 'PATCH /api/setting/mining';
 const PREFERENCE_PATCH = 'PATCH /api/setting/preference';
 
 describe('reading', () => {
   it('reads the nested schema of 3.x', async () => {
-    const { readMiner, miner } = connectAxeos('nmaxe');
+    const { readMiner, miner } = connectControl('nmaxe');
     miner.findBlock();
 
     expect(await readMiner()).toMatchObject({
@@ -27,19 +28,19 @@ describe('reading', () => {
   it('reads a protection shutdown as a fault', async () => {
     const profile = overrideInfo('nmaxe', { miner: { protection: 'overcurrent' } });
 
-    expect((await connectAxeos(profile).readMiner()).fault).toBe('regulator');
+    expect((await connectControl(profile).readMiner()).fault).toBe('regulator');
   });
 
   it('gives an NMMiner no hashrate and no control', async () => {
     const profile = overrideInfo('nmaxe', { identity: { hwModel: 'NMMiner' } });
 
-    const reading = await connectAxeos(profile).readMiner();
+    const reading = await connectControl(profile).readMiner();
 
     expect(reading).toMatchObject({ hashrateHs: null, capabilities: [] });
   });
 
   it('reads the renamed keys of 2.9.31', async () => {
-    const { readMiner } = connectAxeos('nmaxe-2', { settings: { activePoolIndex: 1 } });
+    const { readMiner } = connectControl('nmaxe-2', { settings: { activePoolIndex: 1 } });
 
     expect(await readMiner()).toMatchObject({
       hostname: 'miner-41',
@@ -69,14 +70,14 @@ describe('reading', () => {
 
 describe('control', () => {
   it('finds the default preset in the option labels', async () => {
-    expect((await connectAxeos('nmaxe').readState()).settings.workMode).toBe('Default');
+    expect((await connectControl('nmaxe').readControlState()).settings.workMode).toBe('Default');
   });
 
   it('writes mining and fan settings to their own routes', async () => {
-    const { writeSettings, miner } = connectAxeos('nmaxe');
+    const { writeSettings, miner } = connectControl('nmaxe');
 
     const fan = { mode: 'manual', speedPct: 90 } as const;
-    const results = await writeSettings({ pool: NEW_POOL, workMode: 'Eco', fan });
+    const results = await writeSettings({ pool: POOL_WITHOUT_PASSWORD, workMode: 'Eco', fan });
 
     const primary = { url: 'stratum+tcp://solo.example:4444', user: 'bc1qnew.rig' };
     expect(listWrites(miner)).toEqual([
@@ -87,7 +88,7 @@ describe('control', () => {
   });
 
   it('leaves the mining route alone for a fan change', async () => {
-    const { writeSettings, miner } = connectAxeos('nmaxe');
+    const { writeSettings, miner } = connectControl('nmaxe');
 
     await writeSettings({ fan: { mode: 'auto' } });
 
@@ -97,7 +98,7 @@ describe('control', () => {
   it('keeps TLS when only the login changes', async () => {
     const url = 'stratum+ssl://solo.example:4444';
     const settings = { pools: [{ url, worker: 'old', password: 'x' }] };
-    const { writeSettings, miner } = connectAxeos('nmaxe', { settings });
+    const { writeSettings, miner } = connectControl('nmaxe', { settings });
 
     await writeSettings({ pool: { ...NEW_POOL, password: 'd=512' } });
 
@@ -107,13 +108,16 @@ describe('control', () => {
   it('asks for a restart on 3.0.10', async () => {
     const profile = overrideInfo('nmaxe', { identity: { hwModel: 'NMAxe', fwVersion: 'v3.0.10' } });
 
-    const results = await connectAxeos(profile).writeSettings({ pool: NEW_POOL, freqMHz: 500 });
+    const results = await connectControl(profile).writeSettings({
+      pool: POOL_WITHOUT_PASSWORD,
+      freqMHz: 500,
+    });
 
     expect(results).toEqual({ pool: SHOWN_AFTER_RESTART, freqMHz: NEEDS_RESTART });
   });
 
   it('returns the JSON error of a refusal', async () => {
-    const { writeSettings } = connectAxeos('nmaxe', { faults: { refusesWrites: true } });
+    const { writeSettings } = connectControl('nmaxe', { faults: { refusesWrites: true } });
 
     expect(await writeSettings({ freqMHz: 500 })).toEqual({
       freqMHz: { outcome: 'rejected', deviceMessage: 'nvs_write_failed' },
@@ -121,7 +125,7 @@ describe('control', () => {
   });
 
   it('sends each action to its route', async () => {
-    const { identify, setPaused, reboot, miner } = connectAxeos('nmaxe');
+    const { identify, setPaused, reboot, miner } = connectControl('nmaxe');
 
     await identify();
     await setPaused(true);
@@ -135,9 +139,9 @@ describe('control', () => {
   });
 
   it('sends no settings to 2.x', async () => {
-    const { writeSettings, miner } = connectAxeos('nmaxe-2');
+    const { writeSettings, miner } = connectControl('nmaxe-2');
 
-    expect(await writeSettings({ pool: NEW_POOL })).toMatchObject({
+    expect(await writeSettings({ pool: POOL_WITHOUT_PASSWORD })).toMatchObject({
       pool: { outcome: 'rejected' },
     });
     expect(listWrites(miner)).toEqual([]);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { ControlState, FanSetting, SettingsChange } from '../../domain/minerSettings';
-import { formatPoolUrl } from '../../domain/poolUrl';
+import { parsePoolAddress, resolvePoolUrl } from '../../domain/poolUrl';
 import type { DriverControl, MinerConnection, WriteResults } from '../driver';
-import { withJsonBody } from '../httpJson';
+import { probeJson, withJsonBody } from '../httpJson';
 import {
   flagField,
   listField,
@@ -13,12 +13,12 @@ import {
   positiveField,
   textField,
 } from '../replyFields';
-import { assignResult, NEEDS_RESTART } from '../writeResults';
-import { buildFanSetting, isSameEndpoint, parsePoolAddress } from './flatSettings';
+import { assignResult, NEEDS_RESTART, SHOWN_AFTER_RESTART } from '../writeResults';
+import { buildFanSetting } from './flatSettings';
 import { getSection, isVersion3Asic, listBaseCapabilities } from './nmaxeInfo';
-import { isVersionAtLeast, parseObjectReply, readInfo, type JsonObject } from './systemInfo';
-import { buildControlState, resolveTuning, sortOptions, type TuningOptions } from './tuning';
-import { RESTART_REQUEST, sendAction, SHOWN_AFTER_RESTART, writeFields } from './writes';
+import { isVersionAtLeast, readInfo, type JsonObject } from './systemInfo';
+import { buildTunableState, resolveTuning, sortOptions, type TuningOptions } from './tuning';
+import { RESTART_REQUEST, sendAction, writeFields } from './writes';
 
 const MINING_PATH = '/api/setting/mining';
 const PREFERENCE_PATH = '/api/setting/preference';
@@ -52,7 +52,7 @@ function buildTuningOptions({ overclock, vcore }: z.infer<typeof miningSchema>) 
 }
 
 async function readSettings(connection: MinerConnection, path: string): Promise<JsonObject> {
-  return parseObjectReply(await connection.sendHttpRequest({ path })) ?? {};
+  return (await probeJson(connection, { path })) ?? {};
 }
 
 function createPatch(path: string, body: JsonObject) {
@@ -66,9 +66,8 @@ function buildMiningBody(
 ): JsonObject {
   const { pool } = change;
   const { freqMHz, voltageMv } = resolveTuning(change, state);
-  // The scheme of the stored URL selects TLS, so an unchanged endpoint keeps its URL.
   const primary = pool && {
-    url: currentUrl !== null && isSameEndpoint(pool, state) ? currentUrl : formatPoolUrl(pool),
+    url: resolvePoolUrl(pool, currentUrl),
     user: pool.worker,
     pwd: pool.password ?? undefined,
   };
@@ -101,12 +100,12 @@ export const nmaxeControl: DriverControl = {
     ).fans;
     const { url, user } = mining.stratum.primary;
     const settings = {
-      pool: parsePoolAddress(url, null, user),
+      pool: parsePoolAddress(url, user),
       freqMHz: mining.freqReq,
       voltageMv: mining.vcoreReq,
       fan: fan ? buildFanSetting(fan.auto, fan.speed) : null,
     };
-    return buildControlState(listBaseCapabilities(infoJson), settings, buildTuningOptions(mining));
+    return buildTunableState(listBaseCapabilities(infoJson), settings, buildTuningOptions(mining));
   },
 
   async writeSettings(connection, { fan, ...miningChange }, state) {

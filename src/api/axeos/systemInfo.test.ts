@@ -1,11 +1,11 @@
-import fc from 'fast-check';
-
-import { AXEOS_DRIVERS } from '.';
 import { AXEOS_PROFILES } from '../../../dev/simulators/profiles/axeos';
 import { replyWithJson, type SimulatedHttpReply } from '../../../dev/simulators/simulatorProfile';
-import { connectAxeos, overrideReply } from '../../../test/axeosHarness';
+import { connectControl } from '../../../test/controlHarness';
+import { overrideReply } from '../../../test/profileOverrides';
 import type { MinerConnection } from '../driver';
+import { AXEOS_DRIVERS } from '.';
 import { isVersionAtLeast } from './systemInfo';
+import fc from 'fast-check';
 
 async function listMatchingDriverIds(connection: MinerConnection) {
   const driverIds = [];
@@ -21,14 +21,14 @@ function createChallenge(header: string, body = 'Unauthorized') {
 
 describe.each(AXEOS_PROFILES)('profile $id', (profile) => {
   it('matches only its own driver', async () => {
-    const { connection } = connectAxeos(profile);
+    const { connection } = connectControl(profile);
 
     expect(await listMatchingDriverIds(connection)).toEqual([profile.driverId]);
   });
 
   it('is polled with one request and no credential', async () => {
     const getCredential = jest.fn();
-    const { readMiner, miner } = connectAxeos(profile, {}, { getCredential });
+    const { readMiner, miner } = connectControl(profile, {}, { getCredential });
 
     await readMiner();
 
@@ -39,7 +39,7 @@ describe.each(AXEOS_PROFILES)('profile $id', (profile) => {
   it('reports the simulated hardware', async () => {
     const hardware = { nominalHashrateHs: 2e12, nominalPowerW: 33, normalTempC: 47 };
 
-    expect(await connectAxeos(profile, { hardware }).readMiner()).toMatchObject({
+    expect(await connectControl(profile, { hardware }).readMiner()).toMatchObject({
       model: profile.hardware.model,
       coin: 'BTC',
       hashrateHs: 2e12,
@@ -53,15 +53,15 @@ describe.each(AXEOS_PROFILES)('profile $id', (profile) => {
   });
 
   it('keeps the pool password out of the reading', async () => {
-    const reading = await connectAxeos(profile).readMiner();
+    const reading = await connectControl(profile).readMiner();
 
     expect(JSON.stringify(reading)).not.toContain('pool-secret');
   });
 
   it('declares the same capabilities in a poll and before a write', async () => {
-    const { driver, readMiner, readState } = connectAxeos(profile);
+    const { driver, readMiner, readControlState } = connectControl(profile);
 
-    const expectedCapabilities = driver.control ? (await readState()).capabilities : [];
+    const expectedCapabilities = driver.control ? (await readControlState()).capabilities : [];
 
     expect((await readMiner()).capabilities).toEqual(expectedCapabilities);
   });
@@ -79,12 +79,12 @@ describe.each<[string, SimulatedHttpReply]>([
   const profile = overrideReply('bitaxe-2.16', '/api/system/info', () => reply);
 
   it('matches no driver', async () => {
-    expect(await listMatchingDriverIds(connectAxeos(profile).connection)).toEqual([]);
+    expect(await listMatchingDriverIds(connectControl(profile).connection)).toEqual([]);
   });
 
   it('fails a Bitaxe poll without using the credential', async () => {
     const getCredential = jest.fn();
-    const { readMiner } = connectAxeos(profile, {}, { getCredential });
+    const { readMiner } = connectControl(profile, {}, { getCredential });
 
     await expect(readMiner()).rejects.toMatchObject({ kind: 'invalid_reply' });
     expect(getCredential).not.toHaveBeenCalled();
@@ -92,9 +92,9 @@ describe.each<[string, SimulatedHttpReply]>([
 });
 
 it('fails a poll when another fork answers', async () => {
-  const { driver } = connectAxeos('bitaxe');
+  const { driver } = connectControl('bitaxe');
 
-  await expect(driver.readMiner(connectAxeos('nerd').connection)).rejects.toMatchObject({
+  await expect(driver.readMiner(connectControl('nerd').connection)).rejects.toMatchObject({
     kind: 'invalid_reply',
   });
 });

@@ -1,6 +1,6 @@
 import type { MinerReading } from '../../domain/reading';
 import type { HttpReply, HttpRequest, MinerConnection, MinerDriver } from '../driver';
-import { parseJson } from '../httpJson';
+import { parseObjectReply } from '../httpJson';
 import { MinerError } from '../minerError';
 import { isRecord } from '../replyFields';
 
@@ -8,7 +8,6 @@ export type FirmwareId = 'bitaxe' | 'nerd' | 'nmaxe' | 'lucky' | 'hammer_legacy'
 export type JsonObject = Record<string, unknown>;
 
 export const INFO_REQUEST: HttpRequest = { path: '/api/system/info' };
-export const HS_PER_GHS = 1e9;
 
 export const AXEOS_DRIVER_DEFAULTS = {
   type: 'axeos',
@@ -28,12 +27,6 @@ function identifyFirmware(info: JsonObject): FirmwareId | null {
   if ('hashRateTimestamp' in info || 'jobInterval' in info || 'overheat_temp' in info)
     return 'nerd';
   return 'ASICModel' in info ? 'bitaxe' : null;
-}
-
-/** Null unless the reply is 200 with a JSON object. Older firmware redirects an unknown route. */
-export function parseObjectReply(reply: HttpReply): JsonObject | null {
-  const json = reply.status === 200 ? parseJson(reply.body) : null;
-  return isRecord(json) ? json : null;
 }
 
 /** Null when the reply is not the system information of `firmwareId`. */

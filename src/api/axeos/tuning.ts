@@ -8,6 +8,7 @@ import type {
   SettingsChange,
   WorkModeOption,
 } from '../../domain/minerSettings';
+import { createControlState } from '../controlState';
 import { listField, positiveField } from '../replyFields';
 
 /** The vendor's options for one board, in ascending order. */
@@ -123,22 +124,20 @@ function buildRange(options: number[]): NumericRange {
 }
 
 /** Adds the tuning capabilities that `options` supports to `baseCapabilities`. */
-export function buildControlState(
+export function buildTunableState(
   baseCapabilities: Capability[],
   settings: Omit<MinerSettings, 'workMode'>,
   options: TuningOptions | null,
 ): ControlState {
   const workModes = buildPresets(options);
-  const tuningCapabilities = TUNING_CAPABILITIES.filter((capability) =>
-    capability === 'workMode' ? workModes.length > 0 : options !== null,
+  return createControlState(
+    [...baseCapabilities, ...TUNING_CAPABILITIES],
+    { ...settings, workMode: findPresetId(workModes, settings) },
+    {
+      workModes,
+      frequencyRange: options && buildRange(options.frequenciesMHz),
+      voltageRange: options && buildRange(options.voltagesMv),
+      fanRange: FAN_RANGE,
+    },
   );
-  return {
-    capabilities: [...baseCapabilities, ...tuningCapabilities],
-    settings: { ...settings, workMode: findPresetId(workModes, settings) },
-    workModes,
-    frequencyRange: options && buildRange(options.frequenciesMHz),
-    voltageRange: options && buildRange(options.voltagesMv),
-    fanRange: baseCapabilities.includes('fan') ? FAN_RANGE : null,
-    needsOneTimeCode: false,
-  };
 }

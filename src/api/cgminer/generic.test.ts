@@ -1,11 +1,7 @@
 import { denyAccess } from '../../../dev/simulators/profiles/cgminer/envelope';
-import {
-  buildAnswer,
-  connectControl,
-  listCommands,
-  NEW_POOL,
-  overrideCommands,
-} from '../../../test/cgminerHarness';
+import { connectControl, NEW_POOL } from '../../../test/controlHarness';
+import { buildAnswer, overrideCommands } from '../../../test/profileOverrides';
+import { listCommands } from '../../../test/requestLog';
 
 const POOL_WRITE_PATTERN = /^\w+pool\|/;
 
@@ -58,7 +54,7 @@ describe('pool switch', () => {
     await writeSettings({ pool: { ...NEW_POOL, password: 'd=1,x' } });
 
     expect(listCommands(miner, POOL_WRITE_PATTERN)).toEqual([
-      'addpool|stratum+tcp://solo.example:4334,bc1qnew.rig,d=1\\,x',
+      'addpool|stratum+tcp://solo.example:4444,bc1qnew.rig,d=1\\,x',
       'switchpool|2',
     ]);
     expect(miner.settings.pools[0]?.password).toBe('d=1,x');

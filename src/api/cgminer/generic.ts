@@ -1,12 +1,12 @@
 import type { Capability } from '../../domain/miner';
 import { findMaximum } from '../../utils/numbers';
+import { createControlState } from '../controlState';
 import type { MinerConnection } from '../driver';
+import { writeEachField } from '../fieldWrites';
 import { parseNonNegative, parsePercent, parseTemperatureC } from '../replyFields';
 import { cacheSlowRead } from '../session';
 import { readCoinFields } from './coin';
-import { createControlState } from './controlState';
 import { defineDriver } from './defineDriver';
-import { writeEachField } from './fieldWrites';
 import { readBoardRows, sumBoardHashrates } from './poll';
 import { readPrimaryPool } from './poolSettings';
 import { switchPool } from './poolSwitch';

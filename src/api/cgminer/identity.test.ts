@@ -1,6 +1,6 @@
 import { denyAccess, INVALID_COMMAND } from '../../../dev/simulators/profiles/cgminer/envelope';
-import { buildAnswer, overrideCommands } from '../../../test/cgminerHarness';
 import { connectSimulator } from '../../../test/driverHarness';
+import { buildAnswer, overrideCommands } from '../../../test/profileOverrides';
 import { CGMINER_DRIVERS } from '.';
 import { identifyFirmware } from './identity';
 

@@ -2,7 +2,7 @@ import { EMPTY_READING, type MinerReading } from '../../domain/reading';
 import { sumKnown } from '../../utils/numbers';
 import type { MinerConnection } from '../driver';
 import { MinerError } from '../minerError';
-import { cacheSlowRead } from '../session';
+import { cacheSlowRead, cacheWhileHashing } from '../session';
 import { identifyFirmware, type FirmwareId, type FirmwareIdentity } from './identity';
 import { findBestPoolShare, getPoolFields, readPools } from './pools';
 import { getFirstRow, getRows, readOptionalCommand, type RpcRow } from './rpc';
@@ -14,14 +14,6 @@ export interface Poll {
   identity: FirmwareIdentity;
   summaryRow: RpcRow;
   summary: SummaryFields;
-}
-
-/** For the values that explain a hashrate of 0, which must then be fresh. */
-export function cacheWhileHashing<Value>(
-  readValue: (connection: MinerConnection) => Promise<Value>,
-): (connection: MinerConnection, hashrateHs: number | null) => Promise<Value> {
-  const readCachedValue = cacheSlowRead(readValue);
-  return (connection, hashrateHs) => (hashrateHs ? readCachedValue : readValue)(connection);
 }
 
 const readCachedIdentity = cacheSlowRead(identifyFirmware);

@@ -4,10 +4,9 @@ import { formatPoolUrl } from '../../domain/poolUrl';
 import { waitForDelay } from '../../platform/clock';
 import type { MinerConnection, WriteResult } from '../driver';
 import { isMinerError } from '../minerError';
-import { ACCEPTED, createRejection } from '../writeResults';
-import { NOT_SENT } from './fieldWrites';
+import { canCarryPool, EMPTY_POOL_PASSWORD } from '../poolText';
+import { ACCEPTED, createRejection, NOT_SENT } from '../writeResults';
 import { readPools, type PoolEntry } from './pools';
-import { canCarryPool, EMPTY_POOL_PASSWORD } from './poolSettings';
 import { sendCommand, sendWriteCommand } from './rpc';
 
 const MAX_ALIVE_WAIT_S = 10;

@@ -1,6 +1,7 @@
 import type { MinerConnection } from '../driver';
 import { parseJson } from '../httpJson';
-import { isMinerError, MinerError } from '../minerError';
+import { readOptional } from '../invalidReply';
+import { MinerError } from '../minerError';
 import { isRecord, parseNumber } from '../replyFields';
 import { createRejection } from '../writeResults';
 import { repairJson } from './jsonRepair';
@@ -69,12 +70,7 @@ export function sendCommand(
 
 /** Turns a malformed reply into a failed command. A missing reply still throws. */
 export async function tolerateInvalidReply(reply: Promise<RpcReply>): Promise<RpcReply> {
-  try {
-    return await reply;
-  } catch (error) {
-    if (isMinerError(error, 'invalid_reply')) return UNREADABLE_REPLY;
-    throw error;
-  }
+  return (await readOptional(reply)) ?? UNREADABLE_REPLY;
 }
 
 /** For a command whose failure costs only the values that it carries. */

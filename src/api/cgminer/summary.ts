@@ -2,15 +2,13 @@ import { z } from 'zod';
 
 import type { MinerReading } from '../../domain/reading';
 import { nonNegativeField, parseNonNegative, shareDifficultyField } from '../replyFields';
+import { HS_PER_GHS, HS_PER_MHS } from '../units';
 import type { RpcRow } from './rpc';
-
-export const MEGAHASH = 1e6;
-export const GIGAHASH = 1e9;
 
 /** By preference. `av` is missing on purpose: that lifetime mean stays high after hashing stops. */
 const HASHRATE_KEYS = ['5s', '30s', '1m', '5m'].flatMap((window) => [
-  { key: `MHS ${window}`, unitHs: MEGAHASH },
-  { key: `GHS ${window}`, unitHs: GIGAHASH },
+  { key: `MHS ${window}`, unitHs: HS_PER_MHS },
+  { key: `GHS ${window}`, unitHs: HS_PER_GHS },
 ]);
 
 const summarySchema = z.object({
@@ -27,10 +25,10 @@ export type SummaryFields = Pick<
 >;
 
 /** For a `summary`, `stats` or `devs` row. `ghsUnitHs` is the true unit of the `GHS` keys. */
-export function parseHashrateHs(row: RpcRow, ghsUnitHs = GIGAHASH): number | null {
+export function parseHashrateHs(row: RpcRow, ghsUnitHs = HS_PER_GHS): number | null {
   for (const { key, unitHs } of HASHRATE_KEYS) {
     const value = parseNonNegative(row[key]);
-    if (value !== null) return value * (unitHs === GIGAHASH ? ghsUnitHs : unitHs);
+    if (value !== null) return value * (unitHs === HS_PER_GHS ? ghsUnitHs : unitHs);
   }
   return null;
 }

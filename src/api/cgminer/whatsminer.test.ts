@@ -1,5 +1,5 @@
-import { buildAnswer, overrideCommands } from '../../../test/cgminerHarness';
 import { connectSimulator } from '../../../test/driverHarness';
+import { buildAnswer, overrideCommands } from '../../../test/profileOverrides';
 
 function readWithAnswers(answers: Parameters<typeof overrideCommands>[1]) {
   const { driver, connection } = connectSimulator(overrideCommands('whatsminer', answers));

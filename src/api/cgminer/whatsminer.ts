@@ -12,12 +12,12 @@ import {
   temperatureField,
   textField,
 } from '../replyFields';
-import { cacheSlowRead } from '../session';
+import { cacheSlowRead, cacheWhileHashing } from '../session';
+import { HS_PER_GHS, HS_PER_MHS } from '../units';
 import { defineDriver } from './defineDriver';
 import { readDeviceModel } from './identity';
-import { cacheWhileHashing, readBoardRows, sumBoardHashrates } from './poll';
+import { readBoardRows, sumBoardHashrates } from './poll';
 import { getFirstRow, readOptionalCommand } from './rpc';
-import { GIGAHASH, MEGAHASH } from './summary';
 
 const summarySchema = z.object({
   /** In MH/s. Steadier than `MHS 5s`, which can be 20 % high. */
@@ -61,7 +61,7 @@ export const whatsminerDriver = defineDriver({
 
   async readFields(poll) {
     const summary = summarySchema.parse(poll.summaryRow);
-    const summaryHashrateHs = scaleKnown(summary['HS RT'], MEGAHASH) ?? poll.summary.hashrateHs;
+    const summaryHashrateHs = scaleKnown(summary['HS RT'], HS_PER_MHS) ?? poll.summary.hashrateHs;
     const needsBoards = summaryHashrateHs === null || summary['Chip Temp Max'] === null;
     const boardRows = needsBoards ? await readBoardRows(poll.connection) : [];
     const hashrateHs = summaryHashrateHs ?? sumBoardHashrates(boardRows);
@@ -76,7 +76,8 @@ export const whatsminerDriver = defineDriver({
       coin: 'BTC',
       hashrateHs,
       expectedHashrateHs:
-        scaleKnown(summary['Target MHS'], MEGAHASH) ?? scaleKnown(summary['Factory GHS'], GIGAHASH),
+        scaleKnown(summary['Target MHS'], HS_PER_MHS) ??
+        scaleKnown(summary['Factory GHS'], HS_PER_GHS),
       tempC:
         summary['Chip Temp Max'] ??
         findBoardTempC('Chip Temp Max') ??

@@ -1,5 +1,5 @@
 import { CGMINER_PROFILES } from '../../../dev/simulators/profiles/cgminer';
-import { connectControl, NEW_POOL } from '../../../test/cgminerHarness';
+import { connectControl, NEW_POOL, POOL_WITHOUT_PASSWORD } from '../../../test/controlHarness';
 
 const CONTROLLABLE_IDS = CGMINER_PROFILES.map(({ id }) => id).filter((id) => id !== 'whatsminer');
 const POOL_IDS = CONTROLLABLE_IDS.filter((id) => id !== 'avalon-mini3');
@@ -17,7 +17,7 @@ describe.each(POOL_IDS)('pool change on %s', (profileId) => {
     if (results.pool?.outcome === 'needs_restart') miner.reboot();
 
     expect(miner.settings.pools[0]).toEqual({
-      url: 'stratum+tcp://solo.example:4334',
+      url: 'stratum+tcp://solo.example:4444',
       worker: 'bc1qnew.rig',
       password: 'new-secret',
     });
@@ -117,10 +117,10 @@ describe.each(['antminer', 'antminer-s9', 'vnish', 'braiins'])(
     it('shows the new pool, whose stored password was kept', async () => {
       const { miner, control, connection, writeSettings } = connectControl(profileId);
 
-      await writeSettings({ pool: { ...NEW_POOL, password: null } });
+      await writeSettings({ pool: POOL_WITHOUT_PASSWORD });
 
       const { settings } = await control.readControlState(connection);
-      expect(settings.pool).toEqual({ host: 'solo.example', port: 4334, worker: 'bc1qnew.rig' });
+      expect(settings.pool).toEqual({ host: 'solo.example', port: 4444, worker: 'bc1qnew.rig' });
       expect(miner.settings.pools[0]?.password).toBe('pool-secret');
     });
   },

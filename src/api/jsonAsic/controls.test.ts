@@ -1,4 +1,4 @@
-import { connectControl, NEW_POOL } from '../../../test/jsonAsicHarness';
+import { connectControl, NEW_POOL, POOL_WITHOUT_PASSWORD } from '../../../test/controlHarness';
 
 describe.each(['goldshell', 'goldshell-locked', 'elphapex', 'hammer', 'apollo'])(
   'pool write of %s',
@@ -10,12 +10,12 @@ describe.each(['goldshell', 'goldshell-locked', 'elphapex', 'hammer', 'apollo'])
       await writeSettings({ pool: NEW_POOL });
 
       expect((await readControlState()).settings.pool).toEqual({
-        host: 'new.example',
+        host: 'solo.example',
         port: 4444,
-        worker: 'wallet.rig',
+        worker: 'bc1qnew.rig',
       });
       expect(miner.settings.pools).toEqual([
-        { url: 'stratum+tcp://new.example:4444', worker: 'wallet.rig', password: 'new-pw' },
+        { url: 'stratum+tcp://solo.example:4444', worker: 'bc1qnew.rig', password: 'new-secret' },
         backupPool,
       ]);
     });
@@ -23,10 +23,10 @@ describe.each(['goldshell', 'goldshell-locked', 'elphapex', 'hammer', 'apollo'])
     it('keeps the stored password for password=null', async () => {
       const { miner, writeSettings } = connectControl(profileId);
 
-      await writeSettings({ pool: { ...NEW_POOL, password: null } });
+      await writeSettings({ pool: POOL_WITHOUT_PASSWORD });
 
       expect(miner.settings.pools[0]).toMatchObject({
-        worker: 'wallet.rig',
+        worker: 'bc1qnew.rig',
         password: 'pool-secret',
       });
     });

@@ -11,6 +11,3 @@ export function defineMaximumField(parseValue: (value: unknown) => number | null
       : parseValue(value),
   );
 }
-
-/** For text that must not be truncated: a token, or an error whose passwords are not yet masked. */
-export const rawField = defineField((value) => value);

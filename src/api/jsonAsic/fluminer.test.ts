@@ -1,5 +1,5 @@
 import { connectSimulator } from '../../../test/driverHarness';
-import { replaceReplies } from '../../../test/jsonAsicHarness';
+import { replaceReplies } from '../../../test/profileOverrides';
 
 it('parses the string values of the summary', async () => {
   const summary = { hrt: '98000.5', temp: '40|52', fan: '3000|3100', power: '1650.2', acc: '7' };

@@ -2,7 +2,8 @@ import { normalizePoolUrl } from '../../domain/poolUrl';
 import { EMPTY_READING } from '../../domain/reading';
 import { scaleKnown } from '../../utils/numbers';
 import type { MinerDriver } from '../driver';
-import { requestJson } from '../httpJson';
+import { probeJson, requestJson } from '../httpJson';
+import { createInvalidReplyError } from '../invalidReply';
 import {
   listField,
   macAddressField,
@@ -14,9 +15,9 @@ import {
   positiveField,
   textField,
 } from '../replyFields';
+import { cacheSlowRead } from '../session';
+import { HS_PER_GHS } from '../units';
 import { defineMaximumField } from './fields';
-import { cacheUntilUptimeJump, createInvalidReplyError, probeJson } from './reads';
-import { HS_PER_GHS } from './units';
 
 const OVERVIEW_REQUEST = { path: '/api/overview' };
 
@@ -52,7 +53,7 @@ const summarySchema = objectField({
   }),
 });
 
-const readMinerInfo = cacheUntilUptimeJump(
+const readMinerInfo = cacheSlowRead(
   async (connection) =>
     overviewSchema.parse(await probeJson(connection, OVERVIEW_REQUEST)).data.minerInfo,
 );
@@ -75,7 +76,7 @@ export const fluminerDriver: MinerDriver = {
     const reply = summarySchema.parse(await requestJson(connection, { path: '/api/summary' }));
     const [summary] = reply.data.summary;
     if (reply.code !== 0 || !summary) throw createInvalidReplyError(connection, 'data.summary');
-    const info = await readMinerInfo(connection, summary.uptime);
+    const info = await readMinerInfo(connection);
     const model = info.model ?? summary.model;
 
     return {

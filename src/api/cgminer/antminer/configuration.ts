@@ -5,9 +5,9 @@ import type { HttpReply, HttpRequest, MinerConnection } from '../../driver';
 import { sendWithHttpAuth } from '../../httpAuth';
 import { withJsonBody } from '../../httpJson';
 import { parseNumber } from '../../replyFields';
-import { createRejection } from '../../writeResults';
+import { createRejection, requireSuccess } from '../../writeResults';
 import { poolSlotSchema, type PoolSlot } from '../poolSettings';
-import { assertWriteSucceeded, parseBodyObject, parseConfiguration } from '../webApi';
+import { parseBodyObject, parseConfiguration } from '../webApi';
 import type { AntminerModel } from './models';
 
 export const DEFAULT_USERNAME = 'root';
@@ -108,7 +108,7 @@ export async function saveConfiguration(
   );
 
   const secrets = pools.map(({ pass }) => pass);
-  assertWriteSucceeded(connection, reply, secrets);
+  requireSuccess(connection, reply, secrets);
   const { code, msg } = parseBodyObject(reply);
   if (code !== undefined && code !== 'M000') {
     throw createRejection(connection.host, msg ?? code, secrets);

@@ -1,4 +1,5 @@
-import { connectControl, listBodies, NEW_POOL } from '../../../../test/cgminerHarness';
+import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
+import { listAuthorizedBodies } from '../../../../test/requestLog';
 
 const SAVE_LINE = 'POST /cgi-bin/set_miner_conf.cgi';
 
@@ -8,10 +9,10 @@ describe('JSON configuration', () => {
 
     await writeSettings({ pool: NEW_POOL, workMode: 'Low power' });
 
-    expect(listBodies(miner, SAVE_LINE).map((body) => JSON.parse(body))).toEqual([
+    expect(listAuthorizedBodies(miner, SAVE_LINE).map((body) => JSON.parse(body))).toEqual([
       {
         pools: [
-          { url: 'stratum+tcp://solo.example:4334', user: 'bc1qnew.rig', pass: 'new-secret' },
+          { url: 'stratum+tcp://solo.example:4444', user: 'bc1qnew.rig', pass: 'new-secret' },
           {
             url: 'stratum+tcp://backup.example:3333',
             user: 'bc1qexample.miner-41',
@@ -43,7 +44,7 @@ describe('JSON configuration', () => {
 
     await control.setPaused(connection, false);
 
-    expect(listBodies(miner, SAVE_LINE)).toEqual([]);
+    expect(listAuthorizedBodies(miner, SAVE_LINE)).toEqual([]);
   });
 
   it('may take a minute to be answered', async () => {
@@ -69,9 +70,9 @@ describe('form configuration', () => {
 
     await writeSettings({ pool: { ...NEW_POOL, password: 'a&b c' }, freqMHz: 550 });
 
-    expect(listBodies(miner, SAVE_LINE).map((body) => body.split('&'))).toEqual([
+    expect(listAuthorizedBodies(miner, SAVE_LINE).map((body) => body.split('&'))).toEqual([
       [
-        '_ant_pool1url=stratum%2Btcp%3A%2F%2Fsolo.example%3A4334',
+        '_ant_pool1url=stratum%2Btcp%3A%2F%2Fsolo.example%3A4444',
         '_ant_pool1user=bc1qnew.rig',
         '_ant_pool1pw=a%26b+c',
         '_ant_pool2url=stratum%2Btcp%3A%2F%2Fbackup.example%3A3333',
@@ -110,7 +111,7 @@ it('posts nothing when the stored configuration is malformed', async () => {
   const write = control.writeSettings(connection, { fan: { mode: 'auto' } }, state);
 
   await expect(write).rejects.toMatchObject({ kind: 'invalid_reply' });
-  expect(listBodies(miner, SAVE_LINE)).toEqual([]);
+  expect(listAuthorizedBodies(miner, SAVE_LINE)).toEqual([]);
 });
 
 it.each([
@@ -123,7 +124,7 @@ it.each([
     await control.identify(connection)
   )?.();
 
-  expect(listBodies(miner, 'POST /cgi-bin/blink.cgi')).toEqual(bodies);
+  expect(listAuthorizedBodies(miner, 'POST /cgi-bin/blink.cgi')).toEqual(bodies);
 });
 
 it.each(['Antminer S17 Pro', 'Antminer Z15 Pro', 'Antminer KS5'])(

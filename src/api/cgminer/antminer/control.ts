@@ -1,16 +1,17 @@
 import { SECOND_MS } from '../../../constants/time';
-import { listChangedFields } from '../../../domain/changeValidation';
 import type { FanSetting, SettingsChange, WorkModeOption } from '../../../domain/minerSettings';
+import { parsePoolAddress } from '../../../domain/poolUrl';
+import { createControlState } from '../../controlState';
 import type { DriverControl, HttpRequest, MinerConnection } from '../../driver';
+import { writeFieldsTogether } from '../../fieldWrites';
 import { withJsonBody } from '../../httpJson';
+import { canCarryPool } from '../../poolText';
 import { parseFlag, parsePercent, parsePositive } from '../../replyFields';
 import { cacheSlowRead } from '../../session';
-import { ACCEPTED, assignResult, attemptWrite } from '../../writeResults';
-import { createControlState } from '../controlState';
-import { NOT_SENT } from '../fieldWrites';
+import { ACCEPTED, requireSuccess } from '../../writeResults';
+import { HASHBOARD_FAN_RANGE } from '../fanRange';
 import { identifyFirmware } from '../identity';
-import { canCarryPool, parsePoolAddress, replacePrimarySlot } from '../poolSettings';
-import { assertWriteSucceeded } from '../webApi';
+import { replacePrimarySlot } from '../poolSettings';
 import {
   getModeNumber,
   NORMAL_MODE,
@@ -72,7 +73,7 @@ async function setBlinking(
       ? withJsonBody(request, { blink: String(isBlinking) })
       : withFormBody(request, [['action', isBlinking ? 'startBlink' : 'stopBlink']]),
   );
-  assertWriteSucceeded(connection, reply);
+  requireSuccess(connection, reply);
 }
 
 export const antminerControl: DriverControl = {
@@ -91,30 +92,31 @@ export const antminerControl: DriverControl = {
       fan: getFanSetting(configuration),
     };
     const workModes = [...WORK_MODES.values()];
-    return createControlState(capabilities, settings, { workModes, frequencyRange });
+    return createControlState(capabilities, settings, {
+      workModes,
+      frequencyRange,
+      fanRange: HASHBOARD_FAN_RANGE,
+    });
   },
 
   async writeSettings(connection, change) {
     const model = await readModel(connection);
     const forbiddenPattern = model.bodyFormat === 'form' ? FORM_FORBIDDEN_PATTERN : undefined;
-    const pool =
-      change.pool && canCarryPool(change.pool, forbiddenPattern) ? change.pool : undefined;
-    const sentChange = { ...change, pool, voltageMv: undefined };
-    const sentFields = model.bodyFormat === null ? [] : listChangedFields(sentChange);
-    const unsentResults = assignResult(listChangedFields(change), NOT_SENT);
-    if (sentFields.length === 0) return unsentResults;
-
-    const configuration = applyChange(await readConfiguration(connection), sentChange);
-    const result = await attemptWrite(async () => {
-      await saveConfiguration(connection, model, configuration);
-      return ACCEPTED;
+    const canWritePool = change.pool !== undefined && canCarryPool(change.pool, forbiddenPattern);
+    const configuration = await readConfiguration(connection);
+    return writeFieldsTogether(change, {
+      canWriteField: (field) =>
+        model.bodyFormat !== null && (field === 'pool' ? canWritePool : field !== 'voltageMv'),
+      async sendChange(sentChange) {
+        await saveConfiguration(connection, model, applyChange(configuration, sentChange));
+        return ACCEPTED;
+      },
     });
-    return { ...unsentResults, ...assignResult(sentFields, result) };
   },
 
   async reboot(connection) {
     const request = { path: 'reboot.cgi', timeoutMs: REBOOT_TIMEOUT_MS };
-    assertWriteSucceeded(connection, await sendCgiRequest(connection, request));
+    requireSuccess(connection, await sendCgiRequest(connection, request));
   },
 
   async identify(connection) {

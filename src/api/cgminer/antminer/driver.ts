@@ -1,30 +1,18 @@
 import type { MinerConnection } from '../../driver';
-import { isMinerError } from '../../minerError';
+import { readWithStoredCredential } from '../../httpAuth';
 import { parsePositive } from '../../replyFields';
-import { createSessionValue } from '../../session';
+import { cacheWhileHashing } from '../../session';
 import { defineDriver } from '../defineDriver';
-import { cacheWhileHashing } from '../poll';
 import { getFirstRow, sendRequest, tolerateInvalidReply } from '../rpc';
 import { DEFAULT_USERNAME, getModeNumber, readConfiguration, SLEEP_MODE } from './configuration';
 import { antminerControl } from './control';
 import { getAntminerModel } from './models';
 import { readAntminerFields } from './stats';
 
-const isCredentialRefused = createSessionValue<boolean>();
-
-/**
- * On port 4028 a sleeping S19 looks like a faulty one, and only its web configuration tells them
- * apart. No other poll uses a credential that is needed for writes only.
- */
+/** On port 4028 a sleeping S19 looks like a faulty one; only its web configuration differs. */
 async function readIsSleeping(connection: MinerConnection): Promise<boolean> {
-  try {
-    if (isCredentialRefused.get(connection) || !(await connection.getCredential())) return false;
-    return getModeNumber(await readConfiguration(connection)) === SLEEP_MODE;
-  } catch (error) {
-    if (!isMinerError(error) || error.kind === 'aborted') throw error;
-    if (error.kind === 'unauthorized') isCredentialRefused.set(connection, true);
-    return false;
-  }
+  const configuration = await readWithStoredCredential(connection, readConfiguration);
+  return configuration !== null && getModeNumber(configuration) === SLEEP_MODE;
 }
 
 /** Some recent builds report their power only when `stats` has the flag `new_api`. */

@@ -1,8 +1,8 @@
 import type { Coin } from '../../../domain/miner';
 import { findMaximum } from '../../../utils/numbers';
 import { parseNonNegative, parseText } from '../../replyFields';
+import { HS_PER_GHS, HS_PER_MHS } from '../../units';
 import type { RpcRow } from '../rpc';
-import { GIGAHASH, MEGAHASH } from '../summary';
 
 const KILOSOLUTION = 1e3;
 /** An Equihash model reports under 1,000 in kSol/s and over 10,000 in Sol/s. */
@@ -25,10 +25,10 @@ export function resolveGhsUnitHs(coin: Coin | null, model: string | null, rows: 
   if (coin === 'ZEC') return peakRate >= MIN_RATE_IN_SOLUTIONS ? 1 : KILOSOLUTION;
 
   const rateUnit = rows.map((row) => parseText(row.rate_unit)).find(Boolean);
-  if (rateUnit?.startsWith('GH')) return GIGAHASH;
-  if (rateUnit?.startsWith('MH')) return MEGAHASH;
+  if (rateUnit?.startsWith('GH')) return HS_PER_GHS;
+  if (rateUnit?.startsWith('MH')) return HS_PER_MHS;
 
-  if (coin !== 'LTC') return GIGAHASH;
+  if (coin !== 'LTC') return HS_PER_GHS;
   const isMegahashModel = /\bL3/i.test(model ?? '') || peakRate >= MIN_SCRYPT_RATE_IN_MEGAHASHES;
-  return isMegahashModel ? MEGAHASH : GIGAHASH;
+  return isMegahashModel ? HS_PER_MHS : HS_PER_GHS;
 }

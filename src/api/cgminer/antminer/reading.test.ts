@@ -1,7 +1,6 @@
-import fc from 'fast-check';
-
-import { buildAnswer, overrideCommands } from '../../../../test/cgminerHarness';
 import { connectSimulator } from '../../../../test/driverHarness';
+import { buildAnswer, overrideCommands } from '../../../../test/profileOverrides';
+import fc from 'fast-check';
 
 function readModel(model: string, statsRow: object, summaryRow: object = {}) {
   const profile = overrideCommands('antminer', {

@@ -1,14 +1,11 @@
-import {
-  connectControl,
-  listCommands,
-  NEW_POOL,
-  overrideCommands,
-} from '../../../../test/cgminerHarness';
+import { connectControl, NEW_POOL, POOL_WITHOUT_PASSWORD } from '../../../../test/controlHarness';
 import { START_TIME_MS } from '../../../../test/manualClock';
+import { overrideCommands } from '../../../../test/profileOverrides';
+import { listCommands } from '../../../../test/requestLog';
 import type { SettingsChange } from '../../../domain/minerSettings';
 
 const WRITE_PATTERN = /^setpool|^ascset\|0,(?!help|led,get)/;
-const POOL_VALUES = 'stratum+tcp://solo.example:4334,bc1qnew.rig,new-secret';
+const POOL_VALUES = 'stratum+tcp://solo.example:4444,bc1qnew.rig,new-secret';
 /** `ff0000ff` and the first 24 hex digits of SHA-256("admin"). */
 const NANO_3_HASH = 'ff0000ff8c6976e5b5410415bde908bd';
 
@@ -49,7 +46,7 @@ describe('pool change', () => {
   ])('on %s without a new password sends %s', async (profileId, password) => {
     const { miner, writeSettings } = connectControl(profileId);
 
-    await writeSettings({ pool: { ...NEW_POOL, password: null } });
+    await writeSettings({ pool: POOL_WITHOUT_PASSWORD });
 
     expect(listCommands(miner, WRITE_PATTERN)[0]?.split(',').at(-1)).toBe(password);
   });

@@ -1,10 +1,10 @@
 import { SECOND_MS } from '../../../constants/time';
 import type { NumericRange } from '../../../domain/minerSettings';
+import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection, WriteResult } from '../../driver';
+import { writeEachField } from '../../fieldWrites';
 import { parseNumber } from '../../replyFields';
-import { ACCEPTED, NEEDS_RESTART } from '../../writeResults';
-import { createControlState } from '../controlState';
-import { NOT_SENT, writeEachField } from '../fieldWrites';
+import { ACCEPTED, NEEDS_RESTART, NOT_SENT } from '../../writeResults';
 import { identifyFirmware } from '../identity';
 import { readPrimaryPool } from '../poolSettings';
 import { sendAscset } from './ascset';

@@ -1,10 +1,10 @@
 import { findMaximum, scaleKnown } from '../../../utils/numbers';
-import { parseNonNegative, parseNumber, parsePercent, parsePositive } from '../../replyFields';
+import { parseNonNegative, parsePercent, parsePositive, parseRssiDbm } from '../../replyFields';
 import { cacheSlowRead } from '../../session';
+import { HS_PER_GHS } from '../../units';
 import { readCoinFields } from '../coin';
 import { defineDriver } from '../defineDriver';
 import { readBoardRows, sumBoardHashrates } from '../poll';
-import { GIGAHASH } from '../summary';
 import { avalonControl } from './control';
 import { findWorkModeId, getAvalonModel, listCapabilities, readAscsetAccess } from './models';
 import { getPowerW, getTempC, isInStandby, parseVersionToken, readTokens } from './stats';
@@ -24,10 +24,9 @@ export const avalonDriver = defineDriver({
     const tokens = await readTokens(connection);
     const version = identity.model === null ? parseVersionToken(tokens) : identity;
     const model = getAvalonModel(version.model);
-    const rssiDbm = parseNumber(tokens.get('RSSI'));
     // `GHSspd` is what the device displays. `MHS 5s` of a Nano 3S strays from it by up to a half.
     const hashrateHs =
-      scaleKnown(parseNonNegative(tokens.get('GHSspd')), GIGAHASH) ??
+      scaleKnown(parseNonNegative(tokens.get('GHSspd')), HS_PER_GHS) ??
       summary.hashrateHs ??
       sumBoardHashrates(await readBoardRows(connection));
 
@@ -37,7 +36,7 @@ export const avalonDriver = defineDriver({
       firmware: version.firmware,
       capabilities: listCapabilities(model, await readCachedAscsetAccess(connection)),
       hashrateHs,
-      expectedHashrateHs: scaleKnown(parsePositive(tokens.get('GHSmm')), GIGAHASH),
+      expectedHashrateHs: scaleKnown(parsePositive(tokens.get('GHSmm')), HS_PER_GHS),
       tempC: getTempC(tokens),
       powerW: getPowerW(tokens, model.powerIndex),
       uptimeS: summary.uptimeS ?? parseNonNegative(tokens.get('Elapsed')),
@@ -46,7 +45,7 @@ export const avalonDriver = defineDriver({
       freqMHz: parsePositive(tokens.get('Freq')),
       fanPct: parsePercent(tokens.get('FanR')),
       fanRpm: findMaximum(FAN_TOKEN_NAMES.map((name) => parseNonNegative(tokens.get(name)))),
-      wifiRssiDbm: rssiDbm !== null && rssiDbm < 0 ? rssiDbm : null,
+      wifiRssiDbm: parseRssiDbm(tokens.get('RSSI')),
     };
   },
 });

@@ -1,9 +1,8 @@
-import fc from 'fast-check';
-
 import { denyAccess, INVALID_COMMAND } from '../../../../dev/simulators/profiles/cgminer/envelope';
-import { buildAnswer, overrideCommands } from '../../../../test/cgminerHarness';
 import { connectSimulator } from '../../../../test/driverHarness';
+import { buildAnswer, overrideCommands } from '../../../../test/profileOverrides';
 import { parseTokens } from './stats';
+import fc from 'fast-check';
 
 function readWithAnswers(profileId: string, answers: Parameters<typeof overrideCommands>[1]) {
   const { driver, connection } = connectSimulator(overrideCommands(profileId, answers));

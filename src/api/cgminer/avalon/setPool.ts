@@ -6,9 +6,8 @@ import { formatPoolUrl } from '../../../domain/poolUrl';
 import type { MinerConnection, WriteResult } from '../../driver';
 import { requireCredential } from '../../httpAuth';
 import { MinerError } from '../../minerError';
-import { createRejection } from '../../writeResults';
-import { NOT_SENT } from '../fieldWrites';
-import { canCarryPool, EMPTY_POOL_PASSWORD } from '../poolSettings';
+import { canCarryPool, EMPTY_POOL_PASSWORD } from '../../poolText';
+import { createRejection, NOT_SENT, SHOWN_AFTER_RESTART } from '../../writeResults';
 import { getFirstRow, readOptionalCommand, sendCommand } from '../rpc';
 import type { AvalonModel } from './models';
 
@@ -51,5 +50,5 @@ export async function setPool(
   if (!reply.isSuccess) {
     throw createRejection(connection.host, reply.message, [webPassword, password]);
   }
-  return { outcome: 'needs_restart', isReadable: false };
+  return SHOWN_AFTER_RESTART;
 }

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { FanSetting, PoolChange, WorkModeOption } from '../../../domain/minerSettings';
 import { formatPoolUrl } from '../../../domain/poolUrl';
+import { EMPTY_POOL_PASSWORD } from '../../poolText';
 import { isRecord, objectField, parseNonNegative, positiveField } from '../../replyFields';
-import { EMPTY_POOL_PASSWORD } from '../poolSettings';
 
 const ECO_POWER_FRACTION = 0.7;
 /** Of the model's default power target. */

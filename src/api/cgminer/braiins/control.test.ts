@@ -1,16 +1,11 @@
-import {
-  buildAnswer,
-  connectControl,
-  listBodies,
-  NEW_POOL,
-  overrideCommands,
-  removeWebServer,
-} from '../../../../test/cgminerHarness';
+import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
+import { buildAnswer, overrideCommands, removeWebServer } from '../../../../test/profileOverrides';
+import { listAuthorizedBodies } from '../../../../test/requestLog';
 import type { SettingsChange } from '../../../domain/minerSettings';
 
 const LIMITS = { hot_temperature: { degree_c: 85 }, dangerous_temperature: { degree_c: 95 } };
 const POOLS = [
-  { url: 'stratum+tcp://solo.example:4334', user: 'bc1qnew.rig', password: 'new-secret' },
+  { url: 'stratum+tcp://solo.example:4444', user: 'bc1qnew.rig', password: 'new-secret' },
   {
     url: 'stratum+tcp://backup.example:3333',
     user: 'bc1qexample.miner-41',
@@ -32,7 +27,9 @@ it.each<[SettingsChange, string, unknown]>([
 
   await writeSettings(change);
 
-  expect(listBodies(miner, `PUT /api/v1${path}`).map((text) => JSON.parse(text))).toEqual([body]);
+  expect(listAuthorizedBodies(miner, `PUT /api/v1${path}`).map((text) => JSON.parse(text))).toEqual(
+    [body],
+  );
 });
 
 it('offers power targets from the minimum to the default, and the current one', async () => {

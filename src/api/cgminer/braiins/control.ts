@@ -1,17 +1,21 @@
 import type { Capability } from '../../../domain/miner';
+import { parsePoolAddress } from '../../../domain/poolUrl';
+import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection, WriteResult } from '../../driver';
+import { writeEachField } from '../../fieldWrites';
+import { requireCredential } from '../../httpAuth';
 import { withJsonBody } from '../../httpJson';
-import { ACCEPTED } from '../../writeResults';
-import { createControlState } from '../controlState';
-import { NOT_SENT, writeEachField } from '../fieldWrites';
-import { canCarryPool, parsePoolAddress, readPrimaryPool } from '../poolSettings';
+import { canCarryPool } from '../../poolText';
+import { createTokenSender } from '../../tokenAuth';
+import { ACCEPTED, NOT_SENT, requireSuccess } from '../../writeResults';
+import { HASHBOARD_FAN_RANGE } from '../fanRange';
+import { readPrimaryPool } from '../poolSettings';
 import { sendWriteCommand } from '../rpc';
 import {
-  assertWriteSucceeded,
-  createTokenSender,
   parseBodyObject,
   parseConfiguration,
   requestOptionalPath,
+  sendLoginRequest,
 } from '../webApi';
 import {
   buildCoolingMode,
@@ -30,14 +34,16 @@ const API_PATH = '/api/v1';
 const RPC_CAPABILITIES: Capability[] = ['pause'];
 const REST_CAPABILITIES: Capability[] = ['pool', 'workMode', 'fan', 'identify', 'reboot', 'pause'];
 
-const sendWithToken = createTokenSender({
-  buildLoginRequest: ({ username, secret }) =>
-    withJsonBody(
+const { sendWithToken } = createTokenSender({
+  tokenPrefix: '',
+  async requestToken(connection) {
+    const { username, secret } = await requireCredential(connection);
+    const request = withJsonBody(
       { method: 'POST', path: `${API_PATH}/auth/login` },
       { username: username ?? DEFAULT_USERNAME, password: secret },
-    ),
-  // Without "Bearer".
-  formatAuthorization: (token) => token,
+    );
+    return sendLoginRequest(connection, request, secret);
+  },
 });
 
 /** The REST API came with release 25.07. `version` on port 4028 does not name the release. */
@@ -64,7 +70,7 @@ async function putResource(
   secrets?: (string | null | undefined)[],
 ): Promise<WriteResult> {
   const request = withJsonBody({ method: 'PUT', path: `${API_PATH}${path}` }, body);
-  assertWriteSucceeded(connection, await sendWithToken(connection, request), secrets);
+  requireSuccess(connection, await sendWithToken(connection, request), secrets);
   return ACCEPTED;
 }
 
@@ -80,13 +86,13 @@ export const braiinsControl: DriverControl = {
     const primaryPool = findPrimaryPool(configuration);
     const fan = getFanSetting(configuration);
     return createControlState(
-      capabilities.filter((name) => (name !== 'fan' || fan) && (name !== 'pool' || primaryPool)),
+      capabilities.filter((capability) => capability !== 'pool' || primaryPool),
       {
         pool: parsePoolAddress(primaryPool?.url, primaryPool?.user),
         workMode: formatPowerTarget(configuration.tuner.power_target.watt),
         fan,
       },
-      { workModes },
+      { workModes, fanRange: fan && HASHBOARD_FAN_RANGE },
     );
   },
 

@@ -1,13 +1,13 @@
 import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
 import { parsePositive, parseText } from '../../replyFields';
-import { cacheSlowRead } from '../../session';
+import { cacheSlowRead, cacheWhileHashing } from '../../session';
+import { HS_PER_MHS } from '../../units';
 import { getAntminerCoin } from '../coin';
 import { defineDriver } from '../defineDriver';
 import { readDeviceModel } from '../identity';
-import { cacheWhileHashing, readBoardRows, sumBoardHashrates } from '../poll';
+import { readBoardRows, sumBoardHashrates } from '../poll';
 import { getFirstRow, getRows, readOptionalCommand } from '../rpc';
 import { readFanFields, readHottestSensorC } from '../sensors';
-import { MEGAHASH } from '../summary';
 import { formatPowerTarget } from './configuration';
 import { braiinsControl, DEFAULT_USERNAME, readCapabilities } from './control';
 
@@ -34,7 +34,7 @@ const readSlowFields = cacheSlowRead(async (connection) => {
   const nominalRate = sumKnown(boardRows.map((row) => parsePositive(row['Nominal MHS'])));
   return {
     ...(await readFanFields(connection)),
-    expectedHashrateHs: scaleKnown(nominalRate, MEGAHASH),
+    expectedHashrateHs: scaleKnown(nominalRate, HS_PER_MHS),
     capabilities: await readCapabilities(connection),
   };
 });

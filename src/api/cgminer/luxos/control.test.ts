@@ -1,4 +1,5 @@
-import { connectControl, listCommands, NEW_POOL } from '../../../../test/cgminerHarness';
+import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
+import { listCommands } from '../../../../test/requestLog';
 import type { SettingsChange } from '../../../domain/minerSettings';
 import { sendCommand } from '../rpc';
 
@@ -79,7 +80,7 @@ it('switches to a new pool without waiting for it, since it lists idle pools as 
   await writeSettings({ pool: NEW_POOL });
 
   expect(listCommands(miner, /pool\|/)).toEqual([
-    'addpool|stratum+tcp://solo.example:4334,bc1qnew.rig,new-secret',
+    'addpool|stratum+tcp://solo.example:4444,bc1qnew.rig,new-secret',
     'switchpool|2',
   ]);
 });

@@ -1,11 +1,12 @@
 import type { FanSetting, NumericRange, WorkModeOption } from '../../../domain/minerSettings';
+import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection, WriteResult } from '../../driver';
+import { writeEachField } from '../../fieldWrites';
 import { isMinerError, MinerError } from '../../minerError';
 import { parseNonNegative, parsePositive, parseText } from '../../replyFields';
-import { ACCEPTED } from '../../writeResults';
+import { ACCEPTED, NOT_SENT } from '../../writeResults';
 import { readStatsRow } from '../antminer/stats';
-import { createControlState } from '../controlState';
-import { NOT_SENT, writeEachField } from '../fieldWrites';
+import { HASHBOARD_FAN_RANGE } from '../fanRange';
 import { readBoardRows } from '../poll';
 import { readPrimaryPool } from '../poolSettings';
 import { switchPool } from '../poolSwitch';
@@ -72,7 +73,11 @@ export const luxosControl: DriverControl = {
       fan: await readFanSetting(connection),
     };
     const frequencyRange = getFrequencyRange(workModes, workMode);
-    return createControlState(CAPABILITIES, settings, { workModes, frequencyRange });
+    return createControlState(CAPABILITIES, settings, {
+      workModes,
+      frequencyRange,
+      fanRange: HASHBOARD_FAN_RANGE,
+    });
   },
 
   writeSettings: (connection, change, state) =>

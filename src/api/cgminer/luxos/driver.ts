@@ -1,9 +1,8 @@
 import { parsePositive } from '../../replyFields';
-import { cacheSlowRead } from '../../session';
+import { cacheSlowRead, cacheWhileHashing } from '../../session';
 import { readAntminerFields } from '../antminer/stats';
 import { readCoinFields } from '../coin';
 import { defineDriver } from '../defineDriver';
-import { cacheWhileHashing } from '../poll';
 import { getFirstRow, readOptionalCommand } from '../rpc';
 import { readFanFields, readHottestSensorC } from '../sensors';
 import { CAPABILITIES, readConfig } from './configuration';

@@ -1,9 +1,6 @@
-import {
-  connectControl,
-  listBodies,
-  NEW_POOL,
-  removeWebServer,
-} from '../../../../test/cgminerHarness';
+import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
+import { removeWebServer } from '../../../../test/profileOverrides';
+import { listAuthorizedBodies } from '../../../../test/requestLog';
 import type { SettingsChange } from '../../../domain/minerSettings';
 
 const SETTINGS_LINE = 'POST /api/v1/settings';
@@ -16,7 +13,7 @@ const BACKUP_SLOT = {
 it.each<[SettingsChange, object]>([
   [
     { pool: NEW_POOL },
-    { pools: [{ url: 'solo.example:4334', user: 'bc1qnew.rig', pass: 'new-secret' }, BACKUP_SLOT] },
+    { pools: [{ url: 'solo.example:4444', user: 'bc1qnew.rig', pass: 'new-secret' }, BACKUP_SLOT] },
   ],
   [{ workMode: '2300 watt ~ 85 TH' }, { overclock: { preset: '2300' } }],
   [{ fan: { mode: 'manual', speedPct: 70 } }, { cooling: { mode: { name: 'manual', param: 70 } } }],
@@ -26,7 +23,7 @@ it.each<[SettingsChange, object]>([
 
   await writeSettings(change);
 
-  expect(listBodies(miner, SETTINGS_LINE)).toEqual([JSON.stringify({ miner: section })]);
+  expect(listAuthorizedBodies(miner, SETTINGS_LINE)).toEqual([JSON.stringify({ miner: section })]);
 });
 
 it('sets the frequency under manual tuning, keeps the voltage and asks for a restart', async () => {
@@ -35,7 +32,7 @@ it('sets the frequency under manual tuning, keeps the voltage and asks for a res
   const results = await writeSettings({ freqMHz: 450 });
 
   expect(results).toEqual({ freqMHz: { outcome: 'needs_restart', isReadable: true } });
-  expect(listBodies(miner, SETTINGS_LINE)).toEqual([
+  expect(listAuthorizedBodies(miner, SETTINGS_LINE)).toEqual([
     '{"miner":{"overclock":{"globals":{"freq":450,"volt":1380}}}}',
   ]);
 });

@@ -1,17 +1,14 @@
-import { listChangedFields } from '../../../domain/changeValidation';
-import type { Capability } from '../../../domain/miner';
+import { parsePoolAddress } from '../../../domain/poolUrl';
+import { createControlState } from '../../controlState';
 import type { DriverControl, HttpRequest, MinerConnection } from '../../driver';
+import { writeFieldsTogether } from '../../fieldWrites';
+import { requireCredential } from '../../httpAuth';
 import { withJsonBody } from '../../httpJson';
-import { ACCEPTED, assignResult, attemptWrite, NEEDS_RESTART } from '../../writeResults';
-import { createControlState } from '../controlState';
-import { NOT_SENT } from '../fieldWrites';
-import { canCarryPool, parsePoolAddress } from '../poolSettings';
-import {
-  assertWriteSucceeded,
-  createTokenSender,
-  parseBodyObject,
-  parseConfiguration,
-} from '../webApi';
+import { canCarryPool } from '../../poolText';
+import { createTokenSender } from '../../tokenAuth';
+import { ACCEPTED, NEEDS_RESTART, requireSuccess } from '../../writeResults';
+import { HASHBOARD_FAN_RANGE } from '../fanRange';
+import { parseBodyObject, parseConfiguration, sendLoginRequest } from '../webApi';
 import {
   buildSettingsPatch,
   getFanSetting,
@@ -26,13 +23,15 @@ function buildPostRequest(path: string, body: unknown = {}): HttpRequest {
   return withJsonBody({ method: 'POST', path: `${API_PATH}${path}` }, body);
 }
 
-const sendWithToken = createTokenSender({
-  buildLoginRequest: ({ secret }) => buildPostRequest('/unlock', { pw: secret }),
-  formatAuthorization: (token) => `Bearer ${token}`,
+const { sendWithToken } = createTokenSender({
+  async requestToken(connection) {
+    const { secret } = await requireCredential(connection);
+    return sendLoginRequest(connection, buildPostRequest('/unlock', { pw: secret }), secret);
+  },
 });
 
 async function postAction(connection: MinerConnection, path: string): Promise<void> {
-  assertWriteSucceeded(connection, await sendWithToken(connection, buildPostRequest(path)));
+  requireSuccess(connection, await sendWithToken(connection, buildPostRequest(path)));
 }
 
 async function readConfiguration(connection: MinerConnection) {
@@ -57,9 +56,8 @@ export const vnishControl: DriverControl = {
     const { settings, presets } = await readConfiguration(connection);
     const { pools, overclock } = settings.miner;
     const fan = getFanSetting(settings);
-    const capabilities: Capability[] = [...info.capabilities, 'frequency'];
     return createControlState(
-      capabilities.filter((capability) => capability !== 'fan' || fan !== null),
+      [...info.capabilities, 'frequency'],
       {
         pool: parsePoolAddress(pools[0]?.url, pools[0]?.user),
         workMode: presets.find(({ name }) => name === overclock.preset)?.id ?? null,
@@ -69,6 +67,7 @@ export const vnishControl: DriverControl = {
       {
         workModes: presets.map(({ id, level }) => ({ id, level })),
         frequencyRange: getFrequencyRange(settings),
+        fanRange: fan && HASHBOARD_FAN_RANGE,
       },
     );
   },
@@ -76,21 +75,24 @@ export const vnishControl: DriverControl = {
   async writeSettings(connection, change) {
     const { settings, presets } = await readConfiguration(connection);
     const preset = presets.find(({ id }) => id === change.workMode);
-    const pool = change.pool && canCarryPool(change.pool) ? change.pool : undefined;
-    const sentChange = { ...change, pool, workMode: preset?.id, voltageMv: undefined };
-    const sentFields = listChangedFields(sentChange);
-    const unsentResults = assignResult(listChangedFields(change), NOT_SENT);
-    if (sentFields.length === 0) return unsentResults;
-
-    const patch = buildSettingsPatch(settings, preset?.name, sentChange);
-    const result = await attemptWrite(async () => {
-      const reply = await sendWithToken(connection, buildPostRequest('/settings', patch));
-      const secrets = patch.miner.pools?.map(({ pass }) => pass);
-      assertWriteSucceeded(connection, reply, secrets);
-      const body = parseBodyObject(reply);
-      return body.restart_required || body.reboot_required ? NEEDS_RESTART : ACCEPTED;
+    const writableFields = {
+      pool: change.pool !== undefined && canCarryPool(change.pool),
+      workMode: preset !== undefined,
+      freqMHz: true,
+      voltageMv: false,
+      fan: true,
+    };
+    return writeFieldsTogether(change, {
+      canWriteField: (field) => writableFields[field],
+      async sendChange(sentChange) {
+        const patch = buildSettingsPatch(settings, preset?.name, sentChange);
+        const reply = await sendWithToken(connection, buildPostRequest('/settings', patch));
+        const passwords = patch.miner.pools?.map(({ pass }) => pass);
+        requireSuccess(connection, reply, passwords);
+        const body = parseBodyObject(reply);
+        return body.restart_required || body.reboot_required ? NEEDS_RESTART : ACCEPTED;
+      },
     });
-    return { ...unsentResults, ...assignResult(sentFields, result) };
   },
 
   reboot: (connection) => postAction(connection, '/system/reboot'),

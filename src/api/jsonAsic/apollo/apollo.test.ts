@@ -1,10 +1,7 @@
 import { replyWithJson } from '../../../../dev/simulators/simulatorProfile';
-import {
-  connectControl,
-  interceptHttp,
-  listJsonBodies,
-  NEW_POOL,
-} from '../../../../test/jsonAsicHarness';
+import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
+import { interceptHttp } from '../../../../test/profileOverrides';
+import { listJsonBodies } from '../../../../test/requestLog';
 
 function buildBoard(uuid: string, hashrateGhs: number, date = '2027-01-10T09:00:00Z') {
   return {
@@ -138,8 +135,8 @@ describe('control', () => {
 
     await simulator.writeSettings({ pool: NEW_POOL });
 
-    const url = 'stratum+tcp://new.example:4444';
-    const newPool = { ...enabledPool, url, username: 'wallet.rig', password: 'new-pw' };
+    const url = 'stratum+tcp://solo.example:4444';
+    const newPool = { ...enabledPool, url, username: 'bc1qnew.rig', password: 'new-secret' };
     expect(listWriteInputs(simulator)).toEqual([{ i: { pools: [newPool, disabledPool] } }]);
   });
 
@@ -153,7 +150,7 @@ describe('control', () => {
   });
 
   it('masks every pool password in a top-level error', async () => {
-    const errors = [{ message: 'Invalid value new-pw, backup-secret' }];
+    const errors = [{ message: 'Invalid value new-secret, backup-secret' }];
     const { writeSettings } = connectControl(
       replaceQueryReply('updateAll', () => ({ errors }), 400),
     );
@@ -167,8 +164,8 @@ describe('control', () => {
     const { writeSettings, readMiner, reboot } = connectControl('apollo');
 
     expect((await writeSettings({ pool: NEW_POOL })).pool?.outcome).toBe('needs_restart');
-    expect((await readMiner()).poolWorker).not.toBe('wallet.rig');
+    expect((await readMiner()).poolWorker).not.toBe('bc1qnew.rig');
     await reboot();
-    expect((await readMiner()).poolWorker).toBe('wallet.rig');
+    expect((await readMiner()).poolWorker).toBe('bc1qnew.rig');
   });
 });

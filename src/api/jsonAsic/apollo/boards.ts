@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { MINUTE_MS } from '../../../constants/time';
 import type { Capability } from '../../../domain/miner';
 import type { MinerConnection } from '../../driver';
+import { createInvalidReplyError } from '../../invalidReply';
 import {
   isRecord,
   listField,
@@ -14,7 +15,6 @@ import {
   textField,
 } from '../../replyFields';
 import { createSessionValue } from '../../session';
-import { createInvalidReplyError } from '../reads';
 import { runQuery, selectData } from './graphql';
 
 // One unknown field fails the whole query, so this has no field that depends on the version.

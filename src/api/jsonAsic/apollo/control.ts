@@ -5,15 +5,16 @@ import type {
   NumericRange,
   PoolChange,
   SettingsChange,
-  SettingsField,
   WorkModeOption,
 } from '../../../domain/minerSettings';
-import { formatPoolUrl } from '../../../domain/poolUrl';
+import { formatPoolUrl, parsePoolAddress } from '../../../domain/poolUrl';
+import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection, WriteResult, WriteResults } from '../../driver';
+import { writeFieldsTogether } from '../../fieldWrites';
+import { createInvalidReplyError } from '../../invalidReply';
+import { EMPTY_POOL_PASSWORD } from '../../poolText';
 import { objectField, percentField, textField } from '../../replyFields';
-import { assignResult, attemptWrite, NEEDS_RESTART } from '../../writeResults';
-import { buildControlState, parsePoolAddress } from '../controlState';
-import { createInvalidReplyError } from '../reads';
+import { attemptWrite, NEEDS_RESTART, NOT_SENT } from '../../writeResults';
 import { APOLLO_III, getCapabilities, getModel, readBoards } from './boards';
 import { runAuthorizedQuery, runWriteQuery, selectData } from './graphql';
 
@@ -68,15 +69,13 @@ async function readPools(connection: MinerConnection) {
 
 async function writePool(connection: MinerConnection, change: PoolChange): Promise<WriteResult> {
   // The firmware joins these values into an unquoted command line, where whitespace splits them.
-  if (/\s/.test(change.worker + (change.password ?? ''))) {
-    return { outcome: 'rejected', deviceMessage: null };
-  }
+  if (/\s/.test(change.worker + (change.password ?? ''))) return NOT_SENT;
   const { pools: storedPools, primaryPool } = await readPools(connection);
   const newPool = {
     ...(primaryPool ?? { index: (storedPools.at(-1)?.index ?? 0) + 1, enabled: true }),
     url: formatPoolUrl(change),
     username: change.worker,
-    password: change.password ?? primaryPool?.password ?? 'x',
+    password: change.password ?? primaryPool?.password ?? EMPTY_POOL_PASSWORD,
   };
   const pools = [newPool, ...storedPools.filter((pool) => pool !== primaryPool)];
   const secrets = pools.map((pool) => pool.password ?? null);
@@ -87,24 +86,24 @@ async function writePool(connection: MinerConnection, change: PoolChange): Promi
   });
 }
 
-async function writeMinerSettings(
+function writeMinerSettings(
   connection: MinerConnection,
   { workMode, fan }: SettingsChange,
 ): Promise<WriteResults> {
-  const fields: SettingsField[] = [];
-  if (workMode !== undefined) fields.push('workMode');
-  if (fan) fields.push('fan');
-  if (fields.length === 0) return {};
-
   const input = {
     minerMode: MINER_MODES.find(({ id }) => id === workMode)?.minerMode,
     ...(fan && { fanPwm: fan.mode === 'manual' ? fan.speedPct : null }),
   };
-  const result = await attemptWrite(async () => {
-    await runWriteQuery(connection, { ...UPDATE_SETTINGS, variables: { i: input } });
-    return NEEDS_RESTART;
-  });
-  return assignResult(fields, result);
+  return writeFieldsTogether(
+    { workMode, fan },
+    {
+      canWriteField: (field) => field === 'fan' || input.minerMode !== undefined,
+      async sendChange() {
+        await runWriteQuery(connection, { ...UPDATE_SETTINGS, variables: { i: input } });
+        return NEEDS_RESTART;
+      },
+    },
+  );
 }
 
 function toFanSetting(fanPwm: number | null): FanSetting {
@@ -125,16 +124,18 @@ export const apolloControl: DriverControl = {
     if (settings.minerMode === null) throw createInvalidReplyError(connection, 'minerMode');
     const { primaryPool } = await readPools(connection);
 
-    return buildControlState({
-      capabilities: getCapabilities(model),
-      workModes: isApolloIii ? [SUPER_ECO, ...COMMON_WORK_MODES] : COMMON_WORK_MODES,
-      fanRange: isApolloIii ? FAN_RANGE : null,
-      settings: {
+    return createControlState(
+      getCapabilities(model),
+      {
         pool: parsePoolAddress(primaryPool?.url, primaryPool?.username),
         workMode: MINER_MODES.find((mode) => mode.minerMode === settings.minerMode)?.id ?? null,
         fan: isApolloIii ? toFanSetting(settings.fanPwm) : null,
       },
-    });
+      {
+        workModes: isApolloIii ? [SUPER_ECO, ...COMMON_WORK_MODES] : COMMON_WORK_MODES,
+        fanRange: FAN_RANGE,
+      },
+    );
   },
 
   async writeSettings(connection, change) {

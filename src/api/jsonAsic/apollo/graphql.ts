@@ -1,11 +1,11 @@
 import type { HttpReply, HttpRequest, MinerConnection } from '../../driver';
+import { requireCredential } from '../../httpAuth';
 import { parseJson, parseJsonReply, withJsonBody } from '../../httpJson';
+import { createInvalidReplyError } from '../../invalidReply';
 import { MinerError } from '../../minerError';
-import { isRecord, listField, objectField, textField } from '../../replyFields';
+import { isRecord, listField, objectField, rawField, textField } from '../../replyFields';
+import { createTokenSender } from '../../tokenAuth';
 import { createRejection } from '../../writeResults';
-import { createBearerAuth } from '../bearerAuth';
-import { rawField } from '../fields';
-import { createInvalidReplyError } from '../reads';
 
 const LOGIN_QUERY =
   'query($p:String!){Auth{login(input:{password:$p}){result{accessToken} error{message}}}}';
@@ -44,9 +44,10 @@ function parseErrors(reply: HttpReply) {
   return errorsSchema.parse(parseJson(reply.body)).errors;
 }
 
-const { sendWithToken } = createBearerAuth({
-  async logIn(connection, password) {
-    const json = await runQuery(connection, LOGIN_QUERY, { p: password });
+const { sendWithToken } = createTokenSender({
+  async requestToken(connection) {
+    const { secret } = await requireCredential(connection);
+    const json = await runQuery(connection, LOGIN_QUERY, { p: secret });
     const message = selectData(json, 'Auth.login.error.message');
     if (typeof message === 'string' && /password/i.test(message)) {
       throw new MinerError('unauthorized', `host=${connection.host} refused the password`);

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { formatPoolUrl } from '../../../domain/poolUrl';
+import { formatPoolUrl, parsePoolAddress } from '../../../domain/poolUrl';
+import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection } from '../../driver';
 import { isSuccessStatus, parseJson, withJsonBody } from '../../httpJson';
-import { objectField, textField } from '../../replyFields';
-import { ACCEPTED, attemptWrite, createRejection } from '../../writeResults';
-import { buildControlState, parsePoolAddress } from '../controlState';
-import { rawField } from '../fields';
-import { createInvalidReplyError } from '../reads';
+import { createInvalidReplyError } from '../../invalidReply';
+import { EMPTY_POOL_PASSWORD } from '../../poolText';
+import { objectField, rawField, textField } from '../../replyFields';
+import { ACCEPTED, attemptWrite, createRejection, requireSuccess } from '../../writeResults';
 import { CONFIG_PATH, ELPHAPEX_CAPABILITIES, readCgi, sendCgiRequest } from './api';
 
 const BLINK_CODES = { on: 'B000', off: 'B100' };
@@ -46,17 +46,15 @@ async function setBlink(connection: MinerConnection, state: 'on' | 'off'): Promi
 export const elphapexControl: DriverControl = {
   async readControlState(connection) {
     const [primaryPool] = (await readConfig(connection)).pools;
-    return buildControlState({
-      capabilities: ELPHAPEX_CAPABILITIES,
-      settings: { pool: parsePoolAddress(primaryPool?.url, primaryPool?.user) },
-    });
+    const pool = parsePoolAddress(primaryPool?.url, primaryPool?.user);
+    return createControlState(ELPHAPEX_CAPABILITIES, { pool });
   },
 
   async writeSettings(connection, { pool }) {
     if (!pool) return {};
     const config = await readConfig(connection);
     const [primaryPool, ...otherPools] = config.pools;
-    const pass = pool.password ?? primaryPool?.pass ?? 'x';
+    const pass = pool.password ?? primaryPool?.pass ?? EMPTY_POOL_PASSWORD;
     const pools = [
       { ...primaryPool, url: formatPoolUrl(pool), user: pool.worker, pass },
       ...otherPools,
@@ -74,8 +72,7 @@ export const elphapexControl: DriverControl = {
   async reboot(connection) {
     // This GET has a side effect, so no cache may answer it.
     const request = { path: '/cgi-bin/reboot.cgi', headers: { 'Cache-Control': 'no-store' } };
-    const reply = await sendCgiRequest(connection, request);
-    if (!isSuccessStatus(reply.status)) throw createRejection(connection.host, reply.body);
+    requireSuccess(connection, await sendCgiRequest(connection, request));
   },
 
   async identify(connection) {

@@ -1,9 +1,6 @@
-import {
-  connectControl,
-  listJsonBodies,
-  NEW_POOL,
-  replaceReplies,
-} from '../../../../test/jsonAsicHarness';
+import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
+import { replaceReplies } from '../../../../test/profileOverrides';
+import { listJsonBodies } from '../../../../test/requestLog';
 
 const SET_CONFIG = 'POST /cgi-bin/set_miner_conf.cgi';
 
@@ -53,7 +50,11 @@ it('sends every other configuration key back with its type', async () => {
 
   await writeSettings({ pool: NEW_POOL });
 
-  const newPool = { url: 'stratum+tcp://new.example:4444', user: 'wallet.rig', pass: 'new-pw' };
+  const newPool = {
+    url: 'stratum+tcp://solo.example:4444',
+    user: 'bc1qnew.rig',
+    pass: 'new-secret',
+  };
   expect(listJsonBodies(miner, SET_CONFIG)).toEqual([{ ...config, pools: [newPool, backupPool] }]);
 });
 

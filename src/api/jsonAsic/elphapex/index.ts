@@ -1,6 +1,7 @@
 import { EMPTY_READING } from '../../../domain/reading';
 import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
 import type { MinerConnection, MinerDriver } from '../../driver';
+import { createInvalidReplyError, readOptional } from '../../invalidReply';
 import {
   defineField,
   listField,
@@ -13,14 +14,9 @@ import {
   positiveField,
   textField,
 } from '../../replyFields';
+import { cacheSlowRead, cacheWhileHashing } from '../../session';
+import { HS_PER_GHS, HS_PER_MHS } from '../../units';
 import { getPoolValues } from '../poolValues';
-import {
-  cacheUntilUptimeJump,
-  cacheWhileHashing,
-  createInvalidReplyError,
-  readOptional,
-} from '../reads';
-import { HS_PER_GHS, HS_PER_MHS } from '../units';
 import { CONFIG_PATH, DEFAULT_USERNAME, ELPHAPEX_CAPABILITIES, readCgi } from './api';
 import { elphapexControl } from './control';
 
@@ -68,7 +64,7 @@ const poolsSchema = objectField({
 const systemInfoSchema = objectField({ macaddr: macAddressField, hostname: textField });
 const workModeSchema = objectField({ 'fc-work-mode': numberField });
 
-const readSystemInfo = cacheUntilUptimeJump(async (connection) =>
+const readSystemInfo = cacheSlowRead(async (connection) =>
   systemInfoSchema.parse(await readOptional(readCgi(connection, '/cgi-bin/get_system_info.cgi'))),
 );
 
@@ -117,7 +113,7 @@ export const elphapexDriver: MinerDriver = {
     const hsPerUnit = stats.rate_unit === 'GH/s' ? HS_PER_GHS : HS_PER_MHS;
     const hashrateHs = scaleKnown(sumKnown(stats.chain.map((chain) => chain.hashrate)), hsPerUnit);
     const miningState = await readMiningState(connection, hashrateHs);
-    const systemInfo = await readSystemInfo(connection, stats.elapsed);
+    const systemInfo = await readSystemInfo(connection);
 
     return {
       ...EMPTY_READING,

@@ -1,11 +1,11 @@
 import type { HttpReply, HttpRequest, MinerConnection } from '../../driver';
-import { isSuccessStatus, parseJsonReply, withJsonBody } from '../../httpJson';
+import { requireCredential } from '../../httpAuth';
+import { parseJsonReply, withJsonBody } from '../../httpJson';
 import { MinerError } from '../../minerError';
-import { objectField } from '../../replyFields';
+import { objectField, rawField } from '../../replyFields';
 import { createSessionValue } from '../../session';
-import { createRejection } from '../../writeResults';
-import { createBearerAuth } from '../bearerAuth';
-import { rawField } from '../fields';
+import { createTokenSender } from '../../tokenAuth';
+import { requireSuccess } from '../../writeResults';
 import { encryptPassword } from './password';
 
 export const SETTING_PATH = '/mcb/setting';
@@ -28,7 +28,8 @@ function sendLogin(connection: MinerConnection, password: string, isEncrypted: b
 /** A poll that has TCP 4028 succeeds without the password, and must not retry a wrong one. */
 const refusedCiphertext = createSessionValue<string>();
 
-async function logIn(connection: MinerConnection, password: string): Promise<unknown> {
+async function requestToken(connection: MinerConnection): Promise<unknown> {
+  const { secret: password } = await requireCredential(connection);
   const ciphertext = encryptPassword(password);
   if (refusedCiphertext.get(connection) !== ciphertext) {
     let reply = await sendLogin(connection, ciphertext, true);
@@ -42,10 +43,7 @@ async function logIn(connection: MinerConnection, password: string): Promise<unk
 }
 
 // There is no logout on purpose: `/user/logout` invalidates the token of every client.
-const { sendWithToken, hasToken } = createBearerAuth({
-  logIn,
-  isTokenRefused: ({ status }) => status === 401,
-});
+const { sendWithToken, hasToken } = createTokenSender({ requestToken });
 
 /** Some firmware serves reads without a token, so the password is used only after a 401. */
 export async function readEndpoint(connection: MinerConnection, path: string): Promise<unknown> {
@@ -64,5 +62,5 @@ export async function sendWrite(
 ): Promise<void> {
   const request: HttpRequest = { method: 'PUT', path };
   const reply = await sendWithToken(connection, body ? withJsonBody(request, body) : request);
-  if (!isSuccessStatus(reply.status)) throw createRejection(connection.host, reply.body, secrets);
+  requireSuccess(connection, reply, secrets);
 }

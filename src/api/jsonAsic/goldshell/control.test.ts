@@ -1,14 +1,9 @@
-import {
-  connectControl,
-  interceptHttp,
-  listJsonBodies,
-  listRequestLines,
-  NEW_POOL,
-  replaceReplies,
-} from '../../../../test/jsonAsicHarness';
+import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
+import { interceptHttp, replaceReplies } from '../../../../test/profileOverrides';
+import { listJsonBodies, listRequestLines } from '../../../../test/requestLog';
 
 const PUT_SETTING = 'PUT /mcb/setting';
-const NEW_POOL_URL = 'stratum+tcp://new.example:4444';
+const NEW_POOL_URL = 'stratum+tcp://solo.example:4444';
 const FULL_POOL_LIST = ['a', 'b', 'c'].map((name) => ({
   url: `stratum+tcp://${name}.example:3333`,
   worker: name,
@@ -17,8 +12,8 @@ const FULL_POOL_LIST = ['a', 'b', 'c'].map((name) => ({
 
 function refuseNewPoolAt(refusedPath: string) {
   return interceptHttp('goldshell', ({ path, body }) =>
-    path === refusedPath && body.includes('new.example')
-      ? { status: 500, body: 'Cannot store new-pw' }
+    path === refusedPath && body.includes('solo.example')
+      ? { status: 500, body: 'Cannot store new-secret' }
       : undefined,
   );
 }
@@ -32,7 +27,7 @@ describe('pool', () => {
 
     await writeSettings({ pool: NEW_POOL });
 
-    const newEntry = { url: NEW_POOL_URL, user: 'wallet.rig', pass: 'new-pw' };
+    const newEntry = { url: NEW_POOL_URL, user: 'bc1qnew.rig', pass: 'new-secret' };
     const oldEntry = { url: oldPool?.url, user: 'a', pass: 'a-pw' };
     const writes = miner.requests.filter(({ line }) => line.startsWith('PUT'));
     expect(writes.map(({ line, body }) => [line, JSON.parse(body)])).toEqual([
@@ -65,7 +60,7 @@ describe('pool', () => {
 
     await writeSettings({ pool: NEW_POOL });
 
-    expect(miner.settings.pools.map(({ worker }) => worker)).toEqual(['wallet.rig', 'b', 'c']);
+    expect(miner.settings.pools.map(({ worker }) => worker)).toEqual(['bc1qnew.rig', 'b', 'c']);
   });
 
   it.each([

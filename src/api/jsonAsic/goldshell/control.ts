@@ -1,8 +1,9 @@
+import { parsePoolAddress } from '../../../domain/poolUrl';
+import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection, WriteResult, WriteResults } from '../../driver';
+import { createInvalidReplyError, readOptional } from '../../invalidReply';
 import { isRecord } from '../../replyFields';
-import { ACCEPTED, attemptWrite } from '../../writeResults';
-import { buildControlState, parsePoolAddress } from '../controlState';
-import { createInvalidReplyError, readOptional } from '../reads';
+import { ACCEPTED, attemptWrite, NOT_SENT } from '../../writeResults';
 import { ALGORITHM_PATH, parseAlgorithmName } from './algorithm';
 import { readEndpoint, sendWrite, SETTING_PATH } from './api';
 import { readStoredPools, switchPool } from './poolSwitch';
@@ -31,7 +32,7 @@ async function updateSetting(connection: MinerConnection, changedKeys: object): 
 async function writeWorkMode(connection: MinerConnection, workMode: string): Promise<WriteResult> {
   const { json, setting } = await readSetting(connection);
   const index = setting.workModes.findIndex(({ id }) => id === workMode);
-  if (index < 0) return { outcome: 'rejected', deviceMessage: null };
+  if (index < 0) return NOT_SENT;
   return attemptWrite(async () => {
     await sendWrite(connection, SETTING_PATH, { ...json, ...setting.buildWorkModeKeys(index) });
     return ACCEPTED;
@@ -42,11 +43,8 @@ export const goldshellControl: DriverControl = {
   async readControlState(connection) {
     const { capabilities, workModes, workMode } = (await readSetting(connection)).setting;
     const [primaryPool] = capabilities.includes('pool') ? await readStoredPools(connection) : [];
-    return buildControlState({
-      capabilities,
-      workModes,
-      settings: { pool: parsePoolAddress(primaryPool?.url, primaryPool?.user), workMode },
-    });
+    const pool = parsePoolAddress(primaryPool?.url, primaryPool?.user);
+    return createControlState(capabilities, { pool, workMode }, { workModes });
   },
 
   async writeSettings(connection, { pool, workMode }) {

@@ -1,6 +1,7 @@
 import type { MinerReading } from '../../../domain/reading';
 import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
 import type { MinerConnection } from '../../driver';
+import { createInvalidReplyError } from '../../invalidReply';
 import {
   isRecord,
   listField,
@@ -10,9 +11,8 @@ import {
   parseTemperatureC,
   textField,
 } from '../../replyFields';
+import { HS_PER_MHS } from '../../units';
 import { defineMaximumField } from '../fields';
-import { createInvalidReplyError } from '../reads';
-import { HS_PER_MHS } from '../units';
 import { findMonitoredGroup, getCoin } from './algorithm';
 import { readEndpoint } from './api';
 

@@ -1,9 +1,10 @@
 import type { Capability } from '../../../domain/miner';
 import { EMPTY_READING } from '../../../domain/reading';
 import type { MinerDriver } from '../../driver';
+import { probeJson } from '../../httpJson';
+import { createInvalidReplyError } from '../../invalidReply';
 import { objectField, textField } from '../../replyFields';
 import { cacheSlowRead } from '../../session';
-import { createInvalidReplyError, probeJson } from '../reads';
 import { getCoin } from './algorithm';
 import { goldshellControl } from './control';
 import { readHttpMetrics, UPTIME_UNIT_S } from './httpMetrics';
@@ -50,7 +51,7 @@ export const goldshellDriver: MinerDriver = {
     const metrics =
       (isByte ? null : await readRpcMetrics(connection)) ?? (await readHttpMetrics(connection));
     const poolValues = metrics.poolUrl ? {} : await readWebPoolValues(connection);
-    const setting = await readDeviceSetting(connection, metrics);
+    const setting = await readDeviceSetting(connection, metrics.hashrateHs ?? null);
 
     return {
       ...EMPTY_READING,

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import type { PoolChange } from '../../../domain/minerSettings';
 import { formatPoolUrl } from '../../../domain/poolUrl';
 import type { MinerConnection, WriteResult } from '../../driver';
+import { createInvalidReplyError } from '../../invalidReply';
 import { isMinerError } from '../../minerError';
+import { EMPTY_POOL_PASSWORD } from '../../poolText';
 import { attemptWrite, createRejection, NEEDS_RESTART } from '../../writeResults';
-import { createInvalidReplyError } from '../reads';
 import { POOLS_PATH, readEndpoint, sendWrite } from './api';
 
 const POOL_SLOT_COUNT = 3;
@@ -93,7 +94,7 @@ export async function switchPool(
   const [oldPool] = pools;
   const url = formatPoolUrl(change);
   const sameAccount = pools.find((pool) => pool.url === url && pool.user === change.worker);
-  const pass = change.password ?? (sameAccount ?? oldPool)?.pass ?? 'x';
+  const pass = change.password ?? (sameAccount ?? oldPool)?.pass ?? EMPTY_POOL_PASSWORD;
   const pool = { url, user: change.worker, pass };
 
   return attemptWrite(async () => {

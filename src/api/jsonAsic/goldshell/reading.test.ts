@@ -1,11 +1,8 @@
 import { createMiniDogeProfile } from '../../../../dev/simulators/profiles/jsonAsic/goldshell/miniDoge';
 import { replyWithJson } from '../../../../dev/simulators/simulatorProfile';
-import {
-  connectControl,
-  interceptHttp,
-  listRequestLines,
-  replaceReplies,
-} from '../../../../test/jsonAsicHarness';
+import { connectControl } from '../../../../test/controlHarness';
+import { interceptHttp, replaceReplies } from '../../../../test/profileOverrides';
+import { listRequestLines } from '../../../../test/requestLog';
 import { MinerError } from '../../minerError';
 
 const DEVS_PATH = '/mcb/cgminer?cgminercmd=devs';

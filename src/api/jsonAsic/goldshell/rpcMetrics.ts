@@ -14,9 +14,8 @@ import {
   positiveField,
   temperatureField,
 } from '../../replyFields';
-import { createSessionValue } from '../../session';
-import { cacheWhileHashing } from '../reads';
-import { HS_PER_MHS } from '../units';
+import { cacheWhileHashing, createSessionValue } from '../../session';
+import { HS_PER_MHS } from '../../units';
 
 const HASHRATE_KEY = 'MHS 20s';
 const PORT_RECHECK_INTERVAL_MS = MINUTE_MS;

@@ -1,10 +1,10 @@
 import { normalizePoolUrl } from '../../../domain/poolUrl';
 import type { MinerReading } from '../../../domain/reading';
 import type { MinerConnection } from '../../driver';
+import { readOptional } from '../../invalidReply';
 import { isMinerError } from '../../minerError';
 import { flagField, isRecord, listField, objectField, textField } from '../../replyFields';
-import { cacheSlowRead } from '../../session';
-import { cacheUntilUptimeJump, readOptional } from '../reads';
+import { cacheSlowRead, cacheWhileHashing } from '../../session';
 import { ALGORITHM_PATH, findMonitoredGroup, parseAlgorithmName } from './algorithm';
 import { POOLS_PATH, readEndpoint, SETTING_PATH } from './api';
 import { parseSetting } from './setting';
@@ -32,19 +32,11 @@ export const readAlgorithmName = cacheSlowRead(async (connection) =>
   parseAlgorithmName(await readDetail(connection, ALGORITHM_PATH)),
 );
 
-async function readFreshSetting(connection: MinerConnection) {
+/** The setting holds both the MAC address and the idle state, which explains a hashrate of 0. */
+export const readDeviceSetting = cacheWhileHashing(async (connection) => {
   const json = await readDetail(connection, SETTING_PATH);
   return isRecord(json) ? parseSetting(json, await readAlgorithmName(connection)) : null;
-}
-
-const readCachedSetting = cacheUntilUptimeJump(readFreshSetting);
-
-/** The setting holds both the MAC address and the idle state, which explains a hashrate of 0. */
-export function readDeviceSetting(connection: MinerConnection, metrics: Partial<MinerReading>) {
-  return metrics.hashrateHs
-    ? readCachedSetting(connection, metrics.uptimeS ?? null)
-    : readFreshSetting(connection);
-}
+});
 
 /** The web API marks the selected pool, but not whether it is alive. */
 export const readWebPoolValues = cacheSlowRead(

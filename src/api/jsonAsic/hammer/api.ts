@@ -1,9 +1,8 @@
 import type { HttpRequest, MinerConnection } from '../../driver';
 import { isSuccessStatus, parseJson, requestJson } from '../../httpJson';
-import { flagField, isRecord, objectField } from '../../replyFields';
+import { createInvalidReplyError } from '../../invalidReply';
+import { flagField, isRecord, objectField, rawField } from '../../replyFields';
 import { createRejection } from '../../writeResults';
-import { rawField } from '../fields';
-import { createInvalidReplyError } from '../reads';
 
 const writeReplySchema = objectField({ ok: flagField, message: rawField });
 

@@ -5,7 +5,9 @@ import type {
   NumericRange,
   WorkModeOption,
 } from '../../../domain/minerSettings';
+import { parsePoolAddress } from '../../../domain/poolUrl';
 import { scaleKnown } from '../../../utils/numbers';
+import { createControlState } from '../../controlState';
 import {
   numberField,
   objectField,
@@ -13,17 +15,17 @@ import {
   positiveField,
   textField,
 } from '../../replyFields';
-import { buildControlState, parsePoolAddress } from '../controlState';
 
 export const CONFIG_PATH = '/v2/miner/config';
 /** The firmware's voltages are in units of 10 mV across the series string of chips. */
 export const MV_PER_VOLTAGE_UNIT = 10;
 /** Indexed by `boot_mode`. */
-export const WORK_MODE_IDS = ['Normal', 'Overclock', 'Custom'] as const;
+const WORK_MODE_IDS = ['Normal', 'Overclock', 'Custom'] as const;
 export const CUSTOM_BOOT_MODE = 2;
 /** The opposite polarity of AxeOS `autofanspeed`. */
 export const FAN_MODES = { auto: 0, manual: 1 };
 
+const CAPABILITIES: Capability[] = ['pool', 'workMode', 'fan', 'reboot', 'frequency', 'voltage'];
 const FREQUENCY_STEP_MHZ = 5;
 const FAN_RANGE: NumericRange = { min: 20, max: 100, step: 1 };
 
@@ -79,26 +81,14 @@ export function parseControlState(data: unknown): ControlState {
   // The firmware's limits are not published, so its two factory profiles bound the tuning.
   const frequencyRange = buildRange(normal.freqMHz, overclock.freqMHz, FREQUENCY_STEP_MHZ);
   const voltageRange = buildRange(normal.voltageMv, overclock.voltageMv, MV_PER_VOLTAGE_UNIT);
-  const capabilities: Capability[] = ['pool', 'workMode', 'fan', 'reboot'];
-  if (frequencyRange) capabilities.push('frequency');
-  if (voltageRange) capabilities.push('voltage');
-
-  return buildControlState({
-    capabilities,
-    workModes,
-    frequencyRange,
-    voltageRange,
-    fanRange: FAN_RANGE,
-    settings: {
-      pool: parsePoolAddress(
-        config.pool_url,
-        config.pool_worker ?? config.worker_name,
-        config.pool_port,
-      ),
-      workMode: selectedMode?.id ?? null,
-      freqMHz: selectedMode?.freqMHz ?? core.freqMHz ?? null,
-      voltageMv: selectedMode?.voltageMv ?? core.voltageMv ?? null,
-      fan: parseFanSetting(config.fan_mode, config.fan_target_speed),
-    },
-  });
+  const worker = config.pool_worker ?? config.worker_name;
+  const settings = {
+    pool: parsePoolAddress(config.pool_url, worker, config.pool_port),
+    workMode: selectedMode?.id ?? null,
+    freqMHz: selectedMode?.freqMHz ?? core.freqMHz ?? null,
+    voltageMv: selectedMode?.voltageMv ?? core.voltageMv ?? null,
+    fan: parseFanSetting(config.fan_mode, config.fan_target_speed),
+  };
+  const options = { workModes, frequencyRange, voltageRange, fanRange: FAN_RANGE };
+  return createControlState(CAPABILITIES, settings, options);
 }

@@ -1,9 +1,9 @@
+import { listChangedFields } from '../../../domain/changeValidation';
 import type {
   ControlState,
   FanSetting,
   PoolChange,
   SettingsChange,
-  SettingsField,
 } from '../../../domain/minerSettings';
 import type { DriverControl } from '../../driver';
 import { withJsonBody } from '../../httpJson';
@@ -79,7 +79,7 @@ export const hammerControl: DriverControl = {
       return NEEDS_RESTART;
     });
 
-    const results = assignResult(Object.keys(change) as SettingsField[], result);
+    const results = assignResult(listChangedFields(change), result);
     return change.fan && result === NEEDS_RESTART ? { ...results, fan: ACCEPTED } : results;
   },
 

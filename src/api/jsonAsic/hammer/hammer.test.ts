@@ -1,11 +1,7 @@
 import { replyWithJson } from '../../../../dev/simulators/simulatorProfile';
-import {
-  connectControl,
-  interceptHttp,
-  listJsonBodies,
-  NEW_POOL,
-  replaceReplies,
-} from '../../../../test/jsonAsicHarness';
+import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
+import { interceptHttp, replaceReplies } from '../../../../test/profileOverrides';
+import { listJsonBodies } from '../../../../test/requestLog';
 
 const PUT_CONFIG = 'PUT /v2/miner/config';
 
@@ -119,11 +115,11 @@ describe('control', () => {
 
     expect(listJsonBodies(miner, PUT_CONFIG)).toEqual([
       {
-        pool_url: 'new.example',
+        pool_url: 'solo.example',
         pool_port: 4444,
-        pool_worker: 'wallet.rig',
-        worker_name: 'wallet.rig',
-        worker_password: 'new-pw',
+        pool_worker: 'bc1qnew.rig',
+        worker_name: 'bc1qnew.rig',
+        worker_password: 'new-secret',
       },
     ]);
   });
@@ -150,7 +146,7 @@ describe('control', () => {
 
   it('masks the password in a refusal with status 200', async () => {
     const profile = interceptHttp('hammer', ({ method }) =>
-      method === 'PUT' ? replyWithJson({ ok: false, message: 'Bad value new-pw' }) : undefined,
+      method === 'PUT' ? replyWithJson({ ok: false, message: 'Bad value new-secret' }) : undefined,
     );
 
     expect(await connectControl(profile).writeSettings({ pool: NEW_POOL })).toEqual({

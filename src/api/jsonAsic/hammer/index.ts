@@ -4,8 +4,9 @@ import type { Coin } from '../../../domain/miner';
 import { normalizePoolUrl } from '../../../domain/poolUrl';
 import { EMPTY_READING, type DeviceFault } from '../../../domain/reading';
 import { findMaximum, scaleKnown } from '../../../utils/numbers';
-import { rssiField } from '../../axeos/flatInfo';
 import type { MinerDriver } from '../../driver';
+import { probeJson } from '../../httpJson';
+import { readOptional } from '../../invalidReply';
 import {
   flagField,
   listField,
@@ -15,11 +16,12 @@ import {
   objectField,
   percentField,
   positiveField,
+  rssiField,
   shareDifficultyField,
   temperatureField,
   textField,
 } from '../../replyFields';
-import { cacheUntilUptimeJump, probeJson, readOptional } from '../reads';
+import { cacheSlowRead } from '../../session';
 import { readData, unwrapData } from './api';
 import { CONFIG_PATH, getWorkModeId, MV_PER_VOLTAGE_UNIT, parseControlState } from './config';
 import { hammerControl } from './control';
@@ -62,7 +64,7 @@ const minerStatusSchema = objectField({
   fan_speed_rpm: nonNegativeField,
 });
 
-const readSlowValues = cacheUntilUptimeJump(async (connection) => {
+const readSlowValues = cacheSlowRead(async (connection) => {
   const info = infoSchema.parse(await readOptional(readData(connection, INFO_PATH)));
   const { capabilities } = parseControlState(await readOptional(readData(connection, CONFIG_PATH)));
   return { info, capabilities };
@@ -99,7 +101,7 @@ export const hammerDriver: MinerDriver = {
     const device = deviceStatusSchema.parse(
       await readOptional(readData(connection, '/v2/device/status')),
     );
-    const { info, capabilities } = await readSlowValues(connection, device.uptime_seconds);
+    const { info, capabilities } = await readSlowValues(connection);
     const isOnFallbackPool = status.isUsingFallbackStratum;
 
     return {

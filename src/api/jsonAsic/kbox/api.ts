@@ -1,12 +1,11 @@
 import type { Capability } from '../../../domain/miner';
 import type { HttpReply, HttpRequest, MinerConnection } from '../../driver';
 import { parseJson, withJsonBody } from '../../httpJson';
+import { createInvalidReplyError } from '../../invalidReply';
 import { MinerError } from '../../minerError';
-import { flagField, objectField, textField } from '../../replyFields';
+import { flagField, objectField, rawField, textField } from '../../replyFields';
+import { isHeaderToken } from '../../tokenAuth';
 import { createRejection } from '../../writeResults';
-import { isHeaderToken } from '../bearerAuth';
-import { rawField } from '../fields';
-import { createInvalidReplyError } from '../reads';
 
 export const STATUS_PATH = '/api/v1/status';
 export const KBOX_CAPABILITIES: Capability[] = ['workMode', 'fan', 'reboot'];

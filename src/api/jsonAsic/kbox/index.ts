@@ -2,6 +2,7 @@ import { normalizePoolUrl } from '../../../domain/poolUrl';
 import { EMPTY_READING } from '../../../domain/reading';
 import { scaleKnown } from '../../../utils/numbers';
 import type { MinerDriver } from '../../driver';
+import { readOptional } from '../../invalidReply';
 import {
   flagField,
   listField,
@@ -12,9 +13,9 @@ import {
   temperatureField,
   textField,
 } from '../../replyFields';
+import { cacheWhileHashing } from '../../session';
+import { HS_PER_THS } from '../../units';
 import { getPoolValues } from '../poolValues';
-import { cacheWhileHashing, readOptional } from '../reads';
-import { HS_PER_THS } from '../units';
 import { isKeyRefusal, KBOX_CAPABILITIES, readEndpoint, STATUS_PATH } from './api';
 import { kboxControl } from './control';
 

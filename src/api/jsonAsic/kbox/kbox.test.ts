@@ -1,4 +1,6 @@
-import { connectControl, listJsonBodies, replaceReplies } from '../../../../test/jsonAsicHarness';
+import { connectControl } from '../../../../test/controlHarness';
+import { replaceReplies } from '../../../../test/profileOverrides';
+import { listJsonBodies } from '../../../../test/requestLog';
 
 const withApiKey = (secret: string) => ({
   getCredential: async () => ({ username: null, secret }),

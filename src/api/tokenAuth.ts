@@ -1,12 +1,14 @@
-import type { HttpReply, HttpRequest, MinerConnection } from '../driver';
-import { requireCredential } from '../httpAuth';
-import { createSessionValue } from '../session';
-import { createInvalidReplyError } from './reads';
+import type { HttpReply, HttpRequest, MinerConnection } from './driver';
+import { createInvalidReplyError } from './invalidReply';
+import { createSessionValue } from './session';
 
-interface BearerLogin {
-  /** Resolves with the reply's token field. Throws `unauthorized` for a wrong password. */
-  logIn(connection: MinerConnection, password: string): Promise<unknown>;
-  isTokenRefused(reply: HttpReply): boolean;
+interface TokenLogin {
+  /** Resolves with the reply's token field. Throws `unauthorized` for a missing or wrong password. */
+  requestToken(connection: MinerConnection): Promise<unknown>;
+  /** What precedes the token in the Authorization header. Defaults to "Bearer ". */
+  tokenPrefix?: string;
+  /** Defaults to status 401. */
+  isTokenRefused?(reply: HttpReply): boolean;
 }
 
 /** Whether `value` is non-empty and has only visible ASCII characters. */
@@ -15,11 +17,15 @@ export function isHeaderToken(value: unknown): value is string {
 }
 
 /** Logs in on first use, and keeps the token for the session. */
-export function createBearerAuth({ logIn, isTokenRefused }: BearerLogin) {
+export function createTokenSender({
+  requestToken,
+  tokenPrefix = 'Bearer ',
+  isTokenRefused = ({ status }) => status === 401,
+}: TokenLogin) {
   const tokens = createSessionValue<string>();
 
   function sendToken(connection: MinerConnection, request: HttpRequest, token: string) {
-    const headers = { ...request.headers, Authorization: `Bearer ${token}` };
+    const headers = { ...request.headers, Authorization: `${tokenPrefix}${token}` };
     return connection.sendHttpRequest({ ...request, headers });
   }
 
@@ -35,7 +41,7 @@ export function createBearerAuth({ logIn, isTokenRefused }: BearerLogin) {
       tokens.clear(connection);
     }
 
-    const token = await logIn(connection, (await requireCredential(connection)).secret);
+    const token = await requestToken(connection);
     if (!isHeaderToken(token)) throw createInvalidReplyError(connection, 'login token');
     const reply = await sendToken(connection, request, token);
     // The password was accepted, so this is not `unauthorized`.
