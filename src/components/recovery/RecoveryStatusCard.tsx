@@ -1,3 +1,89 @@
-export function RecoveryStatusCard(_props: { minerId: string }) {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Miner } from '../../domain/miner';
+import { findDisabledReason } from '../../domain/recovery/availability';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSaveReporter } from '../../hooks/useSaveReporter';
+import { useServices } from '../../hooks/useServices';
+import { useMiner, useRules, useSetting } from '../../hooks/useStores';
+import { selectRecoveryState } from '../../store/recoveryStore';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card, CardBody } from '../Card';
+import { NavigationRow } from '../Rows';
+import { describeRecovery } from './recoveryText';
+import { useTuningRestore } from './useTuningRestore';
+
+function MinerRecoveryCard({ miner }: { miner: Miner }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const { recovery } = useServices();
+  const reportSave = useSaveReporter();
+  const { restoreTuning, isRestoring, sheets } = useTuningRestore(miner);
+  const state = useStore(recovery.store, (store) => selectRecoveryState(store, miner.id));
+  const policy = useRules(({ policies }) => policies[miner.type]);
+  const disabledReason = findDisabledReason(miner, policy, useSetting('isAutoRecoveryEnabled'));
+  const original = state.tuning?.original;
+
+  return (
+    <>
+      <Card testID="recovery-status">
+        <NavigationRow
+          label={t('recovery.title')}
+          {...describeRecovery(state, disabledReason, { t, formatter })}
+          onPress={() => navigation.navigate('Recovery')}
+        />
+        {state.run?.state === 'gave_up' && !disabledReason ? (
+          <CardBody>
+            <AppText variant="note">{t('recovery.reset.text')}</AppText>
+            <Button
+              label={t('recovery.reset.action')}
+              variant="secondary"
+              onPress={() => reportSave(recovery.resetRun(miner.id))}
+            />
+          </CardBody>
+        ) : null}
+        {original ? (
+          <CardBody>
+            <View className="gap-0.5">
+              <AppText tone="caution">{t('recovery.tuning.label')}</AppText>
+              <AppText variant="note">
+                {t('recovery.tuning.original', {
+                  freqMHz: formatter.formatEditable(original.freqMHz),
+                  voltageMv: formatter.formatEditable(original.voltageMv),
+                })}
+              </AppText>
+            </View>
+            <View className="flex-row flex-wrap gap-2">
+              <Button
+                label={t('recovery.tuning.restore')}
+                variant="secondary"
+                className="grow"
+                isLoading={isRestoring}
+                onPress={restoreTuning}
+              />
+              <Button
+                label={t('recovery.tuning.keep')}
+                variant="secondary"
+                className="grow"
+                isDisabled={isRestoring}
+                onPress={() => reportSave(recovery.discardOriginalTuning(miner.id))}
+              />
+            </View>
+          </CardBody>
+        ) : null}
+      </Card>
+      {sheets}
+    </>
+  );
+}
+
+export function RecoveryStatusCard({ minerId }: { minerId: string }) {
+  const miner = useMiner(minerId);
+  // The key keeps an open sheet from passing to the next miner of a tablet's detail pane.
+  return miner ? <MinerRecoveryCard key={minerId} miner={miner} /> : null;
 }

@@ -1,0 +1,74 @@
+import {
+  getRecoveryState,
+  launchRecoveryWorld,
+  listRebootGapsMs,
+  listSettingsWrites,
+  overheatUntilReboot,
+  readRecoveryEvents,
+} from '../../../test/recoveryHarness';
+import { TestWorld } from '../../../test/testWorld';
+import { MINUTE_MS } from '../../constants/time';
+
+/** A second overheat run, which downclocks, reboots three times in vain and gives up. */
+async function startSecondRun() {
+  const world = await launchRecoveryWorld({ undervoltEnabled: true });
+  await world.services.settings.updateSettings({ pollS: 60 });
+  const miner = await world.addMiner('bitaxe');
+  overheatUntilReboot(miner.device);
+  await world.advanceMinutes(5);
+  miner.device.rebootTimes.length = 0;
+  Object.assign(miner.device.faults, { tempC: 84, ignoresReboot: true });
+  await world.advanceMinutes(2);
+  return { world, ...miner };
+}
+
+/** Fails every commit from the one at `commitIndex` on. Resolves with whether the run reached it. */
+async function runUntilKilled(world: TestWorld, commitIndex: number): Promise<boolean> {
+  let commitCount = 0;
+  world.database.beforeStatement = (sql) => {
+    if (sql === 'COMMIT') commitCount += 1;
+    if (commitCount > commitIndex) throw new Error('The process has been killed');
+  };
+  for (let second = 0; second < 250 && commitCount <= commitIndex; second += 5) {
+    await world.clock.advanceTime(5000);
+  }
+  world.stop();
+  return commitCount > commitIndex;
+}
+
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
+afterEach(() => jest.restoreAllMocks());
+
+// A kill at any statement of a transaction leaves the same file as a kill at its COMMIT.
+it('repeats no action when the app is killed in any transaction of a run', async () => {
+  let commitIndex = 0;
+  for (; ; commitIndex += 1) {
+    const { world, id, device } = await startSecondRun();
+    if (!(await runUntilKilled(world, commitIndex))) break;
+
+    const { clock, lan, database } = world;
+    database.engine.exec('ROLLBACK');
+    const restarted = await TestWorld.launch({ clock, lan, databaseFile: database.exportFile() });
+    await clock.advanceTime(7 * MINUTE_MS);
+    restarted.stop();
+
+    const events = (await readRecoveryEvents(restarted)).slice(2);
+    const writeCount = listSettingsWrites(device).length;
+    expect({
+      commitIndex,
+      isWithinLimits: device.rebootTimes.length <= 3 && writeCount <= 1,
+      shortGapsMs: listRebootGapsMs(device).filter((gapMs) => gapMs < MINUTE_MS),
+      originalMHz: getRecoveryState(restarted, id).tuning?.original.freqMHz,
+      downclockAlertCount: events.filter((event) => event === 'downclocked').length,
+      runEvents: events.filter((event) => event !== 'downclocked'),
+    }).toEqual({
+      commitIndex,
+      isWithinLimits: true,
+      shortGapsMs: [],
+      originalMHz: writeCount === 1 ? 525 : undefined,
+      downclockAlertCount: writeCount,
+      runEvents: ['rebooting', 'rebooting', 'rebooting', 'gave_up'],
+    });
+  }
+  expect(commitIndex).toBeGreaterThan(15);
+}, 120_000);
