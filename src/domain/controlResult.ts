@@ -11,7 +11,9 @@ export type ControlFailureReason =
   | 'unreachable'
   | 'invalid_reply'
   | 'wrong_device'
-  /** The device has no MAC address, and there is no pool worker to compare. */
+  /** The device has no MAC address, and its pool worker is not one that the user accepted. */
+  | 'other_worker'
+  /** The device did not report the value by which it is identified. */
   | 'unverified'
   | 'unauthorized'
   | 'credential_unavailable'

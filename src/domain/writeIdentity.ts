@@ -15,7 +15,7 @@ export function findIdentityProblem(
   miner: Pick<Miner, 'hardwareId' | 'model'>,
   reported: ReportedIdentity,
   acceptedWorkers: readonly string[],
-): 'wrong_device' | 'unverified' | null {
+): 'wrong_device' | 'other_worker' | 'unverified' | null {
   if (miner.hardwareId !== null) {
     if (reported.hardwareId === null) return 'unverified';
     return reported.hardwareId === miner.hardwareId ? null : 'wrong_device';
@@ -25,7 +25,7 @@ export function findIdentityProblem(
   }
   if (reported.poolWorker === null) return acceptedWorkers.length === 0 ? null : 'unverified';
   if (acceptedWorkers.length === 0) return 'unverified';
-  return acceptedWorkers.includes(reported.poolWorker) ? null : 'wrong_device';
+  return acceptedWorkers.includes(reported.poolWorker) ? null : 'other_worker';
 }
 
 /** Whether two versions of one miner's record address the same device. */

@@ -15,7 +15,7 @@ async function slideToConfirm({ page }: ScenarioContext, name: string | RegExp) 
   const y = box.y + box.height / 2;
   await page.mouse.move(box.x + 28, y);
   await page.mouse.down();
-  await page.mouse.move(box.x + box.width, y, { steps: 8 });
+  await page.mouse.move(box.x + box.width, y, { steps: 30 });
   await page.mouse.up();
 }
 
@@ -72,7 +72,7 @@ export async function captureUnavailable(context: ScenarioContext) {
   await pressControl('Try again');
   await waitForText(context, 'This may not be your miner');
   await capture('control-wrong-device');
-  await context.setConditions({ isOnLocalNetwork: false });
+  await context.setConditions({ isOnWifi: false });
   await waitForText(context, /Not on a local network/);
   await pressControl('Try again');
   await capture('control-no-wifi');

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type ControlFailure, type FieldResults, isStored } from '../../domain/controlResult';
+import type { ControlFailure, FieldResults } from '../../domain/controlResult';
 import { AppText } from '../AppText';
+import { Button, type ButtonAction } from '../Button';
 import { FieldMessage } from '../FieldMessage';
 import { SlideToConfirm } from '../SlideToConfirm';
 import { TextButton } from '../TextButton';
-import { describeFailure } from './controlText';
+import { describeFailure, summarizeResults } from './controlText';
 
 interface ApplyFooterProps {
   changeCount: number;
@@ -14,18 +15,16 @@ interface ApplyFooterProps {
   failure: ControlFailure | null;
   isApplying: boolean;
   isDisabled: boolean;
+  /** Takes the place of the slider. */
+  restartAction: (ButtonAction & { isLoading: boolean }) | null;
   onApply: () => void;
   onUndo: () => void;
 }
 
 export function ApplyFooter(props: ApplyFooterProps) {
-  const { changeCount, results, failure, isApplying, isDisabled } = props;
+  const { changeCount, results, failure, isApplying, isDisabled, restartAction } = props;
   const { t } = useTranslation();
-  const fieldResults = Object.values(results);
-  const summary = t('control.apply.summary', {
-    count: fieldResults.length,
-    applied: String(fieldResults.filter(isStored).length),
-  });
+  const hasResults = Object.keys(results).length > 0;
   const idleLabel =
     changeCount > 0
       ? t('control.apply.slide', { count: changeCount })
@@ -34,10 +33,10 @@ export function ApplyFooter(props: ApplyFooterProps) {
   return (
     <>
       {failure ? <FieldMessage kind="error" message={describeFailure(t, failure)} /> : null}
-      {fieldResults.length > 0 || changeCount > 0 ? (
-        <View className="-my-2.5 min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+      {hasResults || changeCount > 0 ? (
+        <View className="-my-2.5 min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
           <AppText variant="detail" aria-live="polite" className="shrink">
-            {fieldResults.length > 0 ? summary : ''}
+            {hasResults ? summarizeResults(t, results) : ''}
           </AppText>
           {changeCount > 0 ? (
             <TextButton
@@ -49,12 +48,16 @@ export function ApplyFooter(props: ApplyFooterProps) {
           ) : null}
         </View>
       ) : null}
-      <SlideToConfirm
-        label={isApplying ? t('control.apply.applying') : idleLabel}
-        isLoading={isApplying}
-        isDisabled={isDisabled || changeCount === 0}
-        onConfirm={props.onApply}
-      />
+      {restartAction ? (
+        <Button {...restartAction} icon="refresh-outline" isDisabled={isDisabled} />
+      ) : (
+        <SlideToConfirm
+          label={isApplying ? t('control.apply.applying') : idleLabel}
+          isLoading={isApplying}
+          isDisabled={isDisabled || changeCount === 0}
+          onConfirm={props.onApply}
+        />
+      )}
     </>
   );
 }

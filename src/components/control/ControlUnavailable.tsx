@@ -14,6 +14,7 @@ const APPEARANCES = {
   unreachable: { icon: 'cloud-offline-outline', titleKey: 'unreachable' },
   no_network: { icon: 'wifi-outline', titleKey: 'unreachable' },
   wrong_device: WRONG_DEVICE,
+  other_worker: WRONG_DEVICE,
   unverified: WRONG_DEVICE,
   invalid_reply: WRONG_DEVICE,
   unauthorized: { icon: 'lock-closed-outline', titleKey: 'locked' },

@@ -22,6 +22,7 @@ function MinerActions({ miner }: { miner: Miner }) {
   const { control } = useServices();
   const hasNetworkProblem = useNetworkProblem() !== null;
   const isPaused = useFleet((state) => selectStatus(state, id).reading?.isPaused ?? false);
+  const hasReading = useFleet((state) => selectStatus(state, id).reading !== null);
   const { reportSuccess, reportFailure } = useResultReporter();
   const identify = useControlOperation(id);
   const pause = useControlOperation(id);
@@ -87,7 +88,7 @@ function MinerActions({ miner }: { miner: Miner }) {
   if (actions.length === 0) {
     return (
       <AppText variant="note" className="text-center">
-        {t('control.actions.none')}
+        {t(hasReading ? 'control.actions.none' : 'control.actions.noneYet')}
       </AppText>
     );
   }

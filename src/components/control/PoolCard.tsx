@@ -55,11 +55,11 @@ export function PoolCard(props: PoolCardProps) {
             <View accessible className="gap-1">
               {currentPool ? (
                 <AppText variant="detail">
-                  {`${formatPoolEndpoint(currentPool)} · ${currentPool.worker}`}
+                  {`${formatPoolEndpoint(currentPool)}\n${currentPool.worker}`}
                 </AppText>
               ) : null}
               <AppText variant="detailBold" tone="strong">
-                {`→ ${formatPoolEndpoint(editedPool)} · ${editedPool.worker}`}
+                {`→ ${formatPoolEndpoint(editedPool)}\n${editedPool.worker}`}
               </AppText>
             </View>
           ) : null}

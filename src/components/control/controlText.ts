@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type { ControlFailure, FieldResult } from '../../domain/controlResult';
+import {
+  isStored,
+  type ControlFailure,
+  type FieldResult,
+  type FieldResults,
+} from '../../domain/controlResult';
 import type { PoolAddress, WorkModeOption } from '../../domain/minerSettings';
 
 export interface ResultMessage {
@@ -27,6 +32,12 @@ export function describeFieldResult(t: TFunction, result: FieldResult): ResultMe
       return { kind: 'error', message: describeFailure(t, { ...result, ...failure }) };
     }
   }
+}
+
+export function summarizeResults(t: TFunction, results: FieldResults): string {
+  const fieldResults = Object.values(results);
+  const applied = String(fieldResults.filter(isStored).length);
+  return t('control.apply.summary', { count: fieldResults.length, applied });
 }
 
 export function formatPoolEndpoint({ host, port }: PoolAddress): string {

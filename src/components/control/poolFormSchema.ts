@@ -12,10 +12,12 @@ export const POOL_FIELD_SHAPE = {
 /** A zod transform to a `PoolChange`. The message of each issue is a `PoolInputError`. */
 export function transformPoolInput(input: PoolInput, context: z.RefinementCtx) {
   const { pool, errors } = parsePoolInput(input);
-  for (const [name, message] of Object.entries<string | undefined>(errors ?? {})) {
+  if (pool) return pool;
+  for (const [name, message] of Object.entries<string | undefined>(errors)) {
     if (message) context.addIssue({ code: 'custom', path: [name], message });
   }
-  return pool ?? z.NEVER;
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod's marker for a failed transform.
+  return z.NEVER;
 }
 
 export const poolFormSchema = z.object(POOL_FIELD_SHAPE).transform(transformPoolInput);

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { listChangedFields } from '../../domain/changeValidation';
 import {
@@ -24,11 +26,15 @@ import { usePlatform } from '../../hooks/usePlatform';
 import { useSaveReporter } from '../../hooks/useSaveReporter';
 import { useServices } from '../../hooks/useServices';
 import type { SettingsResult } from '../../services/control/settingsWriter';
+import { showToast } from '../Toast';
+import { describeFailure, summarizeResults } from './controlText';
 import { poolFormSchema } from './poolFormSchema';
 import { useControlOperation } from './useControlOperation';
 
 /** The edits of the Control screen, and the results of applying them. */
 export function useControlForm(miner: Miner, initialState: ControlState) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { control, savedPools, miners } = useServices();
   const { haptics } = usePlatform();
   const reportSave = useSaveReporter();
@@ -65,6 +71,7 @@ export function useControlForm(miner: Miner, initialState: ControlState) {
     if (result.outcome === 'failed') {
       haptics.playHaptic('error');
       setFailure(result);
+      if (!navigation.isFocused()) showToast(describeFailure(t, result), 'error');
       return;
     }
     const { change, fields } = result;
@@ -75,6 +82,7 @@ export function useControlForm(miner: Miner, initialState: ControlState) {
     setState({ ...readState, settings });
     setDraft(removeAcceptedFields(draft, fields));
     setResults(fields);
+    if (!navigation.isFocused()) showToast(summarizeResults(t, fields), 'info');
     if (Object.values(fields).some(({ outcome }) => outcome === 'needs_restart')) {
       setNeedsRestart(true);
     }

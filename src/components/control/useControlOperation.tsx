@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { ControlFailure } from '../../domain/controlResult';
 import { runDetached } from '../../utils/runDetached';
@@ -24,6 +24,13 @@ export function useControlOperation(minerId: string) {
   const [prompt, setPrompt] = useState<Prompt | null>(null);
   // State alone would let a second press through before the next render.
   const isLocked = useRef(false);
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function runOperation<Result extends { outcome: string }>(
     operation: (oneTimeCode?: string) => Promise<Result>,
@@ -39,7 +46,8 @@ export function useControlOperation(minerId: string) {
         setIsRunning(false);
       });
 
-      const reason = isFailure(result) ? result.reason : null;
+      // A closed screen can show no prompt, so the failure goes to `onResult`.
+      const reason = isMounted.current && isFailure(result) ? result.reason : null;
       if (reason === 'unauthorized' && !hasNewCredential) {
         setPrompt({
           kind: 'credential',

@@ -31,7 +31,7 @@ export function PreviewRow({ action, miner, read, requestRead, ...row }: Preview
   function describeChange(): string {
     switch (action.kind) {
       case 'pool':
-        return `→ ${formatPoolEndpoint(action.pool)} · ${keepWorkerSuffix(action.pool.worker, worker)}`;
+        return `→ ${formatPoolEndpoint(action.pool)}\n${keepWorkerSuffix(action.pool.worker, worker)}`;
       case 'mode':
         return `${t(`common.modes.${miner.mode}`)} → ${t(`common.modes.${action.mode}`)}`;
       case 'workMode': {

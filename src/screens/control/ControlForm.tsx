@@ -30,26 +30,21 @@ export function ControlForm({ miner, initialState }: { miner: Miner; initialStat
     onPress: requestReboot,
   };
 
+  const canRestart = form.needsRestart && state.capabilities.includes('reboot');
+  // The footer stays short, because it rides above the keyboard.
+  const isRestartInFooter = canRestart && form.changeCount === 0;
+
   const footer = (
-    <>
-      {form.needsRestart ? (
-        <Banner
-          surface="caution"
-          icon="refresh-outline"
-          message={t('control.reboot.neededMessage')}
-          actions={state.capabilities.includes('reboot') ? [restartAction] : []}
-        />
-      ) : null}
-      <ApplyFooter
-        changeCount={form.changeCount}
-        results={results}
-        failure={form.failure}
-        isApplying={isApplying}
-        isDisabled={hasNetworkProblem || isRebooting}
-        onApply={() => runDetached(form.applyChanges())}
-        onUndo={form.undoChanges}
-      />
-    </>
+    <ApplyFooter
+      changeCount={form.changeCount}
+      results={results}
+      failure={form.failure}
+      isApplying={isApplying}
+      isDisabled={hasNetworkProblem || isRebooting}
+      restartAction={isRestartInFooter ? restartAction : null}
+      onApply={() => runDetached(form.applyChanges())}
+      onUndo={form.undoChanges}
+    />
   );
 
   return (
@@ -77,6 +72,14 @@ export function ControlForm({ miner, initialState }: { miner: Miner; initialStat
         isDisabled={isApplying}
         onEdit={form.editTuning}
       />
+      {form.needsRestart ? (
+        <Banner
+          surface="caution"
+          icon="refresh-outline"
+          message={t('control.reboot.neededMessage')}
+          actions={canRestart && !isRestartInFooter ? [restartAction] : []}
+        />
+      ) : null}
       {form.promptSheet}
       {rebootSheets}
       {discardSheet}

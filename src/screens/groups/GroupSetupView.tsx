@@ -112,8 +112,8 @@ export function GroupSetupView({ viewSwitch, setup, types, onChange }: GroupSetu
   const footer = (
     <SlideToConfirm
       label={
-        selectedIds.length > 0
-          ? t('groups.preview.slide', { count: selectedIds.length })
+        action && selectedIds.length > 0
+          ? t(`groups.slide.${action.kind}`, { count: selectedIds.length })
           : disabledLabel
       }
       isDisabled={selectedIds.length === 0 || (hasNetworkProblem && action?.kind !== 'mode')}

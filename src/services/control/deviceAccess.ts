@@ -92,9 +92,8 @@ export function createDeviceAccess({
     const workers = [...poolWatch.getAcceptedWorkers(minerId)];
     if (writtenWorker !== undefined) workers.push(writtenWorker);
     // Checked before the control state is read, because that read can send the credential.
-    if (findIdentityProblem(miner, reading, workers) === 'wrong_device') {
-      throw new ControlRefusal('wrong_device');
-    }
+    const mismatch = findIdentityProblem(miner, reading, workers);
+    if (mismatch && mismatch !== 'unverified') throw new ControlRefusal(mismatch);
 
     const state = await control.readControlState(connection);
     // A device in standby can have no pool in use, and still has a configured one.
