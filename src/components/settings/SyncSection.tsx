@@ -1,3 +1,11 @@
+import { FleetFileCard } from '../sync/FleetFileCard';
+import { SyncCard } from '../sync/SyncCard';
+
 export function SyncSection() {
-  return null;
+  return (
+    <>
+      <SyncCard />
+      <FleetFileCard />
+    </>
+  );
 }
