@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { blockFindSchema } from '../domain/alerts/alert';
+import { blockFindSchema, type BlockEvent } from '../domain/alerts/alert';
 import { COINS } from '../domain/miner';
 import type { SqlReader, Transaction } from './database';
 
@@ -12,7 +12,6 @@ const blockEventSchema = blockFindSchema.extend({
   foundAt: z.number(),
   isCelebrated: z.coerce.boolean(),
 });
-export type BlockEvent = z.infer<typeof blockEventSchema>;
 export type NewBlockEvent = Omit<BlockEvent, 'id' | 'isCelebrated'>;
 
 export function insertBlockEvents(transaction: Transaction, events: NewBlockEvent[]) {

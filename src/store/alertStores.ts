@@ -1,4 +1,4 @@
-import type { BlockEvent } from '../db/blockRepository';
+import type { BlockEvent } from '../domain/alerts/alert';
 
 export interface AlertStoreState {
   unreadCount: number;

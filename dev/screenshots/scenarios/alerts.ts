@@ -74,3 +74,26 @@ export async function blockFound(context: ScenarioContext): Promise<void> {
   await pressControl(/^Desk Gamma/);
   await capture('pool-change');
 }
+
+export async function longAlertHistory({
+  page,
+  pressControl,
+  capture,
+}: ScenarioContext): Promise<void> {
+  await pressControl('Not now');
+  await page.evaluate(async () => {
+    const { alerts, database } = await window.preview.loadServices();
+    const newAlerts = Array.from({ length: 300 }, (_, index) => ({
+      minerId: null,
+      minerName: 'Heater behind the garage freezer, left 2',
+      minerType: index % 2 ? ('axeos' as const) : ('cgminer' as const),
+      createdAt: Date.now() - (300 - index) * 3_600_000,
+      details: { kind: 'recovery', event: 'gave_up', attempts: 3 } as const,
+    }));
+    await database.runTransaction((transaction) => alerts.appendAlerts(transaction, newAlerts));
+  });
+  await pressControl(/^Alerts/);
+  await page.getByText('Auto-recovery gave up').first().hover();
+  await page.mouse.wheel(0, 1500);
+  await capture('alerts-paged');
+}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DAY_MS, MINUTE_MS } from '../../constants/time';
-import type { BlockEvent } from '../../db/blockRepository';
+import type { BlockEvent } from '../../domain/alerts/alert';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSaveReporter } from '../../hooks/useSaveReporter';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
-import type { BlockEvent } from '../../db/blockRepository';
+import type { BlockEvent } from '../../domain/alerts/alert';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { usePlatform } from '../../hooks/usePlatform';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { COINS, type MinerType } from '../miner';
+import { COINS, type Coin, type MinerType } from '../miner';
 import { DEVICE_FAULTS } from '../reading';
 import { FAILURE_REASONS, STUCK_REASONS } from '../status';
 
@@ -108,6 +108,15 @@ export interface Alert {
   /** Whether a notification was shown for it. */
   isDelivered: boolean;
   details: AlertDetails;
+}
+
+export interface BlockEvent extends BlockFind {
+  id: number;
+  minerId: string;
+  minerName: string;
+  coin: Coin | null;
+  foundAt: number;
+  isCelebrated: boolean;
 }
 
 export interface AlertMarker {

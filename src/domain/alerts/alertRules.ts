@@ -4,14 +4,38 @@ import { MINUTE_MS } from '../../constants/time';
 import type { MinerReading } from '../reading';
 import { isHashing } from '../status';
 import { ALERT_KINDS, type AlertDetails } from './alert';
-import { checkHashrate, checkOffline, checkPool, checkStoppage } from './findings';
-import { checkTemperature, isOperating, isRampingUp, type Observation } from './findings';
-import { addHashrateSample, calculateAverageHs, EMPTY_AVERAGE } from './hashrateAverage';
-import { hashrateAverageSchema, hasTuningChanged } from './hashrateAverage';
-import { advanceIncident, incidentSchema, isWithinRepeatWindow } from './incident';
-import type { AlertEffect, Finding } from './incident';
-import { bestShareStateSchema, blockStateSchema, detectBlock, trackBestShare } from './shares';
-import { INITIAL_BEST_SHARE_STATE, INITIAL_BLOCK_STATE } from './shares';
+import {
+  checkHashrate,
+  checkOffline,
+  checkPool,
+  checkStoppage,
+  checkTemperature,
+  isOperating,
+  isRampingUp,
+  type Observation,
+} from './findings';
+import {
+  addHashrateSample,
+  calculateAverageHs,
+  EMPTY_AVERAGE,
+  hashrateAverageSchema,
+  hasTuningChanged,
+} from './hashrateAverage';
+import {
+  advanceIncident,
+  incidentSchema,
+  isWithinRepeatWindow,
+  type AlertEffect,
+  type Finding,
+} from './incident';
+import {
+  bestShareStateSchema,
+  blockStateSchema,
+  detectBlock,
+  INITIAL_BEST_SHARE_STATE,
+  INITIAL_BLOCK_STATE,
+  trackBestShare,
+} from './shares';
 
 /** After a fleet outage, a miner has this long to boot before it gets its own notification. */
 const OUTAGE_GRACE_MS = 10 * MINUTE_MS;

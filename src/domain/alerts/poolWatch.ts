@@ -5,8 +5,12 @@ import type { PoolAddress } from '../minerSettings';
 import { formatPoolUrl, splitPoolUrl } from '../poolUrl';
 import type { MinerReading } from '../reading';
 import { CONFIRMATION_POLL_COUNT } from '../stateTransition';
-import { poolDeviationSchema, poolIdentitySchema } from './alert';
-import type { PoolDeviation, PoolIdentity } from './alert';
+import {
+  poolDeviationSchema,
+  poolIdentitySchema,
+  type PoolDeviation,
+  type PoolIdentity,
+} from './alert';
 
 /** After a pool write, a device can use its old pool as a fallback until the new one is alive. */
 const SWITCH_GRACE_MS = HOUR_MS;
@@ -71,10 +75,13 @@ function clearDeviation(watch: PoolWatch): PoolWatch {
   return { ...watch, deviation: null, fallbackPollCount: 0, isFallbackAccepted: false };
 }
 
-function observeFallback(watch: PoolWatch, pool: PoolIdentity, now: number): PoolWatch {
-  const isSwitching = watch.switchedAt !== null && now - watch.switchedAt < SWITCH_GRACE_MS;
-  const isOwnPool = [watch.primary, watch.replaced].some((known) => isSamePool(known, pool));
-  if (isSwitching && isOwnPool) return clearDeviation(watch);
+/** Whether the app's last write explains that the miner uses `pool` as a fallback. */
+function isSwitching(watch: PoolWatch, pool: PoolIdentity, now: number): boolean {
+  if (watch.switchedAt === null || now - watch.switchedAt >= SWITCH_GRACE_MS) return false;
+  return isSamePool(watch.primary, pool) || isSamePool(watch.replaced, pool);
+}
+
+function observeFallback(watch: PoolWatch, pool: PoolIdentity): PoolWatch {
   if (watch.isFallbackAccepted && isSamePool(watch.fallback, pool)) return watch;
   // A fallback ends by itself, whereas a changed primary pool still needs the user's answer.
   if (watch.deviation?.cause === 'changed') return watch;
@@ -115,7 +122,9 @@ export function observePool(watch: PoolWatch, reading: MinerReading, now: number
     const replaced = watch.primary;
     return { ...clearDeviation(watch), primary: written, replaced, expected, switchedAt: now };
   }
-  return reading.isOnFallbackPool ? observeFallback(watch, pool, now) : observePrimary(watch, pool);
+  const mayBeFallback = reading.isOnFallbackPool !== false;
+  if (mayBeFallback && isSwitching(watch, pool, now)) return clearDeviation(watch);
+  return reading.isOnFallbackPool ? observeFallback(watch, pool) : observePrimary(watch, pool);
 }
 
 export function addExpectedPool(watch: PoolWatch, pool: PoolAddress, now: number): PoolWatch {

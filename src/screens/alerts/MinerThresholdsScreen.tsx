@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { LIMIT_NAMES, LimitField, SWITCH_NAMES } from '../../components/alerts/LimitField';
-import { useLimitFormatter, type LimitName } from '../../components/alerts/LimitField';
+import {
+  LIMIT_NAMES,
+  LimitField,
+  SWITCH_NAMES,
+  useLimitFormatter,
+  type LimitName,
+} from '../../components/alerts/LimitField';
+import { AppText } from '../../components/AppText';
 import { Card, CardBody } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ControlRow, SwitchRow } from '../../components/Rows';
+import { SwitchRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Miner } from '../../domain/miner';
@@ -57,7 +64,8 @@ function OverrideForm({ miner }: { miner: Miner }) {
       ))}
       <Card heading={t('thresholds.events')}>
         {SWITCH_NAMES.map((name) => (
-          <ControlRow key={name} label={t(`thresholds.${name}.label`)}>
+          <View key={name} className="px-3.5 pb-1.5 pt-3">
+            <AppText>{t(`thresholds.${name}.label`)}</AppText>
             <SegmentedControl
               label={t(`thresholds.${name}.label`)}
               options={[
@@ -71,7 +79,7 @@ function OverrideForm({ miner }: { miner: Miner }) {
               value={override[name]}
               onChange={(value) => changeOverride({ [name]: value })}
             />
-          </ControlRow>
+          </View>
         ))}
       </Card>
     </>

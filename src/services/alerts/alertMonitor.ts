@@ -7,8 +7,12 @@ import { defineMinerStateTable } from '../../db/jsonRows';
 import type { PendingNotification } from '../../db/notificationRepository';
 import { defineStoredValue } from '../../db/storedValueRepository';
 import { isMuted, type AlertDetails } from '../../domain/alerts/alert';
-import { alertStateSchema, evaluateAlertRules } from '../../domain/alerts/alertRules';
-import { INITIAL_ALERT_STATE, type AlertState } from '../../domain/alerts/alertRules';
+import {
+  alertStateSchema,
+  evaluateAlertRules,
+  INITIAL_ALERT_STATE,
+  type AlertState,
+} from '../../domain/alerts/alertRules';
 import { detectFleetOutage, type FleetOutage } from '../../domain/alerts/fleetOutage';
 import type { AlertEffect } from '../../domain/alerts/incident';
 import type { Miner } from '../../domain/miner';

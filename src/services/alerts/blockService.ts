@@ -1,9 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import { flagBlockEvents, insertBlockEvents } from '../../db/blockRepository';
-import { readUnacknowledgedBlocks } from '../../db/blockRepository';
-import type { BlockEvent, NewBlockEvent } from '../../db/blockRepository';
+import {
+  flagBlockEvents,
+  insertBlockEvents,
+  readUnacknowledgedBlocks,
+  type NewBlockEvent,
+} from '../../db/blockRepository';
 import type { Transaction } from '../../db/database';
+import type { BlockEvent } from '../../domain/alerts/alert';
 import { buildBlockState, type BlockStoreState } from '../../store/alertStores';
 import { runDetached } from '../../utils/runDetached';
 import type { CoreServices } from '../createCoreServices';

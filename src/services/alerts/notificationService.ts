@@ -2,9 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { MINUTE_MS } from '../../constants/time';
 import type { Transaction } from '../../db/database';
-import { insertPendingNotifications } from '../../db/notificationRepository';
-import { takePendingNotifications } from '../../db/notificationRepository';
-import type { PendingNotification } from '../../db/notificationRepository';
+import {
+  insertPendingNotifications,
+  takePendingNotifications,
+  type PendingNotification,
+} from '../../db/notificationRepository';
 import { isMuted } from '../../domain/alerts/alert';
 import type { LocalNotification, PermissionStatus } from '../../platform/adapters';
 import type { Unsubscribe } from '../../platform/clock';
