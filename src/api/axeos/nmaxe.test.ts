@@ -147,3 +147,25 @@ describe('control', () => {
     expect(listWrites(miner)).toEqual([]);
   });
 });
+
+describe('fallback pool', () => {
+  it('is reported by 3.x on the first poll after a failover', async () => {
+    const { miner, readMiner } = connectControl('nmaxe');
+    expect((await readMiner()).isOnFallbackPool).toBe(false);
+
+    miner.settings.activePoolIndex = 1;
+
+    expect((await readMiner()).isOnFallbackPool).toBe(true);
+  });
+
+  it('is told from a primary pool with the same URL by its worker', async () => {
+    const pools = ['first', 'second'].map((worker) => ({
+      url: 'stratum+tcp://pool.example:3333',
+      worker,
+      password: 'x',
+    }));
+    const { readMiner } = connectControl('nmaxe-2', { settings: { pools, activePoolIndex: 1 } });
+
+    expect((await readMiner()).isOnFallbackPool).toBe(true);
+  });
+});

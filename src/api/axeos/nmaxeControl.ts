@@ -15,7 +15,7 @@ import {
 } from '../replyFields';
 import { assignResult, NEEDS_RESTART, SHOWN_AFTER_RESTART } from '../writeResults';
 import { buildFanSetting } from './flatSettings';
-import { getSection, isVersion3Asic, listBaseCapabilities } from './nmaxeInfo';
+import { getSection, isVersion3Asic, listBaseCapabilities, poolField } from './nmaxeInfo';
 import { isVersionAtLeast, readInfo, type JsonObject } from './systemInfo';
 import { buildTunableState, resolveTuning, sortOptions, type TuningOptions } from './tuning';
 import { RESTART_REQUEST, sendAction, writeFields } from './writes';
@@ -30,7 +30,7 @@ const optionsField = objectField({
 const miningSchema = z.object({
   freqReq: positiveField,
   vcoreReq: positiveField,
-  stratum: objectField({ primary: objectField({ url: textField, user: textField }) }),
+  stratum: objectField({ primary: poolField, fallback: poolField }),
   overclock: optionsField,
   vcore: optionsField,
 });
@@ -55,6 +55,10 @@ async function readSettings(connection: MinerConnection, path: string): Promise<
   return (await probeJson(connection, { path })) ?? {};
 }
 
+export async function readMiningSettings(connection: MinerConnection) {
+  return miningSchema.parse(await readSettings(connection, MINING_PATH));
+}
+
 function createPatch(path: string, body: JsonObject) {
   return withJsonBody({ method: 'PATCH', path }, body);
 }
@@ -62,7 +66,7 @@ function createPatch(path: string, body: JsonObject) {
 function buildMiningBody(
   change: SettingsChange,
   state: ControlState,
-  currentUrl: string | null,
+  currentUrl: string | null | undefined,
 ): JsonObject {
   const { pool } = change;
   const { freqMHz, voltageMv } = resolveTuning(change, state);
@@ -109,13 +113,11 @@ export const nmaxeControl: DriverControl = {
   },
 
   async writeSettings(connection, { fan, ...miningChange }, state) {
-    const mining = miningSchema.parse(
-      miningChange.pool ? await readSettings(connection, MINING_PATH) : {},
-    );
+    const mining = miningChange.pool && (await readMiningSettings(connection));
     const miningResults = await writeFields(connection, miningChange, state, {
       deferredResults: findDeferredResults(await readInfo(connection, 'nmaxe')),
       sendChange(sentChange) {
-        const body = buildMiningBody(sentChange, state, mining.stratum.primary.url);
+        const body = buildMiningBody(sentChange, state, mining?.stratum.primary.url);
         return connection.sendHttpRequest(createPatch(MINING_PATH, body));
       },
     });

@@ -25,7 +25,7 @@ const FAULTS_BY_PROTECTION = new Map<string | null, DeviceFault>([
   ['overtemperature', 'overheat_protection'],
 ]);
 
-const poolField = objectField({ url: textField, user: textField });
+export const poolField = objectField({ url: textField, user: textField });
 const fansField = listField(objectField({ speed: percentField, rpm: nonNegativeField }));
 
 const version3Schema = z.object({
@@ -41,7 +41,9 @@ const version2Schema = z.object({
   stratumURLUSED: textField,
   stratumUserUSED: textField,
   stratumURL1: textField,
+  stratumUser1: textField,
   stratumURL2: textField,
+  stratumUser2: textField,
   fans: fansField,
 });
 
@@ -60,6 +62,18 @@ export function listBaseCapabilities(infoJson: JsonObject): Capability[] {
   if (!isVersion3Asic(infoJson)) return [];
   const capabilities: Capability[] = ['pool', 'reboot', 'fan', 'identify'];
   return 'paused' in getSection(infoJson, 'miner') ? [...capabilities, 'pause'] : capabilities;
+}
+
+/** The firmware has no flag for it. Null when the pool in use is none of the configured `pools`. */
+export function checkOnFallbackPool(
+  { poolUrl, poolWorker }: MinerReading,
+  pools: z.infer<typeof poolField>[],
+): boolean | null {
+  const poolIndex = pools.findIndex(
+    ({ url, user }) =>
+      url !== null && normalizePoolUrl(url) === poolUrl && (user ?? poolWorker) === poolWorker,
+  );
+  return poolIndex < 0 ? null : poolIndex > 0;
 }
 
 function buildVersion3Reading(infoJson: JsonObject): MinerReading {
@@ -126,14 +140,15 @@ function buildVersion2Reading(infoJson: JsonObject): MinerReading {
     stratumUser: used.user ?? info.stratumUserUSED,
   });
   const reading = buildFlatReading(flatInfo, null);
-  const poolIndex = [primary.url ?? info.stratumURL1, fallback.url ?? info.stratumURL2].findIndex(
-    (url) => url !== null && normalizePoolUrl(url) === reading.poolUrl,
-  );
+  const pools = [
+    { url: primary.url ?? info.stratumURL1, user: primary.user ?? info.stratumUser1 },
+    { url: fallback.url ?? info.stratumURL2, user: fallback.user ?? info.stratumUser2 },
+  ];
   return {
     ...reading,
     model: info.hwModel ?? info.boardVersion,
     capabilities: listBaseCapabilities(infoJson),
-    isOnFallbackPool: poolIndex < 0 ? null : poolIndex > 0,
+    isOnFallbackPool: checkOnFallbackPool(reading, pools),
   };
 }
 

@@ -26,9 +26,11 @@ describe.each(AXEOS_PROFILES)('profile $id', (profile) => {
     expect(await listMatchingDriverIds(connection)).toEqual([profile.driverId]);
   });
 
-  it('is polled with one request and no credential', async () => {
+  it('is polled with one request and no credential after the first poll', async () => {
     const getCredential = jest.fn();
     const { readMiner, miner } = connectControl(profile, {}, { getCredential });
+    await readMiner();
+    miner.requests.length = 0;
 
     await readMiner();
 

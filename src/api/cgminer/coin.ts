@@ -18,9 +18,7 @@ export const readCoinFields = cacheSlowRead(
     const row = getFirstRow(await readOptionalCommand(connection, 'coin'), 'COIN');
     const hashMethod = parseText(row['Hash Method'])?.toLowerCase() ?? 'sha256';
     const coin = Object.entries(COINS_BY_HASH_METHOD).find(([name]) => name === hashMethod)?.[1];
-    // A Scrypt `Best Share` is 65,536 times its network difficulty, so comparing the two would
-    // report blocks that were not found.
-    const networkDifficulty = coin === 'BTC' ? parsePositive(row['Network Difficulty']) : null;
+    const networkDifficulty = coin ? parsePositive(row['Network Difficulty']) : null;
     return { coin: coin ?? null, networkDifficulty };
   },
 );

@@ -23,12 +23,12 @@ describe('reading', () => {
     expect((await driver.readMiner(connection)).hashrateHs).toBe(5e6);
   });
 
-  it('withholds a Scrypt difficulty, which a best share cannot be compared with', async () => {
+  it('reports the network difficulty of a Scrypt miner', async () => {
     const { driver, connection } = connectControl('cgminer', { hardware: { coin: 'LTC' } });
 
     expect(await driver.readMiner(connection)).toMatchObject({
       coin: 'LTC',
-      networkDifficulty: null,
+      networkDifficulty: 163e12,
     });
   });
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../../constants/time';
 import type { PoolChange } from '../../domain/minerSettings';
-import { formatPoolUrl } from '../../domain/poolUrl';
+import { resolvePoolUrl } from '../../domain/poolUrl';
 import { waitForDelay } from '../../platform/clock';
 import type { MinerConnection, WriteResult } from '../driver';
 import { isMinerError } from '../minerError';
@@ -11,7 +11,9 @@ import { sendCommand, sendWriteCommand } from './rpc';
 
 const MAX_ALIVE_WAIT_S = 10;
 
-export interface PoolSwitchOptions {
+type TargetPool = PoolChange & { url: string };
+
+interface PoolSwitchOptions {
   /** Whether `addpool` reads `\,` as a literal comma. */
   escapesCommas: boolean;
   /** Whether the firmware connects to a pool that is not in use, and so can show it as alive. */
@@ -21,22 +23,22 @@ export interface PoolSwitchOptions {
 /** The firmware accepts duplicates, of which the newest has the highest id. */
 async function findNewestEntry(
   connection: MinerConnection,
-  pool: PoolChange,
+  pool: TargetPool,
 ): Promise<PoolEntry | undefined> {
   return (await readPools(connection))
-    .filter(({ url, worker }) => url === formatPoolUrl(pool) && worker === pool.worker)
+    .filter(({ url, worker }) => url === pool.url && worker === pool.worker)
     .sort((first, second) => (second.poolId ?? 0) - (first.poolId ?? 0))[0];
 }
 
-async function addPool(connection: MinerConnection, pool: PoolChange): Promise<void> {
+async function addPool(connection: MinerConnection, pool: TargetPool): Promise<void> {
   const password = pool.password || EMPTY_POOL_PASSWORD;
-  const values = [formatPoolUrl(pool), pool.worker, password];
+  const values = [pool.url, pool.worker, password];
   const escapedValues = values.map((value) => value.replaceAll(',', '\\,'));
   const secrets = [...escapedValues.slice(-1), password];
   await sendWriteCommand(connection, 'addpool', escapedValues.join(','), secrets);
 }
 
-async function waitUntilAlive(connection: MinerConnection, pool: PoolChange): Promise<boolean> {
+async function waitUntilAlive(connection: MinerConnection, pool: TargetPool): Promise<boolean> {
   for (let elapsedS = 0; elapsedS < MAX_ALIVE_WAIT_S; elapsedS += 1) {
     await waitForDelay(connection.clock, SECOND_MS);
     if ((await findNewestEntry(connection, pool))?.isAlive) return true;
@@ -47,10 +49,12 @@ async function waitUntilAlive(connection: MinerConnection, pool: PoolChange): Pr
 /** Makes `pool` the primary one. The other pools stay as its backups. */
 export async function switchPool(
   connection: MinerConnection,
-  pool: PoolChange,
+  change: PoolChange,
   { escapesCommas, probesIdlePools }: PoolSwitchOptions,
 ): Promise<WriteResult> {
-  if (!canCarryPool(pool, escapesCommas ? undefined : /,/)) return NOT_SENT;
+  if (!canCarryPool(change, escapesCommas ? undefined : /,/)) return NOT_SENT;
+  const [primaryEntry] = await readPools(connection);
+  const pool = { ...change, url: resolvePoolUrl(change, primaryEntry?.url) };
 
   // `pools` shows no password, so a new one needs a new entry, which replaces the previous one.
   const previousEntry = await findNewestEntry(connection, pool);
@@ -65,7 +69,7 @@ export async function switchPool(
   try {
     // `switchpool` reports success for a dead pool too, while mining stays on the old one.
     if (probesIdlePools && !entry?.isAlive && !(await waitUntilAlive(connection, pool))) {
-      throw createRejection(connection.host, `${formatPoolUrl(pool)}: Dead`);
+      throw createRejection(connection.host, `${pool.url}: Dead`);
     }
     await sendWriteCommand(connection, 'switchpool', String(poolId));
   } catch (error) {

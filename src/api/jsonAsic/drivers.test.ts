@@ -41,6 +41,7 @@ describe.each(PROFILE_IDS)('%s', (profileId) => {
   it.each([0, 1])('times out once when it goes silent after %i polls', async (pollCount) => {
     const { miner, driver, connection, clock } = connectSimulator(profileId);
     if (pollCount > 0) await driver.readMiner(connection);
+    await clock.advanceTime(10_000);
     miner.faults.isOffline = true;
     const startedAt = clock.getTimeMs();
 
@@ -117,10 +118,11 @@ describe.each(['goldshell-locked', 'elphapex', 'kbox'])('%s needs a credential',
 it.each(['goldshell', 'elphapex', 'kbox', 'fluminer'])(
   'reports a lost pool of %s on the next poll',
   async (profileId) => {
-    const { miner, driver, connection } = connectSimulator(profileId);
+    const { miner, driver, connection, clock } = connectSimulator(profileId);
     await driver.readMiner(connection);
 
     miner.faults.isPoolDown = true;
+    await clock.advanceTime(10_000);
 
     expect((await driver.readMiner(connection)).isPoolConnected).toBe(false);
   },

@@ -101,6 +101,7 @@ function buildConfiguration({ settings }: SimulatedMiner) {
 
 function createProtectedRoutes(miner: SimulatedMiner): RestRoutes {
   return {
+    'GET /miner/details': () => ({ status: miner.settings.isPaused ? 3 : 2 }),
     'GET /configuration/miner': () => buildConfiguration(miner),
     'GET /configuration/constraints': () => ({
       tuner_constraints: {

@@ -88,7 +88,9 @@ function createResolvers(miner: SimulatedMiner): Record<string, (body: QueryBody
       variables?.p === miner.secret
         ? succeed({ accessToken: ACCESS_TOKEN })
         : fail('Invalid password'),
-    'Miner.online': () => succeed({ online: { status: 'online' } }),
+    'Miner.online': () => succeed({ online: { status: settings.isPaused ? 'offline' : 'online' } }),
+    'Services.stats': () =>
+      succeed({ data: [{ requestedStatus: settings.isPaused ? 'offline' : 'online' }] }),
     'Miner.stats': () =>
       succeed({
         stats: [buildBoard(miner, running.get())],

@@ -48,7 +48,9 @@ export async function readConfiguration(
 }
 
 export function getModeNumber(configuration: AntminerConfiguration): number {
-  return parseNumber(configuration['bitmain-work-mode']) ?? NORMAL_MODE;
+  return (
+    parseNumber(configuration['bitmain-work-mode'] ?? configuration['miner-mode']) ?? NORMAL_MODE
+  );
 }
 
 function formatValue(value: unknown, defaultText: string): string {

@@ -1,5 +1,6 @@
 import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
 import { listAuthorizedBodies } from '../../../../test/requestLog';
+import { getModeNumber } from './configuration';
 
 const SAVE_LINE = 'POST /cgi-bin/set_miner_conf.cgi';
 
@@ -135,3 +136,7 @@ it.each(['Antminer S17 Pro', 'Antminer Z15 Pro', 'Antminer KS5'])(
     expect((await control.readControlState(connection)).capabilities).toEqual(['reboot']);
   },
 );
+
+it('reads the mode of a build that lists only miner-mode', () => {
+  expect(getModeNumber({ pools: [], 'miner-mode': '3' })).toBe(3);
+});

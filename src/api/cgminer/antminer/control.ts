@@ -115,7 +115,9 @@ export const antminerControl: DriverControl = {
   },
 
   async reboot(connection) {
-    const request = { path: 'reboot.cgi', timeoutMs: REBOOT_TIMEOUT_MS };
+    // This GET has a side effect, so no cache may answer it.
+    const headers = { 'Cache-Control': 'no-store' };
+    const request = { path: 'reboot.cgi', headers, timeoutMs: REBOOT_TIMEOUT_MS };
     requireSuccess(connection, await sendCgiRequest(connection, request));
   },
 

@@ -33,7 +33,7 @@ export const antminerDriver = defineDriver({
     const { bodyFormat, capabilities } = getAntminerModel(poll.identity);
     const needsPower = fields.powerW === null && bodyFormat === 'json';
     const canSleep = !poll.identity.isAntminerPort && bodyFormat !== 'form';
-    const needsSleepCheck = canSleep && fields.hashrateHs === 0;
+    const needsSleepCheck = canSleep && !fields.hashrateHs;
     return {
       ...fields,
       capabilities,

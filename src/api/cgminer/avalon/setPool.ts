@@ -2,11 +2,12 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { PoolChange } from '../../../domain/minerSettings';
-import { formatPoolUrl } from '../../../domain/poolUrl';
+import { resolvePoolUrl } from '../../../domain/poolUrl';
 import type { MinerConnection, WriteResult } from '../../driver';
 import { requireCredential } from '../../httpAuth';
 import { MinerError } from '../../minerError';
 import { canCarryPool, EMPTY_POOL_PASSWORD } from '../../poolText';
+import { parseText } from '../../replyFields';
 import { createRejection, NOT_SENT, SHOWN_AFTER_RESTART } from '../../writeResults';
 import { getFirstRow, readOptionalCommand, sendCommand } from '../rpc';
 import type { AvalonModel } from './models';
@@ -16,10 +17,12 @@ const PRIMARY_SLOT = 0;
 const COMMA_PATTERN = /,/;
 const LOGIN_ERROR_PATTERN = /user(?:pass|name) err/i;
 
-/** Recent firmware lists each pool's password. */
-async function readStoredPassword(connection: MinerConnection): Promise<string | null> {
+/** Only recent firmware lists the password. */
+async function readPrimarySlot(connection: MinerConnection) {
   const row = getFirstRow(await readOptionalCommand(connection, 'pools'), 'POOLS');
-  return row.POOL === PRIMARY_SLOT && typeof row.Password === 'string' ? row.Password : null;
+  if (row.POOL !== PRIMARY_SLOT) return null;
+  const { URL: url, Password: password } = row;
+  return { url: parseText(url), password: typeof password === 'string' ? password : null };
 }
 
 function hashNano3Password(password: string): string {
@@ -32,14 +35,15 @@ export async function setPool(
   { series }: AvalonModel,
   pool: PoolChange,
 ): Promise<WriteResult> {
-  const password = (pool.password ?? (await readStoredPassword(connection))) || EMPTY_POOL_PASSWORD;
+  const storedSlot = await readPrimarySlot(connection);
+  const password = (pool.password ?? storedSlot?.password) || EMPTY_POOL_PASSWORD;
   if (!canCarryPool({ ...pool, password }, COMMA_PATTERN)) return NOT_SENT;
 
   const { secret } = await requireCredential(connection);
   const webPassword = series === 'nano3' ? hashNano3Password(secret) : secret;
   if (COMMA_PATTERN.test(webPassword)) return NOT_SENT;
   const login = [series === 'nano3' || series === 'a' ? 'root' : 'admin', webPassword];
-  const values = [formatPoolUrl(pool), pool.worker, password];
+  const values = [resolvePoolUrl(pool, storedSlot?.url), pool.worker, password];
 
   const reply = await (series === 'a'
     ? sendCommand(connection, 'ascset', ['0', 'setpool', ...login, ...values].join(','))

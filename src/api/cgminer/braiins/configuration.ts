@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { FanSetting, PoolChange, WorkModeOption } from '../../../domain/minerSettings';
-import { formatPoolUrl } from '../../../domain/poolUrl';
+import { resolvePoolUrl } from '../../../domain/poolUrl';
 import { EMPTY_POOL_PASSWORD } from '../../poolText';
 import { isRecord, objectField, parseNonNegative, positiveField } from '../../replyFields';
 
@@ -83,7 +83,7 @@ export function findPrimaryPool({ pool_groups: groups }: BraiinsConfiguration) {
 export function replacePrimaryPool(configuration: BraiinsConfiguration, change: PoolChange) {
   const primaryPool = findPrimaryPool(configuration);
   const newPool = {
-    url: formatPoolUrl(change),
+    url: resolvePoolUrl(change, primaryPool?.url),
     user: change.worker,
     password: change.password ?? primaryPool?.password ?? EMPTY_POOL_PASSWORD,
     enabled: true,

@@ -1,6 +1,11 @@
 import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
-import { buildAnswer, overrideCommands, removeWebServer } from '../../../../test/profileOverrides';
-import { listAuthorizedBodies } from '../../../../test/requestLog';
+import {
+  buildAnswer,
+  overrideCommands,
+  removeWebServer,
+  replaceReplies,
+} from '../../../../test/profileOverrides';
+import { listAuthorizedBodies, listRequestLines } from '../../../../test/requestLog';
 import type { SettingsChange } from '../../../domain/minerSettings';
 
 const LIMITS = { hot_temperature: { degree_c: 85 }, dangerous_temperature: { degree_c: 95 } };
@@ -59,3 +64,49 @@ it('reads the board sensors when every chip sensor is 0', async () => {
 
   expect((await driver.readMiner(connection)).tempC).toBe(66);
 });
+
+describe('without a stored credential', () => {
+  const getCredential = () => Promise.resolve(null);
+
+  it('reboots with the empty factory password', async () => {
+    const { miner, reboot } = connectControl('braiins', { secret: '' }, { getCredential });
+
+    await reboot();
+
+    expect(miner.rebootTimes).toHaveLength(1);
+  });
+
+  it('tries no login in a poll', async () => {
+    const options = { secret: '', faults: { isStuck: true } };
+    const { miner, readMiner } = connectControl('braiins', options, { getCredential });
+
+    await readMiner();
+
+    expect(listRequestLines(miner)).not.toContain('POST /api/v1/auth/login');
+  });
+
+  it('offers no reboot while paused', async () => {
+    const options = { secret: '', settings: { isPaused: true } };
+    const { readControlState } = connectControl('braiins', options, { getCredential });
+
+    const { capabilities } = await readControlState();
+
+    expect(capabilities).toEqual(['pool', 'workMode', 'fan', 'identify', 'pause']);
+  });
+});
+
+it.each([
+  { status: 3, areBoardsOff: false, isPaused: true },
+  { status: 1, areBoardsOff: false, isPaused: true },
+  { status: 2, areBoardsOff: true, isPaused: false },
+  { status: 4, areBoardsOff: true, isPaused: true },
+  { status: 4, areBoardsOff: false, isPaused: false },
+])(
+  'reads status=$status with areBoardsOff=$areBoardsOff as isPaused=$isPaused',
+  async ({ status, areBoardsOff, isPaused }) => {
+    const profile = replaceReplies('braiins', { '/api/v1/miner/details': { status } });
+    const options = { faults: { isStuck: true }, settings: { isPaused: areBoardsOff } };
+
+    expect((await connectControl(profile, options).readMiner()).isPaused).toBe(isPaused);
+  },
+);

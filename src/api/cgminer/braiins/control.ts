@@ -3,20 +3,13 @@ import { parsePoolAddress } from '../../../domain/poolUrl';
 import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection, WriteResult } from '../../driver';
 import { writeEachField } from '../../fieldWrites';
-import { requireCredential } from '../../httpAuth';
 import { withJsonBody } from '../../httpJson';
 import { canCarryPool } from '../../poolText';
-import { createTokenSender } from '../../tokenAuth';
 import { ACCEPTED, NOT_SENT, requireSuccess } from '../../writeResults';
 import { HASHBOARD_FAN_RANGE } from '../fanRange';
 import { readPrimaryPool } from '../poolSettings';
 import { sendWriteCommand } from '../rpc';
-import {
-  parseBodyObject,
-  parseConfiguration,
-  requestOptionalPath,
-  sendLoginRequest,
-} from '../webApi';
+import { parseBodyObject, parseConfiguration, requestOptionalPath } from '../webApi';
 import {
   buildCoolingMode,
   configurationSchema,
@@ -27,24 +20,10 @@ import {
   listPowerTargets,
   replacePrimaryPool,
 } from './configuration';
+import { API_PATH, readIsPaused, sendWithToken } from './restApi';
 
-export const DEFAULT_USERNAME = 'root';
-
-const API_PATH = '/api/v1';
-const RPC_CAPABILITIES: Capability[] = ['pause'];
+export const RPC_CAPABILITIES: Capability[] = ['pause'];
 const REST_CAPABILITIES: Capability[] = ['pool', 'workMode', 'fan', 'identify', 'reboot', 'pause'];
-
-const { sendWithToken } = createTokenSender({
-  tokenPrefix: '',
-  async requestToken(connection) {
-    const { username, secret } = await requireCredential(connection);
-    const request = withJsonBody(
-      { method: 'POST', path: `${API_PATH}/auth/login` },
-      { username: username ?? DEFAULT_USERNAME, password: secret },
-    );
-    return sendLoginRequest(connection, request, secret);
-  },
-});
 
 /** The REST API came with release 25.07. `version` on port 4028 does not name the release. */
 export async function readCapabilities(connection: MinerConnection): Promise<Capability[]> {
@@ -85,8 +64,14 @@ export const braiinsControl: DriverControl = {
     const workModes = listPowerTargets(configuration, await readConstraints(connection));
     const primaryPool = findPrimaryPool(configuration);
     const fan = getFanSetting(configuration);
+    // A poll does not try the factory password, so it can miss a pause, and auto-recovery would
+    // then reboot the miner.
+    const isPauseHidden = !(await connection.getCredential()) && (await readIsPaused(connection));
     return createControlState(
-      capabilities.filter((capability) => capability !== 'pool' || primaryPool),
+      capabilities.filter(
+        (capability) =>
+          (capability !== 'pool' || primaryPool) && (capability !== 'reboot' || !isPauseHidden),
+      ),
       {
         pool: parsePoolAddress(primaryPool?.url, primaryPool?.user),
         workMode: formatPowerTarget(configuration.tuner.power_target.watt),

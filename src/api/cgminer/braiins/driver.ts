@@ -1,4 +1,5 @@
 import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import { readWithStoredCredential } from '../../httpAuth';
 import { parsePositive, parseText } from '../../replyFields';
 import { cacheSlowRead, cacheWhileHashing } from '../../session';
 import { HS_PER_MHS } from '../../units';
@@ -9,7 +10,8 @@ import { readBoardRows, sumBoardHashrates } from '../poll';
 import { getFirstRow, getRows, readOptionalCommand } from '../rpc';
 import { readFanFields, readHottestSensorC } from '../sensors';
 import { formatPowerTarget } from './configuration';
-import { braiinsControl, DEFAULT_USERNAME, readCapabilities } from './control';
+import { braiinsControl, readCapabilities, RPC_CAPABILITIES } from './control';
+import { DEFAULT_USERNAME, readIsPaused } from './restApi';
 
 /** Builds report `Frequency` in Hz or in MHz. */
 const MIN_FREQUENCY_IN_HZ = 1e5;
@@ -51,8 +53,11 @@ export const braiinsDriver = defineDriver({
     const tempC = await readHottestSensorC(connection);
     const tuner = getFirstRow(await readOptionalCommand(connection, 'tunerstatus'), 'TUNERSTATUS');
     const { model, freqMHz, areBoardsOff } = await readBoardDetails(connection, hashrateHs);
+    const slowFields = await readSlowFields(connection);
+    const needsStatus = !hashrateHs && slowFields.capabilities !== RPC_CAPABILITIES;
+    const isPaused = needsStatus ? await readWithStoredCredential(connection, readIsPaused) : null;
     return {
-      ...(await readSlowFields(connection)),
+      ...slowFields,
       model,
       coin: getAntminerCoin(/antminer/i.test(model ?? '') ? model : null),
       hashrateHs,
@@ -60,7 +65,7 @@ export const braiinsDriver = defineDriver({
       powerW: parsePositive(tuner.ApproximateMinerPowerConsumption),
       workMode: formatPowerTarget(parsePositive(tuner.PowerLimit)),
       freqMHz,
-      isPaused: areBoardsOff,
+      isPaused: isPaused ?? areBoardsOff,
     };
   },
 });

@@ -1,7 +1,8 @@
 import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
-import { removeWebServer } from '../../../../test/profileOverrides';
+import { overrideReply, removeWebServer } from '../../../../test/profileOverrides';
 import { listAuthorizedBodies } from '../../../../test/requestLog';
 import type { SettingsChange } from '../../../domain/minerSettings';
+import { buildSettingsPatch, settingsSchema } from './settings';
 
 const SETTINGS_LINE = 'POST /api/v1/settings';
 const BACKUP_SLOT = {
@@ -73,4 +74,19 @@ it('is monitored without writes when it has no REST API', async () => {
     hashrateHs: 104e12,
     capabilities: [],
   });
+});
+
+it('reports a pause while the information route fails', async () => {
+  const profile = overrideReply('vnish', '/api/v1/info', () => ({ status: 500, body: '' }));
+  const { readMiner } = connectControl(profile, { settings: { isPaused: true } });
+
+  expect((await readMiner()).isPaused).toBe(true);
+});
+
+it('omits an unknown voltage from a frequency write', () => {
+  const settings = settingsSchema.parse({ miner: { pools: [] } });
+
+  const patch = buildSettingsPatch(settings, undefined, { freqMHz: 500 });
+
+  expect(JSON.stringify(patch)).toBe('{"miner":{"overclock":{"globals":{"freq":500}}}}');
 });

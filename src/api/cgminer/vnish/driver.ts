@@ -17,8 +17,9 @@ export const vnishDriver = defineDriver({
   async readFields(poll) {
     const fields = await readAntminerFields(poll);
     const info = await readCachedWebInfo(poll.connection);
-    const needsStatus = !fields.hashrateHs && info.capabilities.length > 0;
-    const minerState = needsStatus ? (await readWebStatus(poll.connection)).miner_state : null;
+    const minerState = fields.hashrateHs
+      ? null
+      : (await readWebStatus(poll.connection)).miner_state;
     return {
       ...fields,
       ...info,

@@ -89,7 +89,7 @@ export function buildSettingsPatch(
   presetName: string | undefined,
   { pool, freqMHz, fan }: SettingsChange,
 ) {
-  const globals = { ...settings.miner.overclock.globals, freq: freqMHz };
+  const globals = { freq: freqMHz, volt: settings.miner.overclock.globals.volt ?? undefined };
   return {
     miner: {
       ...(pool && { pools: replacePrimarySlot(settings.miner.pools, pool) }),

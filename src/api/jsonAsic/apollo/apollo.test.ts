@@ -89,6 +89,38 @@ describe('reading', () => {
   });
 });
 
+describe('offline mining process', () => {
+  const STOPPED = { settings: { isPaused: true } };
+
+  it('is paused when its owner stopped it', async () => {
+    const { readMiner } = connectControl('apollo', STOPPED);
+
+    expect(await readMiner()).toMatchObject({ hashrateHs: 0, isPaused: true });
+  });
+
+  it('is not paused when it should be running', async () => {
+    const { readMiner } = connectWithBoards(() => [], 'offline');
+
+    expect(await readMiner()).toMatchObject({ hashrateHs: 0, isPaused: false });
+  });
+
+  it('is paused on a schema that does not report the requested state', async () => {
+    const profile = replaceQueryReply('Services', () => ({ errors: [{}] }), 400);
+
+    expect((await connectControl(profile, STOPPED).readMiner()).isPaused).toBe(true);
+  });
+
+  it('causes one login with a refused password, and no failed poll', async () => {
+    const getCredential = async () => ({ username: null, secret: 'wrong' });
+    const { miner, readMiner } = connectControl('apollo', STOPPED, { getCredential });
+
+    await readMiner();
+    await readMiner();
+
+    expect(miner.requests.filter(({ body }) => body.includes('wrong'))).toHaveLength(1);
+  });
+});
+
 describe('control', () => {
   it('throws unauthorized for a wrong password', async () => {
     const getCredential = async () => ({ username: null, secret: 'wrong' });

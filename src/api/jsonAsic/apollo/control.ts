@@ -7,7 +7,7 @@ import type {
   SettingsChange,
   WorkModeOption,
 } from '../../../domain/minerSettings';
-import { formatPoolUrl, parsePoolAddress } from '../../../domain/poolUrl';
+import { parsePoolAddress, resolvePoolUrl } from '../../../domain/poolUrl';
 import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection, WriteResult, WriteResults } from '../../driver';
 import { writeFieldsTogether } from '../../fieldWrites';
@@ -73,7 +73,7 @@ async function writePool(connection: MinerConnection, change: PoolChange): Promi
   const { pools: storedPools, primaryPool } = await readPools(connection);
   const newPool = {
     ...(primaryPool ?? { index: (storedPools.at(-1)?.index ?? 0) + 1, enabled: true }),
-    url: formatPoolUrl(change),
+    url: resolvePoolUrl(change, primaryPool?.url),
     username: change.worker,
     password: change.password ?? primaryPool?.password ?? EMPTY_POOL_PASSWORD,
   };

@@ -44,7 +44,7 @@ function parseErrors(reply: HttpReply) {
   return errorsSchema.parse(parseJson(reply.body)).errors;
 }
 
-const { sendWithToken } = createTokenSender({
+export const { sendWithToken } = createTokenSender({
   async requestToken(connection) {
     const { secret } = await requireCredential(connection);
     const json = await runQuery(connection, LOGIN_QUERY, { p: secret });

@@ -1,20 +1,32 @@
 import { normalizePoolUrl } from '../../../domain/poolUrl';
 import { EMPTY_READING, type MinerReading } from '../../../domain/reading';
 import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
-import type { MinerDriver } from '../../driver';
-import { probeJson } from '../../httpJson';
-import { parseFlag, parseShareDifficulty } from '../../replyFields';
+import type { MinerConnection, MinerDriver } from '../../driver';
+import { readWithStoredCredential } from '../../httpAuth';
+import { parseJson, probeJson } from '../../httpJson';
+import {
+  listField,
+  objectField,
+  parseFlag,
+  parseShareDifficulty,
+  textField,
+} from '../../replyFields';
 import { cacheSlowRead } from '../../session';
 import { HS_PER_GHS } from '../../units';
 import { filterLiveBoards, getCapabilities, getModel, readBoards, type Board } from './boards';
 import { apolloControl } from './control';
-import { buildQueryRequest, selectData } from './graphql';
+import { buildQueryRequest, selectData, sendWithToken } from './graphql';
 
 const AUTH_STATUS_REQUEST = buildQueryRequest('{Auth{status{result{status}}}}');
 const BEST_SHARE_REQUEST = buildQueryRequest('{Miner{stats{result{ckpool{pool{bestshare}}}}}}');
 /** Only Web OS 2.1.1 to 2.1.3 have this field, so it needs a request of its own. */
 const BLOCK_FLAG_REQUEST = buildQueryRequest('{Miner{stats{result{ckpool{blockFound}}}}}');
 const SOLO_POOL_PATH = 'Miner.stats.result.ckpool';
+const MINER_SERVICE_REQUEST = buildQueryRequest(
+  '{Services{stats(input:{serviceName:"miner"}){result{data{requestedStatus}}}}}',
+);
+
+const servicesSchema = listField(objectField({ requestedStatus: textField }));
 
 /** Both values exist only while the built-in solo pool is on. */
 const readSoloPoolValues = cacheSlowRead(async (connection) => {
@@ -29,6 +41,16 @@ const readSoloPoolValues = cacheSlowRead(async (connection) => {
     blockCount: isBlockFound === null ? null : Number(isBlockFound),
   };
 });
+
+/** A process that its owner stopped and one that hangs are both `offline`. */
+async function readIsStoppedByOwner(connection: MinerConnection): Promise<boolean> {
+  const reply = await sendWithToken(connection, MINER_SERVICE_REQUEST);
+  const [service] = servicesSchema.parse(
+    selectData(parseJson(reply.body), 'Services.stats.result.data'),
+  );
+  // A schema without `Services` cannot rule the owner out.
+  return service?.requestedStatus !== 'online';
+}
 
 /** `bySol` keeps its last value after a board has stopped. */
 function getHashrateGhs({ slots, master }: Board): number | null {
@@ -73,6 +95,9 @@ export const apolloDriver: MinerDriver = {
     const liveBoards = isProcessDown ? [] : filterLiveBoards(connection, boards);
     const mainBoard = liveBoards[0] ?? boards[0];
     const model = getModel(boards);
+    const isPaused =
+      processStatus === 'offline' &&
+      (await readWithStoredCredential(connection, readIsStoppedByOwner)) === true;
 
     return {
       ...EMPTY_READING,
@@ -85,6 +110,7 @@ export const apolloDriver: MinerDriver = {
       capabilities: getCapabilities(model),
       poolUrl: normalizePoolUrl(mainBoard?.pool.host ?? null, mainBoard?.pool.port),
       poolWorker: mainBoard?.pool.userName ?? null,
+      isPaused,
     };
   },
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatPoolUrl, parsePoolAddress } from '../../../domain/poolUrl';
+import { parsePoolAddress, resolvePoolUrl } from '../../../domain/poolUrl';
 import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection } from '../../driver';
 import { isSuccessStatus, parseJson, withJsonBody } from '../../httpJson';
@@ -56,7 +56,7 @@ export const elphapexControl: DriverControl = {
     const [primaryPool, ...otherPools] = config.pools;
     const pass = pool.password ?? primaryPool?.pass ?? EMPTY_POOL_PASSWORD;
     const pools = [
-      { ...primaryPool, url: formatPoolUrl(pool), user: pool.worker, pass },
+      { ...primaryPool, url: resolvePoolUrl(pool, primaryPool?.url), user: pool.worker, pass },
       ...otherPools,
     ];
 

@@ -89,3 +89,15 @@ it('sends the reboot as an uncacheable GET', async () => {
     headers: { 'cache-control': 'no-store' },
   });
 });
+
+it.each([true, false])(
+  'reads work mode 1 as isPaused=%s, by whether hashing has stopped',
+  async (isStuck) => {
+    const profile = replaceReplies('elphapex', {
+      '/cgi-bin/get_miner_conf.cgi': { 'fc-work-mode': 1 },
+    });
+    const { readMiner } = connectControl(profile, { faults: { isStuck } });
+
+    expect((await readMiner()).isPaused).toBe(isStuck);
+  },
+);

@@ -21,6 +21,8 @@ import { CONFIG_PATH, DEFAULT_USERNAME, ELPHAPEX_CAPABILITIES, readCgi } from '.
 import { elphapexControl } from './control';
 
 const SLEEP_WORK_MODE = -1000;
+/** One client reads this mode as sleep, so it counts as one while the miner is not hashing. */
+const UNCONFIRMED_SLEEP_WORK_MODE = 1;
 /** The other values of `fc-work-mode` are unconfirmed. */
 const WORK_MODE_IDS = new Map<number | null, string>([
   [0, 'Normal'],
@@ -82,12 +84,7 @@ async function readPoolValues(connection: MinerConnection) {
 const readMiningState = cacheWhileHashing(async (connection) => {
   const poolValues = await readPoolValues(connection);
   const config = workModeSchema.parse(await readOptional(readCgi(connection, CONFIG_PATH)));
-  const workMode = config['fc-work-mode'];
-  return {
-    ...poolValues,
-    workMode: WORK_MODE_IDS.get(workMode) ?? null,
-    isPaused: workMode === SLEEP_WORK_MODE,
-  };
+  return { poolValues, modeNumber: config['fc-work-mode'] };
 });
 
 export const elphapexDriver: MinerDriver = {
@@ -112,12 +109,12 @@ export const elphapexDriver: MinerDriver = {
     if (!stats) throw createInvalidReplyError(connection, 'STATS');
     const hsPerUnit = stats.rate_unit === 'GH/s' ? HS_PER_GHS : HS_PER_MHS;
     const hashrateHs = scaleKnown(sumKnown(stats.chain.map((chain) => chain.hashrate)), hsPerUnit);
-    const miningState = await readMiningState(connection, hashrateHs);
+    const { poolValues, modeNumber } = await readMiningState(connection, hashrateHs);
     const systemInfo = await readSystemInfo(connection);
 
     return {
       ...EMPTY_READING,
-      ...miningState,
+      ...poolValues,
       hardwareId: systemInfo.macaddr,
       model: reply.INFO.type,
       hostname: systemInfo.hostname,
@@ -128,6 +125,10 @@ export const elphapexDriver: MinerDriver = {
       expectedHashrateHs: scaleKnown(stats.rate_ideal, hsPerUnit),
       tempC: findMaximum(stats.chain.flatMap((chain) => chain.temp_chip)),
       uptimeS: stats.elapsed,
+      isPaused:
+        modeNumber === SLEEP_WORK_MODE ||
+        (modeNumber === UNCONFIRMED_SLEEP_WORK_MODE && !hashrateHs),
+      workMode: WORK_MODE_IDS.get(modeNumber) ?? null,
       fanRpm: findMaximum(stats.fan),
     };
   },

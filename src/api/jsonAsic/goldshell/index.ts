@@ -1,6 +1,6 @@
 import type { Capability } from '../../../domain/miner';
-import { EMPTY_READING } from '../../../domain/reading';
-import type { MinerDriver } from '../../driver';
+import { EMPTY_READING, type MinerReading } from '../../../domain/reading';
+import type { MinerConnection, MinerDriver } from '../../driver';
 import { probeJson } from '../../httpJson';
 import { createInvalidReplyError } from '../../invalidReply';
 import { objectField, textField } from '../../replyFields';
@@ -12,6 +12,11 @@ import { readRpcMetrics } from './rpcMetrics';
 import { readAlgorithmName, readDeviceSetting, readWebPoolValues } from './webState';
 
 const STATUS_REQUEST = { path: '/mcb/status' };
+/**
+ * The web server tolerates one poll per 10 s, so a sooner poll repeats the last reading. The margin
+ * keeps timer jitter from skipping polls at an interval of 10 s.
+ */
+const MIN_POLL_INTERVAL_MS = 9500;
 /** Assumed while the password is missing and the setting cannot be read. */
 const COMMON_CAPABILITIES: Capability[] = ['reboot', 'pool', 'workMode', 'identify'];
 
@@ -29,6 +34,29 @@ const readStatus = cacheSlowRead(async (connection) => {
   return status;
 });
 
+async function readFreshValues(connection: MinerConnection): Promise<MinerReading> {
+  const { model, firmware } = await readStatus(connection);
+  // Only the web API separates a Byte's cards by algorithm.
+  const isByte = model?.toLowerCase().includes('byte');
+  const metrics =
+    (isByte ? null : await readRpcMetrics(connection)) ?? (await readHttpMetrics(connection));
+  const poolValues = metrics.poolUrl ? {} : await readWebPoolValues(connection);
+  const setting = await readDeviceSetting(connection, metrics.hashrateHs ?? null);
+
+  return {
+    ...EMPTY_READING,
+    coin: getCoin(await readAlgorithmName(connection), model),
+    ...metrics,
+    ...poolValues,
+    hardwareId: setting?.macAddress ?? null,
+    model,
+    firmware,
+    capabilities: setting?.capabilities ?? COMMON_CAPABILITIES,
+    workMode: setting?.workMode ?? null,
+    isPaused: setting?.isPaused ?? false,
+  };
+}
+
 export const goldshellDriver: MinerDriver = {
   id: 'goldshell',
   type: 'json_asic',
@@ -44,26 +72,5 @@ export const goldshellDriver: MinerDriver = {
     return status && { model: status.model };
   },
 
-  async readMiner(connection) {
-    const { model, firmware } = await readStatus(connection);
-    // Only the web API separates a Byte's cards by algorithm.
-    const isByte = model?.toLowerCase().includes('byte');
-    const metrics =
-      (isByte ? null : await readRpcMetrics(connection)) ?? (await readHttpMetrics(connection));
-    const poolValues = metrics.poolUrl ? {} : await readWebPoolValues(connection);
-    const setting = await readDeviceSetting(connection, metrics.hashrateHs ?? null);
-
-    return {
-      ...EMPTY_READING,
-      coin: getCoin(await readAlgorithmName(connection), model),
-      ...metrics,
-      ...poolValues,
-      hardwareId: setting?.macAddress ?? null,
-      model,
-      firmware,
-      capabilities: setting?.capabilities ?? COMMON_CAPABILITIES,
-      workMode: setting?.workMode ?? null,
-      isPaused: setting?.isPaused ?? false,
-    };
-  },
+  readMiner: cacheSlowRead(readFreshValues, MIN_POLL_INTERVAL_MS),
 };

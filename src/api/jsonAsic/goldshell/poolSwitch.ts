@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { PoolChange } from '../../../domain/minerSettings';
-import { formatPoolUrl } from '../../../domain/poolUrl';
+import { resolvePoolUrl } from '../../../domain/poolUrl';
 import type { MinerConnection, WriteResult } from '../../driver';
 import { createInvalidReplyError } from '../../invalidReply';
 import { isMinerError } from '../../minerError';
@@ -92,7 +92,7 @@ export async function switchPool(
 ): Promise<WriteResult> {
   const pools = await readStoredPools(connection);
   const [oldPool] = pools;
-  const url = formatPoolUrl(change);
+  const url = resolvePoolUrl(change, oldPool?.url);
   const sameAccount = pools.find((pool) => pool.url === url && pool.user === change.worker);
   const pass = change.password ?? (sameAccount ?? oldPool)?.pass ?? EMPTY_POOL_PASSWORD;
   const pool = { url, user: change.worker, pass };

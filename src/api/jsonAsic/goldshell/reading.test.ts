@@ -4,6 +4,7 @@ import { connectControl } from '../../../../test/controlHarness';
 import { interceptHttp, replaceReplies } from '../../../../test/profileOverrides';
 import { listRequestLines } from '../../../../test/requestLog';
 import { MinerError } from '../../minerError';
+import { parseSetting } from './setting';
 
 const DEVS_PATH = '/mcb/cgminer?cgminercmd=devs';
 const LOCKED_WITH_RPC = createMiniDogeProfile({
@@ -70,10 +71,11 @@ describe('with TCP 4028', () => {
   });
 
   it('reports the idle plan on the next poll', async () => {
-    const { miner, readMiner } = connectControl('goldshell');
+    const { miner, readMiner, clock } = connectControl('goldshell');
     await readMiner();
 
     miner.settings.isPaused = true;
+    await clock.advanceTime(10_000);
 
     expect(await readMiner()).toMatchObject({ isPaused: true, workMode: 'Idle' });
   });
@@ -101,6 +103,7 @@ describe('with the web API only', () => {
     const simulator = connectControl('goldshell-locked');
 
     await simulator.readMiner();
+    await simulator.clock.advanceTime(10_000);
     await simulator.readMiner();
 
     expect(listLogins(simulator)).toEqual([
@@ -158,5 +161,34 @@ describe('Byte', () => {
     );
 
     expect(await readMiner()).toMatchObject({ coin: null, hashrateHs: 11e6 });
+  });
+});
+
+it('sends its requests 10 s apart when polled every 5 s', async () => {
+  const { miner, readMiner, clock } = connectControl('goldshell-locked');
+  const startedAt = clock.getTimeMs();
+
+  for (let pollIndex = 0; pollIndex < 5; pollIndex += 1) {
+    await readMiner();
+    await clock.advanceTime(5000);
+  }
+
+  const offsetsMs = new Set(miner.requests.map(({ receivedAt }) => receivedAt - startedAt));
+  expect([...offsetsMs]).toEqual([0, 10_000, 20_000]);
+});
+
+describe('idle plan', () => {
+  it('is found among nested plans while the algorithm is unknown', () => {
+    const mode = [{ level: 0 }, { level: 3 }];
+    const json = { select: 1, powerplans: [{ algo: 'scrypt(LTC)', mode }] };
+
+    expect(parseSetting(json, null).isPaused).toBe(true);
+  });
+
+  it.each([
+    [{ level: 1, info: '0 MHz 0 V' }, true],
+    [{ level: 3, info: '400 MHz 0.4 V' }, false],
+  ])('is decided by the frequency of plan=%j', (plan, isPaused) => {
+    expect(parseSetting({ select: 0, powerplans: [plan] }, null).isPaused).toBe(isPaused);
   });
 });

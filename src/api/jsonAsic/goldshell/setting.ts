@@ -34,7 +34,7 @@ const CARD_MODES = [
   { firmwareLevel: 0, option: { id: 'High', level: 'performance' } },
 ] as const;
 
-const planShape = { level: numberField };
+const planShape = { level: numberField, info: textField };
 const settingSchema = objectField({
   name: macAddressField,
   select: numberField,
@@ -60,6 +60,11 @@ function listPlanOptions(levels: (number | null)[]): WorkModeOption[] {
   });
 }
 
+/** `info` is text such as "725 MHz 0.41 V 70 RPM 70 RPM". */
+function isIdlePlan(plan: { level: number | null; info: string | null } | undefined): boolean {
+  return plan?.info ? plan.info.startsWith('0 MHz') : plan?.level === IDLE_LEVEL;
+}
+
 /** `select` is an index into the list of plans, not a level. */
 function parsePowerPlans(setting: SettingFields, algorithmName: string | null): WorkModeValues {
   const isNested = setting.powerplans.some(({ algo }) => algo !== null);
@@ -68,12 +73,15 @@ function parsePowerPlans(setting: SettingFields, algorithmName: string | null): 
     : setting.powerplans;
   const workModes = listPlanOptions(plans.map(({ level }) => level));
   const selectedIndex = setting.select ?? -1;
+  // While the algorithm is unknown, the selected plan can be that of any algorithm.
+  const planLists = plans.length > 0 ? [plans] : setting.powerplans.map(({ mode }) => mode);
+  const selectedPlans = setting.manual
+    ? [{ level: null, info: setting.manualPowerplan }]
+    : planLists.map((planList) => planList[selectedIndex]);
   return {
     workModes,
     workMode: setting.manual ? 'Manual' : (workModes[selectedIndex]?.id ?? null),
-    isPaused: setting.manual
-      ? setting.manualPowerplan?.startsWith('0 MHz') === true
-      : plans[selectedIndex]?.level === IDLE_LEVEL,
+    isPaused: selectedPlans.some(isIdlePlan),
     buildWorkModeKeys: (index) => ({ select: index, manual: false }),
   };
 }

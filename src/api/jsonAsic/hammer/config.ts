@@ -73,8 +73,11 @@ export function parseControlState(data: unknown): ControlState {
   const workModes: WorkModeOption[] = [
     { id: WORK_MODE_IDS[0], level: 'default', ...normal },
     { id: WORK_MODE_IDS[1], level: 'performance', ...overclock },
-    { id: WORK_MODE_IDS[2], level: null, ...custom },
   ];
+  // Without both stored values, it is unknown what the custom mode would apply.
+  if ((custom.freqMHz && custom.voltageMv) || config.boot_mode === CUSTOM_BOOT_MODE) {
+    workModes.push({ id: WORK_MODE_IDS[2], level: null, ...custom });
+  }
   const selectedMode = workModes[config.boot_mode ?? -1];
   const core = buildTuning(config.core_frequency, config.core_voltage);
 

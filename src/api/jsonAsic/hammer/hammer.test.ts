@@ -2,6 +2,7 @@ import { replyWithJson } from '../../../../dev/simulators/simulatorProfile';
 import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
 import { interceptHttp, replaceReplies } from '../../../../test/profileOverrides';
 import { listJsonBodies } from '../../../../test/requestLog';
+import { parseControlState } from './config';
 
 const PUT_CONFIG = 'PUT /v2/miner/config';
 
@@ -161,4 +162,10 @@ describe('control', () => {
     expect(await writeSettings({ freqMHz: 650 })).toEqual({ freqMHz: { outcome: 'unanswered' } });
     expect(listJsonBodies(miner, PUT_CONFIG)).toHaveLength(1);
   });
+});
+
+it('does not offer the custom mode while its values are unknown', () => {
+  const { workModes } = parseControlState({ boot_mode: 0, Customizefrequency: 0 });
+
+  expect(workModes.map(({ id }) => id)).toEqual(['Normal', 'Overclock']);
 });

@@ -66,8 +66,10 @@ export const kboxDriver: MinerDriver = {
   async readMiner(connection) {
     const status = statusSchema.parse(await readEndpoint(connection, STATUS_PATH));
     const hashrateHs = scaleKnown(status.hashrate_1m_ths ?? status.hashrate_ths, HS_PER_THS);
-    const poolValues = await readPoolValues(connection, hashrateHs);
     const statusPoolUrl = normalizePoolUrl(status.pool.url);
+    // Only the list tells a failover from a changed pool, so another pool in use renews it.
+    const poolKey = status.dual_mining ? undefined : `${statusPoolUrl} ${status.pool.user}`;
+    const poolValues = await readPoolValues(connection, hashrateHs, poolKey);
     // Two pools are active in dual mining. The list's first one does not alternate between polls.
     const usesListedPool = statusPoolUrl === null || (status.dual_mining && poolValues.poolUrl);
 

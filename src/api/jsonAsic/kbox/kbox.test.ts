@@ -102,3 +102,15 @@ it('accepts a second restart only after minRestartIntervalS', async () => {
   await clock.advanceTime(1);
   await expect(reboot()).resolves.toBeUndefined();
 });
+
+it('reports a failover as a fallback on the next poll', async () => {
+  const { miner, readMiner } = connectControl('kbox');
+  await readMiner();
+
+  miner.settings.activePoolIndex = 1;
+
+  expect(await readMiner()).toMatchObject({
+    poolUrl: 'stratum+tcp://backup.example:3333',
+    isOnFallbackPool: true,
+  });
+});
