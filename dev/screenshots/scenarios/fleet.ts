@@ -59,6 +59,8 @@ export async function showHealthyFleet(context: ScenarioContext) {
 export async function showProblems(context: ScenarioContext) {
   const { getDevice, runPolls, pressControl, capture } = context;
   await openDemoFleet(context);
+  // The low-hashrate rule needs an average that spans 10 minutes.
+  await runPolls(3, 300_000);
   getDevice('porch-ultra').faults.isOffline = true;
   getDevice('office-qaxe').faults.isStuck = true;
   getDevice('shelf-supra').faults.tempC = 84;
@@ -122,7 +124,7 @@ export async function showSearchAndDeletion(context: ScenarioContext) {
 
 export async function showAlwaysOn(context: ScenarioContext) {
   await openDemoFleet(context);
-  await context.pressControl('Settings');
+  await context.pressControl(/^Settings$/);
   await context.pressControl(/^Always-on/);
   await context.capture('fleet-always-on');
 }

@@ -127,7 +127,7 @@ export function MinerNotes({ view }: ViewProps) {
           {t('miner.problems.pool_changed')}
         </AppText>
       ) : null}
-      {view.isStale || !view.reading ? (
+      {view.isStale || (!view.reading && view.state !== 'unauthorized') ? (
         <LastSeenText
           prefix={view.reading ? undefined : t(`common.minerTypes.${miner.type}`)}
           lastSeenAt={status.lastSeenAt}

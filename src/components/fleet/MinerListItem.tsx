@@ -20,6 +20,9 @@ import {
 } from './MinerItemParts';
 import { SwipeToDelete } from './SwipeToDelete';
 
+/** From this font scale, a phone has no room for the hashrate beside the name. */
+const MIN_STACKED_FONT_SCALE = 1.5;
+
 interface MinerListItemProps {
   minerId: string;
   surface: Surface;
@@ -36,7 +39,8 @@ export const MinerListItem = memo(function MinerListItem({
 }: MinerListItemProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isCompact } = useLayout();
+  const { isCompact, fontScale } = useLayout();
+  const isStacked = isCompact && fontScale >= MIN_STACKED_FONT_SCALE;
   const { requestDeletion } = useFleetActions();
   const view = useMinerView(minerId);
   if (!view) return null;
@@ -53,8 +57,8 @@ export const MinerListItem = memo(function MinerListItem({
       >
         <SelectionTint minerId={minerId} />
         <MinerButton view={view} className="gap-1 px-3.5 py-3">
-          <View className="flex-row items-center gap-2.5">
-            <MinerName view={view} className="flex-1" />
+          <View className={isStacked ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}>
+            <MinerName view={view} className={isStacked ? '' : 'flex-1'} />
             {view.state === 'online' ? (
               <>
                 {isCompact ? null : <MinerSparkline minerId={minerId} />}

@@ -33,8 +33,10 @@ export const fleet = {
     cost: 'Cost/day',
     hottest: 'Hottest',
     setRate: 'Set your electricity rate',
-    unknownPower_one: 'Power and cost leave out {{count}} miner that reports no power.',
-    unknownPower_other: 'Power and cost leave out {{count}} miners that report no power.',
+    unknownPower_one:
+      'Power and cost leave out {{count}} miner that reports no power. Edit it to enter its watts.',
+    unknownPower_other:
+      'Power and cost leave out {{count}} miners that report no power. Edit them to enter their watts.',
   },
   view: { label: 'View', list: 'List view', grid: 'Grid view' },
   sections: { attention: 'Needs attention', all: 'All miners' },
