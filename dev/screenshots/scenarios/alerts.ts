@@ -31,6 +31,7 @@ export async function alertHistory(context: ScenarioContext): Promise<void> {
   await runPolls(3, MINUTE_MS);
   await pressControl(/^Alerts/);
   await pressControl('1 h', 'radio');
+  await page.getByText(/^Muted until/).waitFor();
   await capture('alerts');
 
   await pressControl('Blocks', 'radio');
@@ -94,6 +95,6 @@ export async function longAlertHistory({
   });
   await pressControl(/^Alerts/);
   await page.getByText('Auto-recovery gave up').first().hover();
-  await page.mouse.wheel(0, 1500);
+  await page.mouse.wheel(0, 1750);
   await capture('alerts-paged');
 }
