@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Transaction } from '../db/database';
 import { defineStoredValue } from '../db/storedValueRepository';
-import { coinNetworkSchema } from '../domain/earnings/networkFigures';
+import { coinNetworkSchema, isOnSmallerChain } from '../domain/earnings/networkFigures';
 import type { CoinNetwork, NetworkFigures } from '../domain/earnings/networkFigures';
 import { COINS, type Coin } from '../domain/miner';
 import { selectReportedHashrate } from '../store/earningsStore';
@@ -46,7 +46,8 @@ export async function createEarningsService({ database, platform, miners, pollin
       const network = store.getState()[coin];
       if (!network.isFromMiners) continue;
       const report = outcomes.findLast(
-        ({ miner, reading }) => miner.coin === coin && reading?.networkDifficulty,
+        ({ miner, reading }) =>
+          miner.coin === coin && !isOnSmallerChain(coin, reading?.networkDifficulty ?? 0),
       );
       const reported = report && readReportedFigures(coin, report.polledAt);
       if (reported) changes[coin] = { ...network, ...reported };

@@ -58,6 +58,7 @@ export async function showNetworkFigures(context: ScenarioContext) {
   await typeFigure(context, 'Network hashrate', '700 E');
   await typeFigure(context, 'Block reward', '3,125');
   await typeFigure(context, 'Price of 1 BTC', '$97,500');
+  await page.getByText('Price set').waitFor();
   await capture('network-figures');
   await pressControl('Back');
   await page.getByText('Network figures').evaluate((element) => element.scrollIntoView());

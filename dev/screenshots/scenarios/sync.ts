@@ -20,6 +20,7 @@ export async function showSync(context: ScenarioContext) {
   await scrollToSync();
   await capture('sync-off');
   await pressControl('Sync with iCloud', 'switch');
+  await page.getByText('No other device yet').waitFor();
   await scrollToSync();
   await capture('sync-on');
 

@@ -5,7 +5,6 @@ import {
   calculatePoolPayout,
   calculateSoloOdds,
   convertToUsd,
-  isUsdLabel,
 } from '../../domain/earnings/estimates';
 import { getCurrentPriceUsd } from '../../domain/earnings/networkFigures';
 import { calculateDailyCost } from '../../domain/fleetTotals';
@@ -17,7 +16,7 @@ import { useNetworkProblem, useSetting } from '../../hooks/useStores';
 import { Card } from '../Card';
 import { MetricGrid, type Metric } from '../MetricGrid';
 import { ValueRow } from '../Rows';
-import { formatChance, formatWait, getNetTone } from './earningsText';
+import { formatChance, formatNet, formatWait, getNetTone } from './earningsText';
 import { FigureSourceRow, MissingFiguresRows, NoteRow, PriceUnavailableRow } from './FigureRows';
 
 interface EstimateCardProps {
@@ -99,11 +98,14 @@ export function PoolPayoutCard(props: EstimateCardProps & { powerW: number | nul
 
   const amount = t('earnings.payout.amount', { amount: formatter.formatSignificant(payout), coin });
   const metrics: Metric[] = [
-    { label: t('earnings.payout.payout'), value: formatter.formatMoney(payoutUsd, 'USD') },
+    {
+      label: t('earnings.payout.payout'),
+      value: payoutUsd === null ? amount : formatter.formatMoney(payoutUsd, 'USD'),
+    },
     { label: t('earnings.payout.cost'), value: formatter.formatMoney(dailyCost) },
   ];
-  if (isUsdLabel(currency)) {
-    const value = formatter.formatMoney(netUsd);
+  if (netUsd !== null) {
+    const value = formatNet(netUsd, formatter);
     metrics.push({ label: t('earnings.payout.net'), value, tone: getNetTone(netUsd) });
   }
 
@@ -116,10 +118,12 @@ export function PoolPayoutCard(props: EstimateCardProps & { powerW: number | nul
       {payout === null ? null : <EstimateGrid metrics={metrics} />}
       {payout !== null && priceUsd === null ? <PriceUnavailableRow coin={coin} /> : null}
       {note ? <NoteRow text={note} /> : null}
+      {hasFigures && payout === null ? <NoteRow text={t('earnings.noHashrate')} /> : null}
       {hasFigures ? (
-        <NoteRow text={t(payout === null ? 'earnings.noHashrate' : 'earnings.payout.gross')} />
-      ) : null}
-      {hasFigures ? <FigureSourceRow coin={coin} /> : <MissingFiguresRows coin={coin} />}
+        <FigureSourceRow coin={coin} caveat={t('earnings.payout.gross')} />
+      ) : (
+        <MissingFiguresRows coin={coin} />
+      )}
     </Card>
   );
 }

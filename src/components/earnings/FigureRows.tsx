@@ -33,6 +33,7 @@ export function MissingFiguresRows({ coin }: { coin: Coin }) {
     <>
       <NavigationRow
         label={t('earnings.enterFigures')}
+        description={networkHashHs === null ? undefined : t('earnings.missingReward')}
         onPress={() => navigation.navigate('NetworkFigures', { coin })}
       />
       {hasReportedHashrate && networkHashHs === null ? (
@@ -49,7 +50,7 @@ export function MissingFiguresRows({ coin }: { coin: Coin }) {
 }
 
 /** Says where the network hashrate came from and when, and opens it for editing. */
-export function FigureSourceRow({ coin }: { coin: Coin }) {
+export function FigureSourceRow({ coin, caveat }: { coin: Coin; caveat?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -58,9 +59,10 @@ export function FigureSourceRow({ coin }: { coin: Coin }) {
 
   return (
     <Touchable
-      className="justify-center px-3.5 py-3"
+      className="justify-center gap-0.5 px-3.5 py-3"
       onPress={() => navigation.navigate('NetworkFigures', { coin })}
     >
+      {caveat ? <AppText variant="detail">{caveat}</AppText> : null}
       <AppText variant="detail">
         {t(isFromMiners ? 'earnings.source.miners' : 'earnings.source.typed', { time })}
       </AppText>

@@ -16,6 +16,7 @@ import { BigNumber } from '../BigNumber';
 import { Card } from '../Card';
 import { MetricGrid, type Metric } from '../MetricGrid';
 import { NavigationRow } from '../Rows';
+import { formatNet } from './earningsText';
 import { NoteRow } from './FigureRows';
 
 const DAYS_PER_MONTH = 30;
@@ -42,11 +43,11 @@ export function FleetBalanceCard() {
 
   const metrics: Metric[] = [
     ...(hasPoolMiners
-      ? [{ label: t('earnings.payout.payout'), value: formatter.formatMoney(payoutUsd, 'USD') }]
-      : []),
-    netUsd === null
-      ? { label: t('earnings.balance.monthlyCost'), value: formatter.formatMoney(monthlyCost) }
-      : { label: t('earnings.payout.cost'), value: formatter.formatMoney(dailyCost) },
+      ? [
+          { label: t('earnings.payout.payout'), value: formatter.formatMoney(payoutUsd, 'USD') },
+          { label: t('earnings.payout.cost'), value: formatter.formatMoney(dailyCost) },
+        ]
+      : [{ label: t('earnings.balance.monthlyCost'), value: formatter.formatMoney(monthlyCost) }]),
     {
       label: t('earnings.balance.power'),
       value: formatter.formatWatts(power?.powerW, power?.isEstimated),
@@ -67,7 +68,7 @@ export function FleetBalanceCard() {
         </AppText>
         <BigNumber
           size="hero"
-          value={formatter.formatMoney(netUsd ?? dailyCost)}
+          value={netUsd === null ? formatter.formatMoney(dailyCost) : formatNet(netUsd, formatter)}
           unit={t('earnings.balance.unit')}
           tone={isStale ? 'secondary' : 'strong'}
         />

@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import type { Formatter } from '../../i18n/formatter';
 import { scaleByThousands } from '../../i18n/formatterNumbers';
 import { Card, CardBody } from '../Card';
-import { SwitchRow } from '../Rows';
+import { SwitchRow, ValueRow } from '../Rows';
 import { SettingField } from '../SettingField';
 
 const EDITABLE_DIGIT_COUNT = 5;
@@ -33,6 +33,9 @@ export function NetworkHashrateCard({ coin }: { coin: Coin }) {
   const formatHashrateText = (hashrateHs: number) =>
     formatEditableRate(hashrateHs, coin, formatter);
   const example = formatHashrateText(examples.networkHashHs);
+  const unavailableText = t('earnings.figures.fromMinersUnavailable', {
+    coin: t(`common.coins.${coin}`),
+  });
 
   async function saveHashrate(text: string) {
     const input = text.trim() === '' ? { hashrateHs: null } : parseNetworkHashrate(text, coin);
@@ -59,17 +62,16 @@ export function NetworkHashrateCard({ coin }: { coin: Coin }) {
           onCommit={saveHashrate}
         />
       </CardBody>
-      <SwitchRow
-        label={t('earnings.fromMiners')}
-        description={
-          hasReportedHashrate
-            ? t('earnings.figures.fromMinersOn')
-            : t('earnings.figures.fromMinersUnavailable', { coin: t(`common.coins.${coin}`) })
-        }
-        isOn={isFromMiners}
-        isDisabled={!hasReportedHashrate && !isFromMiners}
-        onChange={(isOn) => reportSave(earnings.setFromMiners(coin, isOn))}
-      />
+      {hasReportedHashrate || isFromMiners ? (
+        <SwitchRow
+          label={t('earnings.fromMiners')}
+          description={hasReportedHashrate ? t('earnings.figures.fromMinersOn') : unavailableText}
+          isOn={isFromMiners}
+          onChange={(isOn) => reportSave(earnings.setFromMiners(coin, isOn))}
+        />
+      ) : (
+        <ValueRow label={t('earnings.fromMiners')} tone="secondary" description={unavailableText} />
+      )}
     </Card>
   );
 }

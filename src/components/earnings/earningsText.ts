@@ -24,7 +24,11 @@ export function formatWait(days: number, t: TFunction, formatter: Formatter): st
   return t('earnings.odds.years', { value });
 }
 
-export function getNetTone(netUsd: number | null): Tone {
-  if (netUsd === null || Math.abs(netUsd) < 0.005) return 'body';
+export function formatNet(netUsd: number, formatter: Formatter): string {
+  return `${netUsd > 0 ? '+' : ''}${formatter.formatMoney(netUsd, 'USD')}`;
+}
+
+export function getNetTone(netUsd: number): Tone {
+  if (netUsd === 0) return 'body';
   return netUsd > 0 ? 'online' : 'caution';
 }

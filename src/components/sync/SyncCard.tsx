@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useStores';
 import type { SyncStore } from '../../platform/adapters';
 import type { SyncProblem } from '../../store/syncStore';
+import { AppText } from '../AppText';
 import { Card, CardBody } from '../Card';
 import { FieldMessage } from '../FieldMessage';
 import { NavigationRow, SwitchRow, ValueRow } from '../Rows';
@@ -70,6 +71,9 @@ export function SyncCard() {
         isOn={isEnabled}
         onChange={(isOn) => reportSave(sync.setSyncEnabled(isOn))}
       />
+      <CardBody>
+        <AppText variant="note">{t('sync.contents')}</AppText>
+      </CardBody>
       {isEnabled ? <LastSyncRow /> : null}
       {isEnabled && messages.size > 0 ? (
         <CardBody>

@@ -7,7 +7,12 @@ const FORMAT_NAME = 'hashhearth-fleet';
 /** Raise it for any record that an older app would refuse or misread. */
 const FORMAT_VERSION = 1;
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().min(1) });
+const formatSchema = z.object({ format: z.literal(FORMAT_NAME) });
+const newerVersionSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
+const documentSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  ...fleetRecordsSchema.shape,
+});
 
 export type DocumentProblem =
   | { reason: 'empty' | 'oversized' | 'not_json' | 'other_format' | 'newer_format' }
@@ -53,12 +58,14 @@ export function parseDocument(text: string): ParsedDocument {
     return { problem: { reason: 'not_json' } };
   }
 
-  const header = headerSchema.safeParse(content);
-  if (!header.success) return { problem: { reason: 'other_format' } };
-  if (header.data.formatVersion > FORMAT_VERSION) return { problem: { reason: 'newer_format' } };
+  if (!formatSchema.safeParse(content).success) return { problem: { reason: 'other_format' } };
+  if (newerVersionSchema.safeParse(content).success) return { problem: { reason: 'newer_format' } };
 
-  const records = fleetRecordsSchema.safeParse(content);
-  if (records.success) return { records: records.data };
-  const path = z.core.toDotPath(records.error.issues[0]?.path ?? []);
-  return { problem: { reason: 'invalid_record', path } };
+  const document = documentSchema.safeParse(content);
+  if (!document.success) {
+    const path = z.core.toDotPath(document.error.issues[0]?.path ?? []);
+    return { problem: { reason: 'invalid_record', path } };
+  }
+  const { miners, tombstones, aliases, rules } = document.data;
+  return { records: { miners, tombstones, aliases, rules } };
 }

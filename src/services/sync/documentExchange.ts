@@ -18,7 +18,7 @@ export interface ExchangeResult {
   problems: SyncProblem[];
 }
 
-/** Merges every document in the sync store, then writes this installation's own if it differs. */
+/** Merges the other installations' documents, then writes this installation's own if it differs. */
 export async function exchangeDocuments(
   { platform, installationId, settings }: CoreServices,
   merger: FleetMerger,
@@ -33,19 +33,20 @@ export async function exchangeDocuments(
     return { isPublished: false, otherDeviceCount: null, problems: [{ kind: 'unreachable' }] };
   }
 
+  const otherDocuments = documents.filter((document) => !isOwn(document));
   const problems: SyncProblem[] = [];
   const incoming: FleetRecords[] = [];
-  for (const document of documents) {
-    const parsed = parseDocument(document.text);
+  // Installations that agree have the same text, which is then parsed once.
+  for (const text of new Set(otherDocuments.map((document) => document.text))) {
+    const parsed = parseDocument(text);
     if ('records' in parsed) incoming.push(parsed.records);
-    else if (!isOwn(document)) problems.push({ kind: 'unreadable_document', ...parsed });
+    else problems.push({ kind: 'unreadable_document', ...parsed });
   }
   const { records, skippedMinerCount } = await merger.applyMerge((local) =>
     mergeFleet(local, incoming, () => random.createUuid()),
   );
   if (skippedMinerCount > 0) problems.push({ kind: 'miner_limit', skippedMinerCount });
 
-  const otherDocuments = documents.filter((document) => !isOwn(document));
   const result = { isPublished: true, otherDeviceCount: otherDocuments.length, problems };
   const reportFailure = (kind: 'store_full' | 'unreachable') => ({
     ...result,

@@ -9,6 +9,7 @@ export const earnings = {
     "This miner reports a difficulty far below {{coin}}'s, so it seems to mine another coin. These figures are for {{coin}}.",
   noHashrate: 'No estimate without a hashrate.',
   enterFigures: 'Enter network figures in Settings',
+  missingReward: 'The block reward is still missing.',
   fromMiners: 'Use figures from my miners',
   source: {
     miners: 'Network figures from your miners, {{time}}',
@@ -34,7 +35,7 @@ export const earnings = {
     net: 'Net',
     priceUnavailable: 'Price unavailable',
     updatePrice: 'Update',
-    gross: 'Per day, before pool fees and merged mining.',
+    gross: 'Before pool fees and merged mining',
   },
   balance: {
     netHeading: 'Net · whole fleet',

@@ -2,8 +2,7 @@ export const sync = {
   heading: 'Sync',
   icloud: {
     label: 'Sync with iCloud',
-    description:
-      'Keeps your miners’ names, addresses and models, your alert limits and your recovery rules in your iCloud, for your other iPhones and iPads. Passwords, readings and the auto-recovery switch stay on this device.',
+    description: 'Shares your fleet with your other iPhones and iPads, through your iCloud.',
     unreachable:
       "Can't reach iCloud. Check that you're signed in. Your changes are kept and will be sent later.",
     full: "The app's 1 MB in iCloud is full, so changes made here aren't being sent. Use a fleet file instead.",
@@ -11,11 +10,13 @@ export const sync = {
   directory: {
     label: 'Sync through a folder',
     description:
-      'Keeps your miners’ names, addresses and models, your alert limits and your recovery rules in a folder of your cloud storage. Pick the same folder on each Android device. Passwords, readings and the auto-recovery switch stay on this device.',
+      'Shares your fleet through a folder in your cloud storage. Pick the same one on each Android device.',
     unreachable:
       "Can't reach the sync folder. Choose it again if it has moved. Your changes are kept and will be sent later.",
     full: "Your fleet is over the 1 MB that sync can carry, so changes made here aren't being sent.",
   },
+  contents:
+    "Stored there: your miners' names, addresses and models, alert limits and recovery rules. Passwords, readings and the auto-recovery switch stay on this device.",
   lastSync: 'Last sync',
   never: 'Not yet',
   syncing: 'Syncing…',

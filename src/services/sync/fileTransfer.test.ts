@@ -1,0 +1,134 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import {
+  addDevice,
+  addDevices,
+  createPair,
+  exportFleetText,
+  getMinerId,
+  importFile,
+  listMinerNames,
+  listMiners,
+  previewFile,
+  syncInOrder,
+} from '../../../test/syncHarness';
+import { TestWorld } from '../../../test/testWorld';
+import { MAX_IMPORT_BYTES } from '../../constants/limits';
+import { MinerLimitError } from '../minerService';
+
+const NO_CHANGES = { addedCount: 0, updatedCount: 0, deletedCount: 0, ruleCount: 0 };
+
+it('opens a document of format version 1 whole', async () => {
+  const path = join(__dirname, '../../../test/fixtures/sync-document-v1.json');
+  const text = readFileSync(path, 'utf8');
+  const world = await TestWorld.create();
+
+  await importFile(world, text);
+
+  expect(listMinerNames(world)).toEqual(['Desk Gamma', 'Küche ⛏️', 'Shed Z15']);
+  expect(JSON.parse(await exportFleetText(world))).toEqual(JSON.parse(text));
+});
+
+it('says what a file would change, and changes nothing before it is confirmed', async () => {
+  const { phone, tablet } = await createPair();
+  const renamed = await addDevice(phone, 1);
+  const deleted = await addDevice(phone, 2);
+  await importFile(tablet, await exportFleetText(phone));
+  const minersBefore = listMiners(tablet);
+  await phone.services.miners.updateMiner(renamed.id, { name: 'Renamed' });
+  await phone.services.miners.deleteMiner(deleted.id);
+  await phone.services.rules.updateThreshold('axeos', { maxTempC: 65 });
+  await addDevice(phone, 3);
+  const text = await exportFleetText(phone);
+  const summary = { addedCount: 1, updatedCount: 1, deletedCount: 1, ruleCount: 1 };
+
+  expect((await previewFile(tablet, text)).summary).toEqual(summary);
+  expect(listMiners(tablet)).toEqual(minersBefore);
+  expect(await importFile(tablet, text)).toEqual(summary);
+  expect(listMinerNames(tablet)).toEqual(['Garage Gamma 3', 'Renamed']);
+});
+
+it('keeps an edit that is newer than the file', async () => {
+  const world = await TestWorld.create();
+  const { id } = await addDevice(world, 1);
+  const backup = await exportFleetText(world);
+  await world.services.miners.updateMiner(id, { name: 'Renamed' });
+
+  expect(await importFile(world, backup)).toEqual(NO_CHANGES);
+  expect(listMinerNames(world)).toEqual(['Renamed']);
+});
+
+it('refuses an oversized file without reading it', async () => {
+  const world = await TestWorld.create();
+  const readText = jest.fn();
+  const sizeBytes = MAX_IMPORT_BYTES + 1;
+  world.platform.files.pickFile = () => Promise.resolve({ sizeBytes, readText });
+
+  expect(await world.services.sync.previewImport()).toEqual({ problem: { reason: 'oversized' } });
+  expect(readText).not.toHaveBeenCalled();
+});
+
+it('refuses a file that would take the fleet past 500 miners', async () => {
+  const { phone, tablet } = await createPair();
+  await addDevices(phone, 499);
+  await addDevices(tablet, 2, 499);
+  phone.phone.pickedFileText = await exportFleetText(tablet);
+
+  expect(await phone.services.sync.previewImport()).toEqual({ problem: { reason: 'miner_limit' } });
+});
+
+describe('a backup of a miner that was deleted since', () => {
+  async function deleteAfterBackup() {
+    const { phone, tablet } = await createPair();
+    const { id } = await addDevice(phone, 1);
+    await phone.services.rules.updateOverride(id, { maxTempC: 80 });
+    const backup = await exportFleetText(phone);
+    await phone.services.miners.deleteMiner(id);
+    await syncInOrder(phone, tablet);
+    return { phone, tablet, backup };
+  }
+
+  it('offers the miner, and leaves it deleted unless the user asks', async () => {
+    const { phone, backup } = await deleteAfterBackup();
+
+    expect((await previewFile(phone, backup)).restorableCount).toBe(1);
+    expect(await importFile(phone, backup)).toEqual(NO_CHANGES);
+  });
+
+  it('restores the miner with its override on every installation', async () => {
+    const { phone, tablet, backup } = await deleteAfterBackup();
+
+    await importFile(phone, backup, true);
+    await syncInOrder(phone, tablet, phone);
+
+    for (const world of [phone, tablet]) {
+      const thresholds = listMiners(world).map(world.services.rules.getThreshold);
+      expect(thresholds).toMatchObject([{ maxTempC: 80 }]);
+    }
+  });
+
+  it('restores the miner again after a second deletion', async () => {
+    const { phone, backup } = await deleteAfterBackup();
+    await importFile(phone, backup, true);
+    await phone.services.miners.deleteMiner(getMinerId(phone, 'Garage Gamma 1'));
+
+    await importFile(phone, backup, true);
+
+    expect(listMinerNames(phone)).toEqual(['Garage Gamma 1']);
+  });
+
+  it('does not offer a device that the user has added again', async () => {
+    const { phone, backup } = await deleteAfterBackup();
+    await addDevice(phone, 1);
+
+    expect((await previewFile(phone, backup)).restorableCount).toBe(0);
+  });
+
+  it('restores nothing into a full fleet', async () => {
+    const { phone, backup } = await deleteAfterBackup();
+    await addDevices(phone, 500, 2);
+
+    await expect(importFile(phone, backup, true)).rejects.toThrow(MinerLimitError);
+  });
+});
