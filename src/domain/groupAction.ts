@@ -34,7 +34,7 @@ export interface SkippedResult {
 
 export type GroupResult = FieldResult | ActionResult | SkippedResult;
 
-export type ResultCategory = 'succeeded' | 'unconfirmed' | 'failed' | 'skipped';
+type ResultCategory = 'succeeded' | 'unconfirmed' | 'failed' | 'skipped';
 
 const REQUIRED_CAPABILITIES: Record<Exclude<GroupActionKind, 'mode'>, Capability> = {
   pool: 'pool',

@@ -30,7 +30,7 @@ export type PoolInputError =
   | 'unsafeCharacters'
   | 'tooLong';
 
-export type PoolInputErrors = Partial<Record<keyof PoolInput, PoolInputError>>;
+type PoolInputErrors = Partial<Record<keyof PoolInput, PoolInputError>>;
 
 function findTextError(text: string): PoolInputError | undefined {
   if (text.length > MAX_POOL_TEXT_LENGTH) return 'tooLong';

@@ -9,7 +9,7 @@ import { isSamePool } from './poolInput';
 import { splitPoolUrl } from './poolUrl';
 import type { MinerReading } from './reading';
 
-export function isSameFan(first: FanSetting | null, second: FanSetting): boolean {
+function isSameFan(first: FanSetting | null, second: FanSetting): boolean {
   if (first?.mode === 'manual' && second.mode === 'manual') {
     return first.speedPct === second.speedPct;
   }

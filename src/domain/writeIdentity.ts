@@ -1,6 +1,6 @@
 import type { Miner } from './miner';
 
-export interface ReportedIdentity {
+interface ReportedIdentity {
   hardwareId: string | null;
   model: string | null;
   poolWorker: string | null;

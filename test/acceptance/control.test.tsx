@@ -87,7 +87,7 @@ it('refuses a malformed pool URL, then applies a pasted one and offers the resta
   expect(screen.getByText('Applied after a restart')).toBeOnTheScreen();
   expect(screen.getByText('2 of 2 changes applied')).toBeOnTheScreen();
 
-  await pressControl(world, 'Restart now');
+  await pressControl(world, 'Restart to finish');
   await slideToConfirm(world, 'Slide to reboot');
   expect(device.rebootTimes).toHaveLength(1);
   expect(device.settings.freqMHz).toBe(550);
@@ -120,6 +120,18 @@ it('asks for the one-time code and then applies the change', async () => {
   expect(world.phone.haptics.at(-1)).toBe('success');
 });
 
+it('pauses a miner after a confirmation, and then offers to resume it', async () => {
+  const { world, device } = await openControl('bitaxe');
+  await pressControl(world, 'Back');
+
+  await pressControl(world, 'Pause');
+  expect(device.settings.isPaused).toBe(false);
+  await pressControl(world, 'Pause mining');
+
+  expect(device.settings.isPaused).toBe(true);
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
 it('asks for a changed password and then shows the settings', async () => {
   const world = await createAppWorld();
   const { device } = await world.addMiner('antminer', { fields: { name: 'Shed' } });
@@ -129,7 +141,7 @@ it('asks for a changed password and then shows the settings', async () => {
   await pressControl(world, 'Control');
 
   await pressControl(world, 'Enter password');
-  await fillField(world, /^(?!Enter|Show).*password$/i, 'changed');
+  await fillField(world, /^Antminer.* password$/, 'changed');
   await pressControl(world, 'Save');
 
   expect(screen.getByDisplayValue('stratum+tcp://pool.example')).toBeOnTheScreen();

@@ -27,6 +27,13 @@ async function waitForText({ page }: ScenarioContext, text: string | RegExp) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
+/** A narrow screen lists the group actions in a sheet. */
+async function chooseGroupAction({ page, pressControl }: ScenarioContext, name: string) {
+  if (await page.getByRole('button', { name: /^Action,/ }).isVisible())
+    await pressControl(/^Action,/);
+  await pressControl(name, 'radio');
+}
+
 export async function captureControl(context: ScenarioContext) {
   const { capture, pressControl, getDevice } = context;
   await openMiner(context, 'Desk Gamma');
@@ -101,7 +108,8 @@ export async function captureGroups(context: ScenarioContext) {
   await waitForText(context, /^Retry/);
   await capture('groups-results');
   await pressControl('Done');
-  await pressControl('Pause', 'radio');
+  await waitForText(context, /^Affected/);
+  await chooseGroupAction(context, 'Pause');
   await capture('groups-skipped');
 }
 
@@ -127,7 +135,8 @@ export async function captureSavedPools(context: ScenarioContext) {
   await capture('pools-form');
   await pressControl('Back');
   await pressControl('Group actions', 'radio');
-  await pressControl('Switch pool', 'radio');
+  await waitForText(context, 'Miner type');
+  await chooseGroupAction(context, 'Switch pool');
   await pressControl(/^Switch to/);
   await capture('groups-pool-sheet');
   await pressControl(/^Solo lottery/);

@@ -54,7 +54,8 @@ export function ControlUnavailable({ minerId, failure, onRetry }: ControlUnavail
       label: t('control.blocked.editMiner'),
       onPress: () => navigation.navigate('MinerForm', { minerId }),
     };
-    return reason === 'no_network' ? [retry] : [retry, editMiner];
+    // Without a network, the screen's banner offers the next step.
+    return reason === 'no_network' ? [] : [retry, editMiner];
   }
 
   return (

@@ -8,7 +8,7 @@ import {
 } from '../../domain/controlResult';
 import type { PoolAddress, WorkModeOption } from '../../domain/minerSettings';
 
-export interface ResultMessage {
+interface ResultMessage {
   kind: 'success' | 'caution' | 'error';
   message: string;
 }
@@ -46,7 +46,9 @@ export function formatPoolEndpoint({ host, port }: PoolAddress): string {
 
 /** "400 MHz · 1100 mV", or an empty string for a mode whose values are not known. */
 export function formatModeValues({ freqMHz, voltageMv }: WorkModeOption): string {
-  return [freqMHz && `${freqMHz} MHz`, voltageMv && `${voltageMv} mV`].filter(Boolean).join(' · ');
+  return [freqMHz && `${freqMHz}\u00a0MHz`, voltageMv && `${voltageMv}\u00a0mV`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** "Default → Eco · 400 MHz · 1100 mV". `currentId` is null for tuning that matches no mode. */

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { GroupActionKind } from '../../domain/groupAction';
 import { MINING_MODES, type MinerType } from '../../domain/miner';
@@ -11,9 +10,10 @@ import { Card, CardBody } from '../Card';
 import { SavedPoolSheet } from '../control/SavedPoolSheet';
 import { ControlRow, NavigationRow } from '../Rows';
 import { SegmentedControl } from '../SegmentedControl';
+import { ChoiceRow } from './ChoiceRow';
 import { type GroupSetup, listOfferedPools } from './groupSetup';
 
-const ACTION_ROWS: GroupActionKind[][] = [
+const ACTION_LINES: GroupActionKind[][] = [
   ['pool', 'workMode', 'mode'],
   ['reboot', 'pause', 'resume'],
 ];
@@ -37,27 +37,20 @@ export function GroupSetupCard({ setup, types, onChange }: GroupSetupCardProps) 
   return (
     <>
       <Card>
-        <View className="px-3.5 pb-2 pt-3">
-          <AppText variant="label">{t('groups.setup.type')}</AppText>
-          <SegmentedControl
-            label={t('groups.setup.type')}
-            options={types.map((value) => ({ value, label: t(`common.minerTypes.${value}`) }))}
-            value={setup.type}
-            onChange={(type) => onChange({ type })}
-          />
-          <AppText variant="label" className="pt-2">
-            {t('groups.setup.action')}
-          </AppText>
-          {ACTION_ROWS.map((kinds) => (
-            <SegmentedControl
-              key={kinds.join()}
-              label={t('groups.setup.action')}
-              options={kinds.map((value) => ({ value, label: t(`groups.actions.${value}`) }))}
-              value={kind}
-              onChange={(nextKind) => onChange({ kind: nextKind, poolId: null })}
-            />
-          ))}
-        </View>
+        <ChoiceRow
+          label={t('groups.setup.type')}
+          optionLines={[types.map((value) => ({ value, label: t(`common.minerTypes.${value}`) }))]}
+          value={setup.type}
+          onChange={(type) => onChange({ type })}
+        />
+        <ChoiceRow
+          label={t('groups.setup.action')}
+          optionLines={ACTION_LINES.map((kinds) =>
+            kinds.map((value) => ({ value, label: t(`groups.actions.${value}`) })),
+          )}
+          value={kind}
+          onChange={(nextKind) => onChange({ kind: nextKind, poolId: null })}
+        />
         {kind === 'workMode' ? (
           <ControlRow label={t('groups.setup.level')}>
             <SegmentedControl

@@ -6,7 +6,7 @@ import { hasChangedValue, isMiningOn } from '../../domain/settingsComparison';
 import type { DeviceSnapshot } from './deviceAccess';
 
 /** A write that has been sent, with the driver's answer for each field. */
-export interface SentWrite {
+interface SentWrite {
   change: SettingsChange;
   previousSettings: MinerSettings;
   writeResults: WriteResults;

@@ -23,7 +23,7 @@ export const control = {
     slide: 'Slide to reboot',
     sent: 'Reboot sent to {{name}}.',
     neededMessage: 'The miner has stored your changes and uses them after a restart.',
-    now: 'Restart now',
+    now: 'Restart to finish',
   },
   blocked: {
     unreachable: 'Can’t reach this miner',
