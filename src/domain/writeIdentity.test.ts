@@ -18,7 +18,9 @@ it.each([
   ['S9', null, [], null],
   ['S19', 'bc1q.a', ['bc1q.a'], 'wrong_device'],
   ['S9', 'bc1q.b', ['bc1q.a'], 'other_worker'],
-  [null, 'bc1q.a', ['bc1q.a'], 'unverified'],
+  [null, 'bc1q.a', ['bc1q.a'], null],
+  [null, 'bc1q.b', ['bc1q.a'], 'other_worker'],
+  [null, null, [], 'unverified'],
   ['S9', null, ['bc1q.a'], 'unverified'],
   ['S9', 'bc1q.a', [], 'unverified'],
 ])(

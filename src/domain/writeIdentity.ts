@@ -20,10 +20,12 @@ export function findIdentityProblem(
     if (reported.hardwareId === null) return 'unverified';
     return reported.hardwareId === miner.hardwareId ? null : 'wrong_device';
   }
-  if (miner.model !== null && reported.model !== miner.model) {
-    return reported.model === null ? 'unverified' : 'wrong_device';
+  // A paused Braiins OS and an idle Apollo report no model, so the worker alone then decides.
+  const isModelConfirmed = miner.model === null || reported.model === miner.model;
+  if (!isModelConfirmed && reported.model !== null) return 'wrong_device';
+  if (reported.poolWorker === null) {
+    return isModelConfirmed && acceptedWorkers.length === 0 ? null : 'unverified';
   }
-  if (reported.poolWorker === null) return acceptedWorkers.length === 0 ? null : 'unverified';
   if (acceptedWorkers.length === 0) return 'unverified';
   return acceptedWorkers.includes(reported.poolWorker) ? null : 'other_worker';
 }

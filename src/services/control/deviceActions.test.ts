@@ -66,19 +66,25 @@ describe('rebootMiner', () => {
 });
 
 describe('setPaused', () => {
-  it.each(['bitaxe', 'goldshell-byte', 'avalon-q', 'antminer', 'luxos'])(
-    'pauses and resumes %s',
-    async (profileId) => {
-      const { id, device, runControl } = await launchControlWorld([profileId]);
+  it.each([
+    'bitaxe',
+    'goldshell-byte',
+    'avalon-q',
+    'antminer',
+    'luxos',
+    'braiins',
+    'vnish',
+    'nerd-2',
+  ])('pauses and resumes %s', async (profileId) => {
+    const { id, device, runControl } = await launchControlWorld([profileId]);
 
-      for (const isPaused of [true, false]) {
-        const result = await runControl((control) => control.setPaused(id, isPaused));
+    for (const isPaused of [true, false]) {
+      const result = await runControl((control) => control.setPaused(id, isPaused));
 
-        expect(result).toEqual({ outcome: 'applied' });
-        expect(device.settings.isPaused).toBe(isPaused);
-      }
-    },
-  );
+      expect(result).toEqual({ outcome: 'applied' });
+      expect(device.settings.isPaused).toBe(isPaused);
+    }
+  });
 
   it('refuses a miner that cannot pause', async () => {
     const { id, runControl } = await launchControlWorld(['bitaxe-2.4']);
