@@ -66,7 +66,7 @@ export function parseFlag(value: unknown): boolean | null {
   return null;
 }
 
-export interface ShareDifficulty {
+interface ShareDifficulty {
   value: number;
   /** The value of the last printed digit; 0 for an exact number. */
   resolution: number;
@@ -80,6 +80,17 @@ export function parseShareDifficulty(value: unknown): ShareDifficulty | null {
   const number = match ? Math.round(Number(digits) * scale) : parseNonNegative(value);
   if (number === null || number >= MAX_DIFFICULTY) return null;
   return { value: number, resolution: match ? scale / 10 ** decimals.length : 0 };
+}
+
+export function getBestShareFields(
+  bestShare: ShareDifficulty | null,
+  sessionBestShare: ShareDifficulty | null = null,
+) {
+  return {
+    bestShare: bestShare?.value ?? null,
+    sessionBestShare: sessionBestShare?.value ?? null,
+    bestShareResolution: bestShare?.resolution ?? 0,
+  };
 }
 
 /** Returns `AA:BB:CC:DD:EE:FF`, or null for a malformed or placeholder address. */

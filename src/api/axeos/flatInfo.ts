@@ -5,6 +5,7 @@ import { EMPTY_READING, type MinerReading } from '../../domain/reading';
 import { findMaximum, scaleKnown } from '../../utils/numbers';
 import {
   flagField,
+  getBestShareFields,
   macAddressField,
   nonNegativeField,
   percentField,
@@ -86,9 +87,7 @@ export function buildFlatReading(
     regulatorTempC: info.vrTemp,
     powerW: info.power,
     uptimeS: info.uptimeSeconds,
-    bestShare: info.bestDiff?.value ?? null,
-    sessionBestShare: info.bestSessionDiff?.value ?? null,
-    bestShareResolution: info.bestDiff?.resolution ?? 0,
+    ...getBestShareFields(info.bestDiff, info.bestSessionDiff),
     sharesAccepted: info.sharesAccepted,
     sharesRejected: info.sharesRejected,
     poolUrl: isOnFallbackPool

@@ -34,7 +34,7 @@ export const nerdInfoSchema = flatInfoSchema.extend({
   totalFoundBlocks: nonNegativeField,
 });
 
-export type NerdInfo = z.infer<typeof nerdInfoSchema>;
+type NerdInfo = z.infer<typeof nerdInfoSchema>;
 
 export function listBaseCapabilities(info: NerdInfo): Capability[] {
   const capabilities: Capability[] = ['pool', 'reboot'];

@@ -49,7 +49,7 @@ const ULTRA: BitaxeBoard = {
 };
 const BOARDS = [GAMMA, SUPRA, ULTRA, { ...GAMMA, deviceModel: 'GammaTurbo', boardVersion: '801' }];
 
-export interface BitaxeProfileOptions {
+interface BitaxeProfileOptions {
   id: string;
   minorVersion: number;
   board?: BitaxeBoard;

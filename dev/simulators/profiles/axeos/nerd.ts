@@ -25,7 +25,7 @@ const ASIC_SETTINGS = {
 };
 const ABSOLUTE_MAXIMA = { frequency: 800, coreVoltage: 1400 };
 
-export interface NerdProfileOptions {
+interface NerdProfileOptions {
   id: string;
   version: string;
   hasOtp?: boolean;

@@ -14,7 +14,7 @@ export type Routes = Record<string, RouteHandler>;
 export type JsonObject = Record<string, unknown>;
 
 export const EMPTY_REPLY: SimulatedHttpReply = { status: 200, body: '' };
-export const CAPTIVE_PORTAL_REDIRECT: SimulatedHttpReply = {
+const CAPTIVE_PORTAL_REDIRECT: SimulatedHttpReply = {
   status: 302,
   headers: { location: '/' },
   body: 'Redirect to the captive portal',

@@ -11,7 +11,7 @@ import type { CommandHandlers } from './envelope';
 
 const BOARD_TEMP_OFFSET_C = 12;
 
-export interface AntminerRpcOptions {
+interface AntminerRpcOptions {
   /** The true unit of the keys named `GHS …`. */
   unitHs: number;
   /** Members of `version` and of the first `stats` row. */

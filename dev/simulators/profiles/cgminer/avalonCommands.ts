@@ -5,10 +5,10 @@ import type { SimulatedPool } from '../../simulatorProfile';
 import type { CommandHandlers, RpcAnswer } from './envelope';
 import { applySettings, getFanSettings, getWorkModeSettings } from './settingsWrites';
 
-export type AvalonSeries = 'nano3' | 'nano3s' | 'mini3' | 'q' | 'a';
+type AvalonSeries = 'nano3' | 'nano3s' | 'mini3' | 'q' | 'a';
 
 /** `WORKMODE`, `WORKLEVEL` and the relative hashrate and power. */
-export type AvalonMode = [mode: number, level: number, load: number];
+type AvalonMode = [mode: number, level: number, load: number];
 
 export interface AvalonVariant {
   series: AvalonSeries;

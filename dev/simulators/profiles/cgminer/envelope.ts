@@ -1,7 +1,7 @@
 import type { SimulatedMiner } from '../../simulatedMiner';
 import type { TcpHandler } from '../../simulatorProfile';
 
-export interface RpcRequest {
+interface RpcRequest {
   command: string;
   /** Empty when the request has none. */
   parameter: string;

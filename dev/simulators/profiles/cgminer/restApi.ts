@@ -4,7 +4,7 @@ import { replyWithJson, type HttpHandler, type SimulatedHttpReply } from '../../
 /** By `METHOD path`, without `/api/v1`. A handler gets the parsed body, and returns the reply's. */
 export type RestRoutes = Record<string, (body: never) => unknown>;
 
-export interface RestApi {
+interface RestApi {
   loginRoute: string;
   isLoginValid(body: Record<string, unknown>): boolean;
   loginRefusalStatus: number;

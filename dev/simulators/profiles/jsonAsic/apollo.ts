@@ -35,8 +35,8 @@ const BOARD_VERSIONS = new Map([
 ]);
 
 const getBoardVersion = (miner: SimulatedMiner) => BOARD_VERSIONS.get(miner.hardware.model) ?? 'v3';
-const succeed = (result?: object) => ({ result, error: null });
-const fail = (message: string) => ({ result: null, error: { message } });
+const buildSuccess = (result?: object) => ({ result, error: null });
+const buildFailure = (message: string) => ({ result: null, error: { message } });
 
 function buildBoard(miner: SimulatedMiner, running: SimulatedSettings) {
   const metrics = miner.getMetrics();
@@ -73,36 +73,38 @@ function createResolvers(miner: SimulatedMiner): Record<string, (body: QueryBody
   const { settings, faults } = miner;
   const running = createRunningSettings(miner);
 
-  function write(subject: string, applyChange: () => void) {
-    if (faults.refusesWrites) return fail(`Failed to update ${subject}: database is locked`);
+  function applyWrite(subject: string, applyChange: () => void) {
+    if (faults.refusesWrites)
+      return buildFailure(`Failed to update ${subject}: database is locked`);
     if (!faults.ignoresWrites) {
       running.keepUntilReboot();
       applyChange();
     }
-    return succeed();
+    return buildSuccess();
   }
 
   return {
-    'Auth.status': () => succeed({ status: 'done' }),
+    'Auth.status': () => buildSuccess({ status: 'done' }),
     'Auth.login': ({ variables }) =>
       variables?.p === miner.secret
-        ? succeed({ accessToken: ACCESS_TOKEN })
-        : fail('Invalid password'),
-    'Miner.online': () => succeed({ online: { status: settings.isPaused ? 'offline' : 'online' } }),
+        ? buildSuccess({ accessToken: ACCESS_TOKEN })
+        : buildFailure('Invalid password'),
+    'Miner.online': () =>
+      buildSuccess({ online: { status: settings.isPaused ? 'offline' : 'online' } }),
     'Services.stats': () =>
-      succeed({ data: [{ requestedStatus: settings.isPaused ? 'offline' : 'online' }] }),
+      buildSuccess({ data: [{ requestedStatus: settings.isPaused ? 'offline' : 'online' }] }),
     'Miner.stats': () =>
-      succeed({
+      buildSuccess({
         stats: [buildBoard(miner, running.get())],
         ckpool: { pool: { bestshare: miner.bestShare }, blockFound: miner.blockCount > 0 },
       }),
     'Miner.restart': () => {
-      if (faults.refusesWrites) return fail('Failed to restart miner: unit is masked');
+      if (faults.refusesWrites) return buildFailure('Failed to restart miner: unit is masked');
       miner.reboot();
-      return succeed();
+      return buildSuccess();
     },
     'Settings.read': () =>
-      succeed({
+      buildSuccess({
         settings: {
           minerMode: MODES.find(({ id }) => id === settings.workMode)?.minerMode ?? 'custom',
           fanPwm: settings.isFanAuto ? null : settings.fanPct,
@@ -111,9 +113,9 @@ function createResolvers(miner: SimulatedMiner): Record<string, (body: QueryBody
     'Settings.update': ({ variables }) => {
       const { minerMode, fanPwm } = variables?.i ?? {};
       if (typeof fanPwm === 'number' && (fanPwm < 10 || fanPwm > 100)) {
-        return fail('Failed to update settings: Fan speed must be between 10 and 100%');
+        return buildFailure('Failed to update settings: Fan speed must be between 10 and 100%');
       }
-      return write('settings', () => {
+      return applyWrite('settings', () => {
         const mode = MODES.find((entry) => entry.minerMode === minerMode);
         if (mode) Object.assign(settings, { workMode: mode.id, freqMHz: mode.freqMHz });
         if (fanPwm !== undefined) settings.isFanAuto = fanPwm === null;
@@ -121,7 +123,7 @@ function createResolvers(miner: SimulatedMiner): Record<string, (body: QueryBody
       });
     },
     'Pool.list': () =>
-      succeed({
+      buildSuccess({
         pools: settings.pools.map(({ url, worker, password }, index) => ({
           index: index + 1,
           enabled: true,
@@ -133,7 +135,7 @@ function createResolvers(miner: SimulatedMiner): Record<string, (body: QueryBody
         })),
       }),
     'Pool.updateAll': ({ variables }) =>
-      write('all pools', () => {
+      applyWrite('all pools', () => {
         settings.pools = (variables?.i?.pools ?? [])
           .sort((left, right) => left.index - right.index)
           .map(({ url, username, password }) => ({ url, worker: username, password }));

@@ -11,7 +11,7 @@ const MODE_FREQUENCIES_MHZ = new Map([
   ['High', 550],
 ]);
 
-const refuse = (status: number, error: string, message?: string) =>
+const buildRefusal = (status: number, error: string, message?: string) =>
   replyWithJson({ ok: false, error, message }, status);
 
 function buildStatus(miner: SimulatedMiner) {
@@ -56,7 +56,7 @@ function createApiRouter(miner: SimulatedMiner): HttpHandler {
     'POST /api/v1/power': ({ body }) => {
       const { mode } = JSON.parse(body) as { mode: string };
       const freqMHz = MODE_FREQUENCIES_MHZ.get(mode);
-      if (!freqMHz) return refuse(400, 'invalid_mode');
+      if (!freqMHz) return buildRefusal(400, 'invalid_mode');
       if (!faults.ignoresWrites) Object.assign(settings, { workMode: mode, freqMHz });
       return replyWithJson({ ok: true });
     },
@@ -69,7 +69,7 @@ function createApiRouter(miner: SimulatedMiner): HttpHandler {
     'POST /api/v1/restart': () => {
       const now = miner.clock.getTimeMs();
       if (now - restartedAt < MIN_RESTART_INTERVAL_MS) {
-        return refuse(429, 'rate_limited', 'Wait 90 seconds between restarts');
+        return buildRefusal(429, 'rate_limited', 'Wait 90 seconds between restarts');
       }
       restartedAt = now;
       miner.reboot();
@@ -99,10 +99,10 @@ export const kboxProfile: SimulatorProfile = {
       if (!request.path.startsWith('/api/')) {
         return { status: 200, body: '<!doctype html><title>GekkoScience KBox</title>' };
       }
-      if (miner.secret === null) return refuse(403, 'api_disabled');
-      if (request.headers['x-api-key'] !== miner.secret) return refuse(401, 'unauthorized');
+      if (miner.secret === null) return buildRefusal(403, 'api_disabled');
+      if (request.headers['x-api-key'] !== miner.secret) return buildRefusal(401, 'unauthorized');
       if (request.method === 'POST' && miner.faults.refusesWrites) {
-        return refuse(409, 'busy', 'The miner is busy');
+        return buildRefusal(409, 'busy', 'The miner is busy');
       }
       return apiRouter(request);
     };

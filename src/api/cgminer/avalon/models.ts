@@ -7,7 +7,7 @@ import type { AvalonTokens } from './stats';
 
 const ACCESS_DENIED_CODE = 45;
 
-export interface AvalonWorkMode extends WorkModeOption {
+interface AvalonWorkMode extends WorkModeOption {
   /** The values of the tokens `WORKMODE` and `WORKLEVEL`; absent where the mode has none. */
   mode?: number;
   workLevel?: number;
@@ -109,7 +109,7 @@ export function findWorkModeId({ workModes }: AvalonModel, tokens: AvalonTokens)
   return workMode?.id ?? null;
 }
 
-export interface AscsetAccess {
+interface AscsetAccess {
   isDenied: boolean;
   /** Null when the firmware does not list its options. */
   options: string[] | null;

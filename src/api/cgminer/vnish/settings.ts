@@ -43,9 +43,9 @@ export const presetsSchema = listField(
   objectField({ name: textField, pretty: textField, modded_psu_required: flagField }),
 );
 
-export type VnishSettings = z.infer<typeof settingsSchema>;
+type VnishSettings = z.infer<typeof settingsSchema>;
 
-export interface Preset extends WorkModeOption {
+interface Preset extends WorkModeOption {
   name: string;
 }
 

@@ -106,7 +106,7 @@ function writeMinerSettings(
   );
 }
 
-function toFanSetting(fanPwm: number | null): FanSetting {
+function buildFanSetting(fanPwm: number | null): FanSetting {
   return fanPwm === null ? { mode: 'auto' } : { mode: 'manual', speedPct: fanPwm };
 }
 
@@ -129,7 +129,7 @@ export const apolloControl: DriverControl = {
       {
         pool: parsePoolAddress(primaryPool?.url, primaryPool?.username),
         workMode: MINER_MODES.find((mode) => mode.minerMode === settings.minerMode)?.id ?? null,
-        fan: isApolloIii ? toFanSetting(settings.fanPwm) : null,
+        fan: isApolloIii ? buildFanSetting(settings.fanPwm) : null,
       },
       {
         workModes: isApolloIii ? [SUPER_ECO, ...COMMON_WORK_MODES] : COMMON_WORK_MODES,

@@ -34,7 +34,7 @@ const readStatus = cacheSlowRead(async (connection) => {
   return status;
 });
 
-async function readFreshValues(connection: MinerConnection): Promise<MinerReading> {
+async function readUncachedMiner(connection: MinerConnection): Promise<MinerReading> {
   const { model, firmware } = await readStatus(connection);
   // Only the web API separates a Byte's cards by algorithm.
   const isByte = model?.toLowerCase().includes('byte');
@@ -72,5 +72,5 @@ export const goldshellDriver: MinerDriver = {
     return status && { model: status.model };
   },
 
-  readMiner: cacheSlowRead(readFreshValues, MIN_POLL_INTERVAL_MS),
+  readMiner: cacheSlowRead(readUncachedMiner, MIN_POLL_INTERVAL_MS),
 };

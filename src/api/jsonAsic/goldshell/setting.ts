@@ -16,7 +16,7 @@ import { findMonitoredGroup } from './algorithm';
 type SettingObject = Record<string, unknown>;
 
 /** The meaning of one `/mcb/setting` object. */
-export interface DeviceSetting {
+interface DeviceSetting {
   macAddress: string | null;
   capabilities: Capability[];
   workModes: WorkModeOption[];

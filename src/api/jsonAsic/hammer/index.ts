@@ -9,6 +9,7 @@ import { probeJson } from '../../httpJson';
 import { readOptional } from '../../invalidReply';
 import {
   flagField,
+  getBestShareFields,
   listField,
   macAddressField,
   nonNegativeField,
@@ -116,9 +117,7 @@ export const hammerDriver: MinerDriver = {
       regulatorTempC: status.temp_vcore,
       powerW: status.power_consumption,
       uptimeS: device.uptime_seconds,
-      bestShare: status.bestDiff?.value ?? null,
-      sessionBestShare: status.bestSessionDiff?.value ?? null,
-      bestShareResolution: status.bestDiff?.resolution ?? 0,
+      ...getBestShareFields(status.bestDiff, status.bestSessionDiff),
       sharesAccepted: status.shares_accepted,
       sharesRejected: status.shares_rejected,
       poolUrl: isOnFallbackPool

@@ -5,6 +5,7 @@ import type { MinerDriver } from '../../driver';
 import { readOptional } from '../../invalidReply';
 import {
   flagField,
+  getBestShareFields,
   listField,
   nonNegativeField,
   objectField,
@@ -83,8 +84,7 @@ export const kboxDriver: MinerDriver = {
       hashrateHs,
       tempC: status.temperature_c,
       uptimeS: status.uptime_s,
-      bestShare: status.best_share?.value ?? null,
-      bestShareResolution: status.best_share?.resolution ?? 0,
+      ...getBestShareFields(status.best_share),
       sharesAccepted: status.accepted,
       sharesRejected: status.rejected,
       workMode: status.power_mode,
