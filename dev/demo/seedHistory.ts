@@ -60,14 +60,17 @@ function createValues(reading: MinerReading, seed: number, ageMs: number, load: 
     2 * hashToUnitInterval(seed, channel, Math.round(ageMs)) - 1;
   const getWave = (periodMs: number) => Math.sin((2 * Math.PI * ageMs) / periodMs + seed);
   const summerC = 3 * (1 - Math.cos((2 * Math.PI * ageMs) / YEAR_MS));
-  const dailyC = ageMs < 7 * DAY_MS ? 1.5 * getWave(DAY_MS) : 0;
-  const hashrateFactor = load * (1 + 0.025 * getNoise(1) + 0.015 * getWave(11 * MINUTE_MS));
+  const dailyC = ageMs < 30 * DAY_MS ? 1.2 * getWave(DAY_MS) : 0;
+  // An older sample stands for the mean of many, which varies less.
+  const noiseWeight = Math.min(1, Math.max(0.2, (DAY_MS / ageMs) ** 0.4));
+  const hashrateFactor =
+    load * (1 + noiseWeight * (0.025 * getNoise(1) + 0.015 * getWave(11 * MINUTE_MS)));
   return {
     hashrateHs: scaleKnown(reading.hashrateHs, hashrateFactor),
     tempC:
       reading.tempC === null
         ? null
-        : reading.tempC + summerC + dailyC + 0.6 * getNoise(2) - 20 * (1 - load),
+        : reading.tempC + summerC + dailyC + 0.6 * noiseWeight * getNoise(2) - 20 * (1 - load),
     powerW: scaleKnown(reading.powerW, load),
   };
 }

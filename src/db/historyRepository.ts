@@ -38,7 +38,7 @@ function insertSamples(
   );
 }
 
-/** One statement, with rollups and pruning. Skips duplicates and deleted miners. */
+/** One statement, with rollups and pruning. Skips deleted miners and stored samples. */
 export function writePolledSamples(transaction: Transaction, samples: readonly MinerSample[]) {
   return insertSamples(transaction, samples, { isPolled: true, condition: 'true' });
 }
@@ -58,33 +58,21 @@ function defineJsonArray<Element>() {
 }
 
 const minerKeyRowSchema = z.object({ miner_key: z.int(), id: z.string() });
-const bucketRowSchema = z.object({
-  bucket: z.int(),
-  miner_keys: defineJsonArray<number>(),
-  hashrates_hs: defineJsonArray<number | null>(),
-  temps_deci_c: defineJsonArray<number | null>(),
-  poll_flags: defineJsonArray<number>(),
+const rollupColumnsSchema = z.object({
+  buckets: defineJsonArray<number>(),
+  minerKeys: defineJsonArray<number>(),
+  hashratesHs: defineJsonArray<number | null>(),
+  tempsDeciC: defineJsonArray<number | null>(),
+  pollFlags: defineJsonArray<number>(),
 });
 
-/** Both take ?1 bucketMs, ?2 firstBucket, ?3 lastBucket, and ?4 a miner_key or null for all. */
-const SELECT_FROM_SAMPLES = `
-  SELECT sampled_at / CAST(?1 AS INTEGER) AS bucket, miner_key, avg(hashrate_hs) AS hashrate_hs,
-    max(temp_c) AS max_temp_c, max(is_polled) AS is_polled
-  FROM samples
-  WHERE sampled_at >= ?2 * ?1 AND sampled_at < (?3 + 1) * ?1 AND (?4 IS NULL OR miner_key = ?4)
-  GROUP BY bucket, miner_key`;
-const SELECT_FROM_ROLLUPS = `
-  SELECT bucket, miner_key, hashrate_sum_hs / hashrate_count AS hashrate_hs, max_temp_c, is_polled
-  FROM rollups
-  WHERE bucket_ms = ?1 AND bucket BETWEEN ?2 AND ?3 AND (?4 IS NULL OR miner_key = ?4)`;
-
 /**
- * The rollups of every miner, or of `minerId` alone, by miner id and oldest first. A bucket arrives
- * as one row of integer arrays: a row per miner, or a float as text, costs several times as much.
+ * The rollups of every miner, or of `minerId` alone, by miner id and oldest first. They arrive as
+ * one row of integer arrays: a row per rollup, or floats as text, would cost several times as much.
  */
 export async function readRollups(
   reader: SqlReader,
-  window: HistoryWindow,
+  { bucketMs, firstBucket, lastBucket }: HistoryWindow,
   minerId: string | null = null,
 ): Promise<Map<string, Rollup[]>> {
   const miners = await reader.readRows(
@@ -92,36 +80,29 @@ export async function readRollups(
     'SELECT miner_key, id FROM miners WHERE ?1 IS NULL OR id = ?1',
     [minerId],
   );
-  const [firstMiner] = miners;
-  if (!firstMiner) return new Map();
-
-  const rows = await reader.readRows(
-    bucketRowSchema,
-    `SELECT bucket, json_group_array(miner_key) AS miner_keys,
-       json_group_array(CAST(hashrate_hs + 0.5 AS INTEGER)) AS hashrates_hs,
-       json_group_array(CAST(round(max_temp_c * 10) AS INTEGER)) AS temps_deci_c,
-       json_group_array(is_polled) AS poll_flags
-     FROM (${window.rangeId === '15m' ? SELECT_FROM_SAMPLES : SELECT_FROM_ROLLUPS})
-     GROUP BY bucket ORDER BY bucket`,
-    [
-      window.bucketMs,
-      window.firstBucket,
-      window.lastBucket,
-      minerId === null ? null : firstMiner.miner_key,
-    ],
+  const [columns] = await reader.readRows(
+    rollupColumnsSchema,
+    `SELECT json_group_array(bucket) AS buckets, json_group_array(miner_key) AS minerKeys,
+       json_group_array(CAST(hashrate_sum_hs / hashrate_count + 0.5 AS INTEGER)) AS hashratesHs,
+       json_group_array(CAST(round(max_temp_c * 10) AS INTEGER)) AS tempsDeciC,
+       json_group_array(is_polled) AS pollFlags
+     FROM (
+       SELECT * FROM rollups WHERE bucket_ms = ?1 AND bucket BETWEEN ?2 AND ?3
+       AND (?4 IS NULL OR miner_key = (SELECT miner_key FROM miners WHERE id = ?4))
+       ORDER BY bucket
+     )`,
+    [bucketMs, firstBucket, lastBucket, minerId],
   );
 
   const rollupsByKey = new Map(miners.map(({ miner_key }) => [miner_key, [] as Rollup[]]));
-  for (const { bucket, miner_keys, hashrates_hs, temps_deci_c, poll_flags } of rows) {
-    miner_keys.forEach((minerKey, index) => {
-      const tempDeciC = temps_deci_c[index] ?? null;
-      rollupsByKey.get(minerKey)?.push({
-        bucket,
-        hashrateHs: hashrates_hs[index] ?? null,
-        tempC: tempDeciC === null ? null : tempDeciC / 10,
-        isPolled: poll_flags[index] === 1,
-      });
+  columns?.minerKeys.forEach((minerKey, index) => {
+    const tempDeciC = columns.tempsDeciC[index] ?? null;
+    rollupsByKey.get(minerKey)?.push({
+      bucket: columns.buckets[index] ?? firstBucket,
+      hashrateHs: columns.hashratesHs[index] ?? null,
+      tempC: tempDeciC === null ? null : tempDeciC / 10,
+      isPolled: columns.pollFlags[index] === 1,
     });
-  }
+  });
   return new Map(miners.map(({ id, miner_key }) => [id, rollupsByKey.get(miner_key) ?? []]));
 }

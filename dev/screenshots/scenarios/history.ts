@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { DAY_MS } from '../../../src/constants/time';
+import { DAY_MS, MINUTE_MS } from '../../../src/constants/time';
 import type { ScenarioContext } from '../scenario';
 
 const RANGE_NAMES = {
@@ -65,6 +65,27 @@ export async function showFleetGraphStates(context: ScenarioContext) {
   await skipTime(2 * DAY_MS);
   await pressControl('Last 24 hours', 'radio');
   await capture('history-graph-no-readings');
+}
+
+export async function showFirstSamples(context: ScenarioContext) {
+  const { page, capture, pressControl, runPolls } = context;
+  await openDashboard(context);
+  await page.evaluate(async () => {
+    const { database, history } = await window.preview.loadServices();
+    await database.runTransaction((transaction) =>
+      transaction.runScript('DELETE FROM samples; DELETE FROM rollups'),
+    );
+    await history.reloadHistory();
+  });
+  await runPolls(1);
+  await capture('history-first-dashboard');
+  await pressControl('Fleet graph');
+  await capture('history-first-graph');
+  await runPolls(3, 16 * MINUTE_MS);
+  await capture('history-sparse-1h');
+  await pressControl('Last 15 minutes', 'radio');
+  await runPolls(2, 6 * MINUTE_MS);
+  await capture('history-sparse-15m');
 }
 
 export async function showMinerHistory(context: ScenarioContext) {

@@ -73,7 +73,7 @@ export function Chart({
         .onEnd(() => onCursorChange(null));
     // A horizontal drag or a long press reads values; a vertical drag scrolls the screen.
     return Gesture.Race(
-      createPan().activeOffsetX([-6, 6]).failOffsetY([-12, 12]),
+      createPan().activeOffsetX([-6, 6]).failOffsetY([-12, 12]).withTestId('chart-drag'),
       createPan().activateAfterLongPress(LONG_PRESS_MS),
     );
   }, [frame, lines, haptics, onCursorChange]);

@@ -27,13 +27,18 @@ export function TrendLine({
   isDetailed = false,
 }: TrendLineProps) {
   const plot = useMemo(() => {
-    const span = { fromAt: series[0]?.at ?? 0, toAt: series.at(-1)?.at ?? 0, maxGapMs };
+    // A single point fills the whole time axis, and so is a level line.
+    const points =
+      series.length === 1
+        ? series.flatMap((point) => [point, { ...point, at: point.at + 1 }])
+        : series;
+    const span = { fromAt: points[0]?.at ?? 0, toAt: points.at(-1)?.at ?? 0, maxGapMs };
     const [min, max] = calculateValueDomain(series, (peak) => peak * MIN_SPAN_FRACTION);
     // The fill needs room under the line.
     const valueDomain = [isDetailed ? Math.max(min - (max - min) / 3, 0) : min, max] as const;
     return {
       frame: { width, height, span, valueDomain },
-      lines: [{ series, color, isFilled: isDetailed }],
+      lines: [{ series: points, color, isFilled: isDetailed }],
     };
   }, [series, maxGapMs, width, height, color, isDetailed]);
 

@@ -1,15 +1,16 @@
-import { scaleLinear } from 'd3-scale';
-
 import type { RangeId, TimeSpan } from '../../domain/history/ranges';
-import { summarizeSeries, type Series } from '../../domain/history/series';
+import { findExtent, type Series } from '../../domain/history/series';
 import type { Coin } from '../../domain/miner';
 import type { Formatter } from '../../i18n/formatter';
 import { scaleByThousands } from '../../i18n/formatterNumbers';
 import { clampNumber } from '../../utils/numbers';
 
-const VALUE_INTERVAL_COUNT = 3;
+const MAX_VALUE_INTERVAL_COUNT = 4;
+const STEP_FACTORS = [1, 2, 5, 10, 20];
+/** Keeps a floating-point error from adding an interval or a digit. */
+const ROUNDING_TOLERANCE = 1e-9;
 /** A hashrate axis spans at least this fraction of its peak, so that noise looks like noise. */
-const MIN_HASHRATE_SPAN_FRACTION = 0.4;
+const MIN_HASHRATE_SPAN_FRACTION = 0.35;
 const MIN_TEMP_SPAN = 15;
 
 export interface ValueAxis {
@@ -19,22 +20,23 @@ export interface ValueAxis {
 
 /** Covers the values and at least `getMinSpan(max)`, and is negative only for negative values. */
 export function calculateValueDomain(series: Series, getMinSpan: (max: number) => number) {
-  const { min, max } = summarizeSeries(series) ?? { min: 0, max: 0 };
+  const { min, max } = findExtent(series) ?? { min: 0, max: 0 };
   const span = Math.max(max - min, getMinSpan(max)) || 1;
   const bottom = Math.max((min + max - span) / 2, Math.min(min, 0));
   return [bottom, bottom + span] as const;
 }
 
-/** Round values at equal steps, of which the first and the last enclose `domain`. */
-function listTickValues(domain: readonly [number, number]): number[] {
-  const [first = 0, second = 1] = scaleLinear(domain, [0, 1]).ticks(VALUE_INTERVAL_COUNT);
-  const step = second - first;
-  // The tolerance keeps a rounding error from adding an interval.
-  const firstIndex = Math.floor(domain[0] / step + 1e-9);
-  const lastIndex = Math.ceil(domain[1] / step - 1e-9);
-  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) =>
-    Number(((firstIndex + index) * step).toPrecision(12)),
-  );
+/** The densest round values that enclose the domain in `MAX_VALUE_INTERVAL_COUNT` intervals. */
+function listTickValues([min, max]: readonly [number, number]): number[] {
+  const magnitude = 10 ** Math.floor(Math.log10((max - min) / MAX_VALUE_INTERVAL_COUNT));
+  for (const factor of STEP_FACTORS) {
+    const step = factor * magnitude;
+    const firstIndex = Math.floor(min / step + ROUNDING_TOLERANCE);
+    const intervalCount = Math.ceil(max / step - ROUNDING_TOLERANCE) - firstIndex;
+    if (intervalCount > MAX_VALUE_INTERVAL_COUNT) continue;
+    return Array.from({ length: intervalCount + 1 }, (_, index) => (firstIndex + index) * step);
+  }
+  return [min, max];
 }
 
 function createAxis(values: number[], formatLabel: (value: number) => string): ValueAxis {
@@ -46,16 +48,16 @@ function createAxis(values: number[], formatLabel: (value: number) => string): V
 
 /** Labels carry their SI prefix, because the figure above the chart can be in another unit. */
 export function buildHashrateAxis(series: Series, coin: Coin | null, formatter: Formatter) {
-  const domain = calculateValueDomain(series, (max) => max * MIN_HASHRATE_SPAN_FRACTION);
   if (series.every(({ value }) => value === 0)) {
     return createAxis([0, 1], (value) => (value === 0 ? formatter.formatInteger(0) : ''));
   }
+  const domain = calculateValueDomain(series, (max) => max * MIN_HASHRATE_SPAN_FRACTION);
   const values = listTickValues(domain);
   const top = values.at(-1) ?? 1;
   const divisor = top / scaleByThousands(top, Infinity).scaled;
   const prefix = formatter.splitRate(top, coin).unit.replace(/(H|Sol)\/s$/, '');
   const step = (top - (values.at(-2) ?? 0)) / divisor;
-  const digitCount = Math.max(0, Math.ceil(-Math.log10(step) - 1e-9));
+  const digitCount = Math.max(0, Math.ceil(-Math.log10(step) - ROUNDING_TOLERANCE));
   return createAxis(values, (value) =>
     value === 0
       ? formatter.formatInteger(0)

@@ -1,12 +1,13 @@
 import { scaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
+import { line } from 'd3-shape';
 
 import type { TimeSpan } from '../../domain/history/ranges';
 import type { Series, SeriesPoint } from '../../domain/history/series';
+import { clampNumber } from '../../utils/numbers';
 
 /** Keeps a stroke or a dot at the end of the value axis inside the drawing. In points. */
 const VERTICAL_INSET = 4;
-const DOT_SIZE = 3;
+const DOT_SIZE = 4;
 /** A point this far from both neighbours gets a dot, which shows that the line is interpolated. */
 const SPARSE_DISTANCE = 24;
 
@@ -21,6 +22,11 @@ interface Pixel {
   x: number;
   y: number;
 }
+
+const buildLinePath = line<Pixel>()
+  .x(({ x }) => x)
+  .y(({ y }) => y)
+  .digits(1);
 
 export function createScales({ width, height, span, valueDomain }: PlotFrame) {
   return {
@@ -46,13 +52,15 @@ function listDots(segment: Pixel[]): Pixel[] {
   if (segmentWidth < DOT_SIZE) return segment.slice(0, 1);
   return segment.filter(
     ({ x }, index) =>
+      // A point at x=0 is where the line enters the window, and not a sample.
+      x > 0 &&
       x - (segment[index - 1]?.x ?? -Infinity) >= SPARSE_DISTANCE &&
       (segment[index + 1]?.x ?? Infinity) - x >= SPARSE_DISTANCE,
   );
 }
 
 function buildDotPath({ x, y }: Pixel, width: number): string {
-  const left = Math.min(Math.max(x - DOT_SIZE / 2, 0), width - DOT_SIZE);
+  const left = clampNumber(x - DOT_SIZE / 2, 0, width - DOT_SIZE);
   return `M${left.toFixed(1)},${(y - DOT_SIZE / 2).toFixed(1)}h${DOT_SIZE}v${DOT_SIZE}h-${DOT_SIZE}Z`;
 }
 
@@ -63,13 +71,13 @@ export function buildSeriesPaths(series: Series, frame: PlotFrame, isFilled: boo
     segment.map(({ at, value }) => ({ x: scaleX(at), y: scaleY(value) })),
   );
   const lines = segments.filter((segment) => segment.length > 1);
-  const getX = ({ x }: Pixel) => x;
-  const getY = ({ y }: Pixel) => y;
-  const buildLine = line(getX, getY).digits(1);
-  const buildArea = area(getX, frame.height, getY).digits(1);
+  const linePaths = lines.map((segment) => buildLinePath(segment) ?? '');
+  const areaPaths = linePaths.map(
+    (path, index) => `${path}V${frame.height}H${lines[index]?.[0]?.x.toFixed(1) ?? 0}Z`,
+  );
   return {
-    linePath: lines.map((segment) => buildLine(segment)).join(''),
-    areaPath: isFilled ? lines.map((segment) => buildArea(segment)).join('') : '',
+    linePath: linePaths.join(''),
+    areaPath: isFilled ? areaPaths.join('') : '',
     dotPath: segments
       .flatMap(listDots)
       .map((dot) => buildDotPath(dot, frame.width))
@@ -77,13 +85,18 @@ export function buildSeriesPaths(series: Series, frame: PlotFrame, isFilled: boo
   };
 }
 
-/** The periods longer than `maxGapMs` in which no series has a point. */
+/**
+ * The periods longer than `maxGapMs` in which no series has a point. Any time before the first
+ * point is a gap, because a line that continues from earlier starts at `fromAt`.
+ */
 export function findGaps(seriesList: readonly Series[], { fromAt, toAt, maxGapMs }: TimeSpan) {
-  const times = seriesList.flatMap((series) => series.map(({ at }) => at));
+  const times = [...new Set(seriesList.flat().map(({ at }) => at))];
   const gaps: { fromAt: number; toAt: number }[] = [];
-  let previousAt = fromAt;
+  let previousAt = -Infinity;
   for (const at of [...times.sort((first, second) => first - second), toAt]) {
-    if (at - previousAt > maxGapMs) gaps.push({ fromAt: previousAt, toAt: at });
+    if (at > fromAt && at - previousAt > maxGapMs) {
+      gaps.push({ fromAt: Math.max(previousAt, fromAt), toAt: at });
+    }
     previousAt = at;
   }
   return gaps;

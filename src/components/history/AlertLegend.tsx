@@ -12,13 +12,14 @@ export function AlertLegend({ markers }: { markers: readonly AlertMarker[] }) {
   const { t } = useTranslation();
   if (markers.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1">
+      <AppText variant="label">{t('history.alertLegend')}</AppText>
       {groupAlertMarkers(markers).map(({ kind, color }) => (
         <View key={kind} className="flex-row items-center gap-1.5">
           <Svg {...MARKER_SIZE}>
             <Path d={buildMarkerShape(MARKER_SIZE.width / 2)} fill={color} />
           </Svg>
-          <AppText variant="detail">{t(`history.alertKinds.${kind}`)}</AppText>
+          <AppText variant="detail">{t(`alerts.kinds.${kind}`)}</AppText>
         </View>
       ))}
     </View>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { HistoryWindow } from '../../domain/history/ranges';
-import { summarizeSeries, type Series } from '../../domain/history/series';
+import { calculateMean, type Series } from '../../domain/history/series';
 import type { Coin } from '../../domain/miner';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Quantity } from '../../i18n/formatter';
@@ -19,8 +19,7 @@ interface HashrateReadoutProps {
   /** Null while it loads. */
   chart: { window: HistoryWindow; hashrate: Series } | null;
   cursorAt: number | null;
-  /** Follows the range's average. */
-  comparison: { label: string; hashrateHs: number | null };
+  expectedHashrateHs?: number | null;
 }
 
 function FigureText({ label, value, isStale }: { label: string; value: string; isStale: boolean }) {
@@ -36,11 +35,11 @@ function FigureText({ label, value, isStale }: { label: string; value: string; i
 
 /** The live hashrate with the range's figures, or the value under the cursor with its time. */
 export function HashrateReadout(props: HashrateReadoutProps) {
-  const { liveValue, isStale, coin, chart, cursorAt, comparison } = props;
+  const { liveValue, isStale, coin, chart, cursorAt, expectedHashrateHs = null } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
 
-  function formatFigure(hashrateHs: number | null | undefined): string {
+  function formatFigure(hashrateHs: number | null): string {
     const { value, unit } = formatter.splitRate(hashrateHs, coin);
     return unit === liveValue.unit ? value : formatter.formatRate(hashrateHs, coin);
   }
@@ -58,13 +57,13 @@ export function HashrateReadout(props: HashrateReadoutProps) {
           <View className={`flex-row flex-wrap gap-x-5 gap-y-0.5 ${isDragging ? 'opacity-0' : ''}`}>
             <FigureText
               label={t('history.average', { range: t(`history.ranges.${chart.window.rangeId}`) })}
-              value={formatFigure(summarizeSeries(chart.hashrate)?.mean)}
+              value={formatFigure(calculateMean(chart.hashrate, chart.window))}
               isStale={isStale}
             />
-            {comparison.hashrateHs === null ? null : (
+            {expectedHashrateHs === null ? null : (
               <FigureText
-                label={comparison.label}
-                value={formatFigure(comparison.hashrateHs)}
+                label={t('history.expected')}
+                value={formatFigure(expectedHashrateHs)}
                 isStale={isStale}
               />
             )}

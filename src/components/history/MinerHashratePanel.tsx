@@ -62,10 +62,7 @@ export function MinerHashratePanel({ minerId, statusLine }: MinerHashratePanelPr
           coin={miner.coin}
           chart={chart}
           cursorAt={cursorAt}
-          comparison={{
-            label: t('history.expected'),
-            hashrateHs: status.reading?.expectedHashrateHs ?? null,
-          }}
+          expectedHashrateHs={status.reading?.expectedHashrateHs}
         />
       </View>
       {chart ? (

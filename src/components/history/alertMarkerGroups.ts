@@ -5,6 +5,7 @@ import type { MarkerGroup } from '../chart/ChartMarkers';
 /** In drawing order, so that the more important mark covers the other. */
 const MARKER_STYLES: { kind: AlertKind; color: string }[] = [
   { kind: 'best_share', color: colors.secondary },
+  { kind: 'pool_changed', color: colors.strong },
   { kind: 'recovery', color: colors.online },
   { kind: 'low_hash', color: colors.faultText },
   { kind: 'high_temp', color: colors.caution },

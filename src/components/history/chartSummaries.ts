@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { HistoryWindow } from '../../domain/history/ranges';
-import { summarizeSeries, type Series } from '../../domain/history/series';
+import { calculateMean, findExtent, type Series } from '../../domain/history/series';
 import type { Coin, MinerType } from '../../domain/miner';
 import type { Formatter } from '../../i18n/formatter';
 import { findGaps } from '../chart/plotGeometry';
@@ -14,15 +14,15 @@ export function describeHashrate(
   { formatRate }: Formatter,
 ): string {
   const { window, hashrate, alertCount = 0 } = chart;
-  const summary = summarizeSeries(hashrate);
-  if (!summary) return t('history.noHashrate');
+  const extent = findExtent(hashrate);
+  if (!extent) return t('history.noHashrate');
   const gapCount = findGaps([hashrate], window).length;
   const sentences = [
     t('history.summary.hashrate', {
       range: t(`history.rangeNames.${window.rangeId}`),
-      min: formatRate(summary.min, coin),
-      max: formatRate(summary.max, coin),
-      mean: formatRate(summary.mean, coin),
+      min: formatRate(extent.min, coin),
+      max: formatRate(extent.max, coin),
+      mean: formatRate(calculateMean(hashrate, window), coin),
     }),
     gapCount > 0 && t('history.summary.gaps', { count: gapCount }),
     alertCount > 0 && t('history.summary.alerts', { count: alertCount }),
@@ -37,12 +37,12 @@ export function describeTemperatures(
   { formatTemp }: Formatter,
 ): string {
   const typeSentences = [...temperatures].flatMap(([type, series]) => {
-    const summary = summarizeSeries(series);
-    if (!summary) return [];
+    const extent = findExtent(series);
+    if (!extent) return [];
     return t('history.summary.type', {
       type: t(`common.minerTypes.${type}`),
-      min: formatTemp(summary.min),
-      max: formatTemp(summary.max),
+      min: formatTemp(extent.min),
+      max: formatTemp(extent.max),
     });
   });
   const range = t(`history.rangeNames.${window.rangeId}`);

@@ -1,6 +1,6 @@
 import { COINS, MINER_TYPES, type Coin, type Miner, type MinerType } from '../miner';
-import { getBucketTime, type HistoryWindow } from './ranges';
-import type { Rollup, Series } from './series';
+import type { HistoryWindow } from './ranges';
+import { createSeries, interpolateValue, type Rollup, type Series } from './series';
 
 export interface MinerRollups {
   miner: Pick<Miner, 'coin' | 'type' | 'createdAt'>;
@@ -27,15 +27,18 @@ interface GroupBucket {
 }
 
 function listGroupBuckets(group: readonly MinerRollups[], window: HistoryWindow): GroupBucket[] {
-  const pollFlags = new Array<boolean | undefined>(window.lastBucket - window.firstBucket + 1);
+  // A bucket without a sample stays a hole, which forEach skips.
+  const pollFlags = new Array<boolean>(window.lastBucket - window.firstBucket + 1);
   for (const { rollups } of group) {
-    for (const { bucket, isPolled } of rollups) pollFlags[bucket - window.firstBucket] ||= isPolled;
+    rollups.forEach(({ bucket, isPolled }) => {
+      pollFlags[bucket - window.firstBucket] ||= isPolled;
+    });
   }
-  return pollFlags.flatMap((isPolled, index) =>
-    isPolled === undefined
-      ? []
-      : { bucket: window.firstBucket + index, isPolled, isComplete: true, value: null },
-  );
+  const buckets: GroupBucket[] = [];
+  pollFlags.forEach((isPolled, index) => {
+    buckets.push({ bucket: window.firstBucket + index, isPolled, isComplete: true, value: null });
+  });
+  return buckets;
 }
 
 /** The miner's log can begin before it was added, and `createdAt` can be from a wrong clock. */
@@ -44,10 +47,24 @@ function findFirstFleetBucket({ miner, rollups }: MinerRollups, window: HistoryW
   return Math.min(Math.floor(miner.createdAt / window.bucketMs), firstPolledBucket);
 }
 
+/** The value on the miner's own line between two rollups, or undefined where it has no line. */
+function interpolateRollups(
+  bucket: number,
+  previous: Rollup | undefined,
+  next: Rollup | undefined,
+  field: Field,
+  { bucketMs, maxGapMs }: HistoryWindow,
+): number | null | undefined {
+  if (!previous || !next || (next.bucket - previous.bucket) * bucketMs > maxGapMs) return undefined;
+  const from = previous[field];
+  const to = next[field];
+  if (from === null || to === null) return from;
+  return interpolateValue(from, to, (bucket - previous.bucket) / (next.bucket - previous.bucket));
+}
+
 /**
  * Where the app polled and this miner has no sample, it missed the poll and keeps its value, as in
- * the live totals. Where only other miners' logs have samples, its value is known only if its own
- * line would be drawn there.
+ * the live totals. Where only other miners' logs have samples, its value may be unknown.
  */
 function addMinerValues(
   buckets: GroupBucket[],
@@ -56,34 +73,34 @@ function addMinerValues(
   window: HistoryWindow,
 ): void {
   const firstFleetBucket = findFirstFleetBucket(member, window);
-  const maxGapBucketCount = window.maxGapMs / window.bucketMs;
   let previous: Rollup | undefined;
   let nextIndex = 0;
-  for (const target of buckets) {
+  // forEach, because an interpreter allocates for each step of a for-of loop.
+  buckets.forEach((target) => {
     const next = member.rollups[nextIndex];
-    if (next?.bucket === target.bucket) {
+    const hasRollup = next?.bucket === target.bucket;
+    if (hasRollup) {
       previous = next;
       nextIndex += 1;
     }
-    if (target.bucket < firstFleetBucket) continue;
+    if (target.bucket < firstFleetBucket) return;
 
-    if (!target.isPolled && previous?.bucket !== target.bucket) {
-      const gapBucketCount = previous && next ? next.bucket - previous.bucket : Infinity;
-      if (gapBucketCount > maxGapBucketCount) target.isComplete = false;
-    }
-    const value = (previous ?? next)?.[field] ?? null;
-    if (value === null) continue;
-    if (target.value === null) target.value = value;
+    const value =
+      hasRollup || target.isPolled
+        ? ((previous ?? next)?.[field] ?? null)
+        : interpolateRollups(target.bucket, previous, next, field, window);
+    if (value === null) return;
+    if (value === undefined) target.isComplete = false;
+    else if (target.value === null) target.value = value;
     else target.value = field === 'tempC' ? Math.max(target.value, value) : target.value + value;
-  }
+  });
 }
 
 function combineMiners(group: readonly MinerRollups[], field: Field, window: HistoryWindow) {
   const buckets = listGroupBuckets(group, window);
   for (const member of group) addMinerValues(buckets, member, field, window);
-  return buckets.flatMap(({ bucket, isComplete, value }) =>
-    isComplete && value !== null ? { at: getBucketTime(window, bucket), value } : [],
-  );
+  const completeBuckets = buckets.filter(({ isComplete }) => isComplete);
+  return createSeries(completeBuckets, window);
 }
 
 export function sumHashrates(fleet: readonly MinerRollups[], coin: Coin, window: HistoryWindow) {

@@ -5,7 +5,7 @@ export type RangeId = (typeof RANGE_IDS)[number];
 
 interface HistoryRange {
   spanMs: number;
-  /** One point of a line. Every value but that of '15m' is a row of the `rollup_tiers` table. */
+  /** One point of a line. Each value is a row of the `rollup_tiers` table. */
   bucketMs: number;
   /** Points further apart are not joined. From '1h' on, this joins background samples. */
   maxGapMs: number;
@@ -31,6 +31,7 @@ export interface TimeSpan {
 export interface HistoryWindow extends TimeSpan {
   rangeId: RangeId;
   bucketMs: number;
+  /** `maxGapMs` before `fromAt`, for the point from which a line enters the window. */
   firstBucket: number;
   lastBucket: number;
 }
@@ -44,7 +45,7 @@ export function createHistoryWindow(rangeId: RangeId, now: number): HistoryWindo
     toAt: now,
     maxGapMs,
     bucketMs,
-    firstBucket: Math.round(fromAt / bucketMs),
+    firstBucket: Math.floor((fromAt - maxGapMs) / bucketMs),
     lastBucket: Math.floor(now / bucketMs),
   };
 }

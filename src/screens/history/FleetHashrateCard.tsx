@@ -9,7 +9,6 @@ import { HashrateHistory } from '../../components/history/HashrateHistory';
 import { HashrateReadout } from '../../components/history/HashrateReadout';
 import { joinDetails } from '../../components/miner/minerText';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { summarizeSeries } from '../../domain/history/series';
 import { ALGORITHM_NAMES, COINS, type Coin } from '../../domain/miner';
 import type { FleetChartData } from '../../hooks/useChartData';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -70,10 +69,6 @@ export function FleetHashrateCard({
             coin={coin}
             chart={{ window: data.window, hashrate }}
             cursorAt={cursorProps.cursorAt}
-            comparison={{
-              label: t('history.peak'),
-              hashrateHs: summarizeSeries(hashrate)?.max ?? null,
-            }}
           />
         </View>
         <HashrateHistory

@@ -22,12 +22,10 @@ async function readFleetValues(world: TestWorld, coin: 'BTC' | 'LTC' = 'BTC') {
 
 async function launchTwoMiners() {
   const world = await TestWorld.launch();
-  const [first, second] = await world.addMiners([
-    [PROFILE_ID, buildOptions(1e12)],
-    [PROFILE_ID, buildOptions(2e12)],
-  ]);
+  const first = await world.addMiner(PROFILE_ID, buildOptions(1e12));
+  const second = await world.addMiner(PROFILE_ID, buildOptions(2e12));
   await world.advancePolls(3);
-  return { world, first: first!, second: second! };
+  return { world, first, second };
 }
 
 it.each(RANGE_IDS)('sums the fleet in the %s range', async (rangeId) => {

@@ -25,9 +25,9 @@ export const HISTORY_TABLES = `
     retained_bucket_count INTEGER NOT NULL
   ) STRICT;
 
-  -- 30 s for 1 h, 5 min for 24 h, 1 h for 7 d, 3 h for 30 d and 1 d for 1 y.
+  -- 10 s for 15 min, 30 s for 1 h, 5 min for 24 h, 1 h for 7 d, 3 h for 30 d and 1 d for 1 y.
   INSERT INTO rollup_tiers VALUES
-    (30000, 120), (300000, 288), (3600000, 168), (10800000, 240), (86400000, 365);
+    (10000, 90), (30000, 120), (300000, 288), (3600000, 168), (10800000, 240), (86400000, 365);
 
   CREATE TABLE rollups (
     bucket_ms INTEGER NOT NULL,

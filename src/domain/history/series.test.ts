@@ -1,0 +1,52 @@
+import { MINUTE_MS } from '../../constants/time';
+import { START_TIME_MS } from '../../../test/manualClock';
+import { createHistoryWindow } from './ranges';
+import { calculateMean, createSeries } from './series';
+
+const window = createHistoryWindow('1h', START_TIME_MS);
+const firstVisibleBucket = window.fromAt / window.bucketMs;
+
+describe('createSeries', () => {
+  it('omits null values', () => {
+    expect(createSeries([{ bucket: firstVisibleBucket, value: null }], window)).toEqual([]);
+  });
+
+  it('starts a line from an earlier bucket at the edge of the window', () => {
+    const buckets = [
+      { bucket: firstVisibleBucket - 10, value: 100 },
+      { bucket: firstVisibleBucket + 9, value: 200 },
+    ];
+
+    expect(createSeries(buckets, window)[0]).toEqual({ at: window.fromAt, value: 150 });
+  });
+
+  it('draws no line into the window across a gap', () => {
+    const buckets = [
+      { bucket: firstVisibleBucket - 10, value: 100 },
+      { bucket: firstVisibleBucket + 50, value: 200 },
+    ];
+
+    expect(createSeries(buckets, window).map(({ value }) => value)).toEqual([200]);
+  });
+});
+
+describe('calculateMean', () => {
+  const buildPoint = (minute: number, value: number) => ({ at: minute * MINUTE_MS, value });
+
+  it('is null without points', () => {
+    expect(calculateMean([], window)).toBeNull();
+  });
+
+  it('weights 45 sparse minutes above 5 dense minutes', () => {
+    const sparse = [0, 15, 30, 45].map((minute) => buildPoint(minute, 100));
+    const dense = Array.from({ length: 10 }, (_, index) => buildPoint(45.5 + index / 2, 0));
+
+    expect(calculateMean([...sparse, ...dense], window)).toBeCloseTo(90, 0);
+  });
+
+  it('gives no weight to a gap', () => {
+    const series = [buildPoint(0, 90), buildPoint(50, 0), buildPoint(50.5, 0)];
+
+    expect(calculateMean(series, window)).toBe(30);
+  });
+});
