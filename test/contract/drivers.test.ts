@@ -78,3 +78,15 @@ it.each([
   expect(device.rebootTimes).toEqual([]);
   world.stop();
 });
+
+it('resumes a paused Braiins OS, which reports no model', async () => {
+  const world = await TestWorld.launch();
+  const { id, device } = await world.addMiner('braiins');
+  await world.advancePolls(1);
+  device.settings.isPaused = true;
+
+  const result = await world.clock.runUntilSettled(world.services.control.setPaused(id, false));
+
+  expect(result).toEqual({ outcome: 'applied' });
+  world.stop();
+});
