@@ -26,7 +26,10 @@ export interface RecoveryInput {
   isFleetOutage: () => boolean;
 }
 
-export function isTooHot({ reading, maxTempC }: RecoveryInput): boolean {
+export function isTooHot({
+  reading,
+  maxTempC,
+}: Pick<RecoveryInput, 'reading' | 'maxTempC'>): boolean {
   return (reading?.tempC ?? -Infinity) > maxTempC;
 }
 

@@ -31,7 +31,7 @@ const runSchema = z.object({
   /** `pending` until the first reboot, then `waiting` for a recheck. */
   state: z.enum(['pending', 'waiting', 'recovered', 'gave_up']),
   attempts: z.number(),
-  /** The earliest time of the recheck, for display. `cooldown` enforces the spacing. */
+  /** The earliest time of the recheck, by the wall clock. `cooldown` enforces the spacing. */
   nextAttemptAt: optionalNumber,
   endedAt: optionalNumber,
   /** False until the first action, so that a run that was only held does not count. */
@@ -118,6 +118,11 @@ export function isRunActive(run: RecoveryRun | null): run is RecoveryRun & {
   state: 'pending' | 'waiting';
 } {
   return run?.state === 'pending' || run?.state === 'waiting';
+}
+
+/** Whether only a stuck or too hot reading can change the state. */
+export function isIdle({ run, cooldown, runStartTimes, tuning }: RecoveryState): boolean {
+  return (!run || run.state === 'recovered') && !cooldown && !tuning && runStartTimes.length === 0;
 }
 
 /** The time from which the miner may get another run, or null while it is below the limit. */

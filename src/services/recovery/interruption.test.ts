@@ -47,7 +47,7 @@ it('repeats no action when the app is killed in any transaction of a run', async
     if (!(await runUntilKilled(world, commitIndex))) break;
 
     const { clock, lan, database } = world;
-    database.engine.exec('ROLLBACK');
+    database.recoverFromKill();
     const restarted = await TestWorld.launch({ clock, lan, databaseFile: database.exportFile() });
     await clock.advanceTime(7 * MINUTE_MS);
     restarted.stop();

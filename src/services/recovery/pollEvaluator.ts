@@ -3,14 +3,18 @@ import { isTooHot } from '../../domain/recovery/guards';
 import { trackHashing } from '../../domain/recovery/hashingOutage';
 import { extendStreak, type PollStreak } from '../../domain/recovery/pollStreak';
 import { applyRecoveryPoll } from '../../domain/recovery/pollTransition';
-import { INITIAL_RECOVERY_STATE, type RecoveryState } from '../../domain/recovery/recoveryState';
+import {
+  INITIAL_RECOVERY_STATE,
+  isIdle,
+  type RecoveryState,
+} from '../../domain/recovery/recoveryState';
 import { onMinerIdRemoved } from '../alerts/minerStateCache';
 import type { PollBatch, PollOutcome } from '../polling/pollOutcome';
 import type { RecoveryContext } from './recoveryContext';
 
 /** Runs the state machine on every poll, inside the poll's transaction. */
 export function createPollEvaluator(context: RecoveryContext) {
-  const { cache, alerts, miners, settings, busyMinerIds } = context;
+  const { cache, alerts, miners, rules, busyMinerIds } = context;
   const streaks = new Map<string, PollStreak>();
   const dueOutcomes = new WeakMap<PollBatch, PollOutcome[]>();
 
@@ -34,18 +38,19 @@ export function createPollEvaluator(context: RecoveryContext) {
       setState(miner.id, trackHashing(findState(miner.id), status));
     }
 
-    const { isAutoRecoveryEnabled } = settings.store.getState();
     for (const outcome of outcomes) {
-      const { miner, polledAt, reading, previousStatus } = outcome;
-      if (busyMinerIds.has(miner.id) || (!isAutoRecoveryEnabled && !states.has(miner.id))) continue;
-      const input = context.buildInput(outcome, findState);
+      const { miner, polledAt, reading, status, previousStatus } = outcome;
+      if (busyMinerIds.has(miner.id)) continue;
+      const isHot = isTooHot({ reading, maxTempC: rules.getThreshold(miner).maxTempC });
       const streak = extendStreak(newStreaks.get(miner.id) ?? streaks.get(miner.id), {
         polledAt,
         hasReading: reading !== null,
-        isHot: isTooHot(input),
+        isHot,
       });
       newStreaks.set(miner.id, streak);
+      if (!isHot && status.state !== 'stuck' && isIdle(findState(miner.id))) continue;
 
+      const input = context.buildInput(outcome, findState);
       const previousFreqMHz = previousStatus.reading?.freqMHz ?? null;
       const poll = { ...input, streak, previousFreqMHz, isBackground };
       const result = applyRecoveryPoll(findState(miner.id), poll);

@@ -5,7 +5,7 @@ export const recovery = {
     description:
       'Reboots a miner that is stuck or too hot: up to 3 tries, a minute apart, or longer while it is still starting.',
     perPhone:
-      'This switch is for this phone only and never syncs. Turn it on on just one device, so that two never reboot the same miner.',
+      'This switch is for this phone only and never syncs. Use it on just one device, so that two never reboot the same miner.',
   },
   foreground: {
     title: 'Timed retries need the app open',
@@ -23,7 +23,7 @@ export const recovery = {
     },
     downclock: 'Slow down if it keeps overheating',
     downclockText:
-      'When a miner needs recovery for heat twice within an hour, lowers its frequency by one step and its voltage to match. You can restore both on its page.',
+      'The second time within an hour, lowers its frequency by one step and its voltage to match. You can undo this.',
     downclockNeedsReboot: 'Needs reboots to be on.',
     freqStepMHz: 'Frequency step',
     freqFloorMHz: 'Lowest frequency',
