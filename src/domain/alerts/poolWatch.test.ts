@@ -83,6 +83,13 @@ describe('a fallback pool', () => {
     expect(confirmFallback(known, BACKUP).deviation).toEqual(deviation);
   });
 
+  it('is not counted while no pool is connected', () => {
+    const pool = { poolUrl: BACKUP.url, poolWorker: BACKUP.worker };
+    const reading = buildReading({ ...pool, isOnFallbackPool: true, isPoolConnected: false });
+
+    expect(observePool(known, reading, 0)).toBe(known);
+  });
+
   it('stays accepted until the miner returns to its primary pool', () => {
     const accepted = confirmFallback(acceptDeviation(known, deviation), BACKUP);
     expect(accepted.deviation).toBeNull();

@@ -122,6 +122,8 @@ export function observePool(watch: PoolWatch, reading: MinerReading, now: number
     const replaced = watch.primary;
     return { ...clearDeviation(watch), primary: written, replaced, expected, switchedAt: now };
   }
+  // During an internet outage, firmware reports the last pool that it tried as its fallback.
+  if (reading.isOnFallbackPool && reading.isPoolConnected === false) return watch;
   const mayBeFallback = reading.isOnFallbackPool !== false;
   if (mayBeFallback && isSwitching(watch, pool, now)) return clearDeviation(watch);
   return reading.isOnFallbackPool ? observeFallback(watch, pool) : observePrimary(watch, pool);
