@@ -43,28 +43,29 @@ export function Button({
 }: ButtonProps) {
   const { classes, tone } = VARIANTS[variant];
   const isSmall = size === 'small';
-  const sizeClasses = isSmall ? 'min-h-8 px-2.5 py-1' : 'min-h-12 grow px-3 py-2';
+  const boxClasses = `flex-row items-center justify-center gap-2 border ${classes}`;
+  const content = (
+    <>
+      {isLoading ? <ActivityIndicator size="small" color={TONE_COLORS[tone]} /> : null}
+      {icon && !isLoading ? <Icon name={icon} size={isSmall ? 14 : 18} tone={tone} /> : null}
+      <AppText
+        variant={isSmall ? 'detailBold' : 'title'}
+        tone={tone}
+        className="shrink text-center"
+      >
+        {label}
+      </AppText>
+    </>
+  );
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      className={`max-w-full justify-center ${className}`}
+      className={`max-w-full ${isSmall ? 'justify-center' : `px-3 py-[13px] ${boxClasses}`} ${className}`}
     >
-      <View
-        className={`flex-row items-center justify-center gap-2 border ${sizeClasses} ${classes}`}
-      >
-        {isLoading ? <ActivityIndicator size="small" color={TONE_COLORS[tone]} /> : null}
-        {icon && !isLoading ? <Icon name={icon} size={isSmall ? 14 : 18} tone={tone} /> : null}
-        <AppText
-          variant={isSmall ? 'detailBold' : 'title'}
-          tone={tone}
-          className="shrink text-center"
-        >
-          {label}
-        </AppText>
-      </View>
+      {isSmall ? <View className={`min-h-8 px-2.5 py-1 ${boxClasses}`}>{content}</View> : content}
     </Touchable>
   );
 }

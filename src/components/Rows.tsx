@@ -42,7 +42,7 @@ function RowContent({
             {label}
           </AppText>
           {value ? (
-            <AppText variant="detail" tone={valueTone} className="shrink">
+            <AppText variant="detail" tone={valueTone} className="max-w-full shrink">
               {value}
             </AppText>
           ) : null}

@@ -35,7 +35,7 @@ function GlanceRow({ minerId, hasBlock, isLarge }: GlanceRowProps) {
         </AppText>
       ) : null}
       {view.state === 'online' ? (
-        <View className="flex-row gap-4">
+        <View className="flex-row gap-6">
           <AppText variant={valueVariant} tone={getValueTone(view)}>
             {formatter.formatRate(view.reading?.hashrateHs, view.miner.coin)}
           </AppText>
