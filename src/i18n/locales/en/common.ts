@@ -1,13 +1,11 @@
 export const common = {
   appName: 'Hashhearth',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   confirm: 'Confirm',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   save: 'Save',
   retry: 'Try again',
   on: 'On',
