@@ -8,11 +8,12 @@ import { advanceApp, createAppWorld, pressControl, renderApp } from '../renderAp
 import { addDevices } from '../syncHarness';
 import type { TestWorld } from '../testWorld';
 
-/** The tab navigator ends a switch with a real timer of 32 ms, which must fire inside `act`. */
+/** The tab navigator and Legend List finish on real timers, which must fire inside `act`. */
 async function openEarningsTab(world: TestWorld) {
   fireEvent.press(screen.getByRole('tab', { name: 'Earnings' }));
   await act(() => waitForDelay(100));
   await advanceApp(world);
+  await act(() => waitForDelay(100));
 }
 
 async function typeFigure(world: TestWorld, label: string, text: string) {
@@ -126,4 +127,16 @@ it('mounts only the visible part of a ranking of 500 miners', async () => {
 
   expect(await screen.findByLabelText(/^Rank 1, Garage Gamma 499,/)).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^Rank /).length).toBeLessThan(100);
+});
+
+it('says when a miner seems to mine another chain, and does not offer its figures', async () => {
+  const world = await createAppWorld();
+  const { device } = await world.addMiner('bitaxe', { fields: { name: 'Desk Gamma' } });
+  device.networkDifficulty = 800e9;
+  await renderApp(world);
+
+  await pressControl(world, /^Desk Gamma/);
+
+  expect(await screen.findByText(/seems to mine another coin/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Use figures from my miners' })).toBeNull();
 });

@@ -77,3 +77,19 @@ it('refuses a damaged file, and restores a deleted miner from an export', async 
   expect(screen.getByText('Fleet file imported')).toBeOnTheScreen();
   expect(listMinerNames(world)).toEqual(['Desk Gamma']);
 });
+
+it('lets the user choose another directory when the provider is one', async () => {
+  const world = await createAppWorld();
+  const { syncStore } = world.platform;
+  syncStore.provider = 'directory';
+  syncStore.chooseLocation = jest.fn().mockResolvedValueOnce('first').mockResolvedValue('second');
+  const writeSpy = jest.spyOn(syncStore, 'writeDocument').mockResolvedValue();
+  await world.addMiner('bitaxe');
+  await renderApp(world);
+  await pressControl(world, 'Settings');
+
+  await pressControl(world, 'Sync through a folder', 'switch');
+  await pressControl(world, 'Choose another folder');
+
+  expect(writeSpy.mock.calls.map(([location]) => location)).toEqual(['first', 'second']);
+});
