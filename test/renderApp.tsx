@@ -14,6 +14,8 @@ declare const nodeFetch: StreamingFetch;
 /** Tall enough for a virtualized list to render every row of a small fleet. */
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 3000 };
 
+const ANIMATION_DURATION_MS = 100;
+
 const cleanups: (() => Promise<void>)[] = [];
 afterEach(() => Promise.all(cleanups.splice(0).map((cleanup) => cleanup())));
 
@@ -40,6 +42,7 @@ export async function advanceApp(world: TestWorld, durationMs = 0): Promise<void
   await act(() => world.clock.advanceTime(durationMs));
   await act(async () => {
     layOutLists();
+    jest.advanceTimersByTime(ANIMATION_DURATION_MS);
     await world.clock.advanceTime(0);
   });
 }

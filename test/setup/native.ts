@@ -17,5 +17,9 @@ Object.assign(View.prototype, {
   measure: (reportSize: MeasureOnSuccessCallback) => reportSize(0, 0, 358, 64, 0, 0),
 });
 
+// The timers of animations and navigation then fire only inside act(). The app's own timers use the
+// manual clock, and the simulators' sockets need the real event loop.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
