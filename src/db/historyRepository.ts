@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { SECOND_MS } from '../constants/time';
 import type { HistoryWindow } from '../domain/history/ranges';
-import type { Rollup } from '../domain/history/series';
+import { createEmptyRollups, SOURCE, type Rollups } from '../domain/history/rollups';
 import type { Sample } from '../domain/reading';
 import type { SqlReader, Transaction } from './database';
 import { defineMinerStateTable } from './jsonRows';
@@ -61,21 +61,22 @@ const minerKeyRowSchema = z.object({ miner_key: z.int(), id: z.string() });
 const rollupColumnsSchema = z.object({
   buckets: defineJsonArray<number>(),
   minerKeys: defineJsonArray<number>(),
+  sources: defineJsonArray<number>(),
   hashratesHs: defineJsonArray<number | null>(),
   tempsDeciC: defineJsonArray<number | null>(),
-  pollFlags: defineJsonArray<number>(),
 });
 
 /**
- * The rollups of every miner, or of `minerId` alone, by miner id and oldest first. They arrive as
- * one row of integer arrays: a row per rollup, or floats as text, would cost several times as much.
+ * The rollups of every miner, or of `minerId` alone, by miner id. They arrive as one row of
+ * integer arrays: a row per rollup, or floats as text, would cost several times as much.
  */
 export async function readRollups(
   reader: SqlReader,
-  { bucketMs, firstBucket, lastBucket }: HistoryWindow,
+  window: HistoryWindow,
   minerId: string | null = null,
-): Promise<Map<string, Rollup[]>> {
-  const miners = await reader.readRows(
+): Promise<Map<string, Rollups>> {
+  const { bucketMs, firstBucket, bucketCount } = window;
+  const minerRows = await reader.readRows(
     minerKeyRowSchema,
     'SELECT miner_key, id FROM miners WHERE ?1 IS NULL OR id = ?1',
     [minerId],
@@ -83,26 +84,24 @@ export async function readRollups(
   const [columns] = await reader.readRows(
     rollupColumnsSchema,
     `SELECT json_group_array(bucket) AS buckets, json_group_array(miner_key) AS minerKeys,
+       json_group_array(iif(is_polled, ${SOURCE.poll}, ${SOURCE.log})) AS sources,
        json_group_array(CAST(hashrate_sum_hs / hashrate_count + 0.5 AS INTEGER)) AS hashratesHs,
-       json_group_array(CAST(round(max_temp_c * 10) AS INTEGER)) AS tempsDeciC,
-       json_group_array(is_polled) AS pollFlags
-     FROM (
-       SELECT * FROM rollups WHERE bucket_ms = ?1 AND bucket BETWEEN ?2 AND ?3
-       AND (?4 IS NULL OR miner_key = (SELECT miner_key FROM miners WHERE id = ?4))
-       ORDER BY bucket
-     )`,
-    [bucketMs, firstBucket, lastBucket, minerId],
+       json_group_array(CAST(round(max_temp_c * 10) AS INTEGER)) AS tempsDeciC
+     FROM rollups WHERE bucket_ms = ? AND bucket BETWEEN ? AND ?
+     ${minerId === null ? '' : 'AND miner_key = (SELECT miner_key FROM miners WHERE id = ?)'}`,
+    [bucketMs, firstBucket, firstBucket + bucketCount - 1, ...(minerId === null ? [] : [minerId])],
   );
 
-  const rollupsByKey = new Map(miners.map(({ miner_key }) => [miner_key, [] as Rollup[]]));
+  const miners = minerRows.map((row) => ({ ...row, rollups: createEmptyRollups(window) }));
+  const rollupsByKey = new Map(miners.map(({ miner_key, rollups }) => [miner_key, rollups]));
   columns?.minerKeys.forEach((minerKey, index) => {
-    const tempDeciC = columns.tempsDeciC[index] ?? null;
-    rollupsByKey.get(minerKey)?.push({
-      bucket: columns.buckets[index] ?? firstBucket,
-      hashrateHs: columns.hashratesHs[index] ?? null,
-      tempC: tempDeciC === null ? null : tempDeciC / 10,
-      isPolled: columns.pollFlags[index] === 1,
-    });
+    const rollups = rollupsByKey.get(minerKey);
+    const bucket = columns.buckets[index];
+    if (!rollups || bucket === undefined) return;
+    const bucketIndex = bucket - firstBucket;
+    rollups.sources[bucketIndex] = columns.sources[index] ?? SOURCE.none;
+    rollups.hashratesHs[bucketIndex] = columns.hashratesHs[index] ?? NaN;
+    rollups.tempsC[bucketIndex] = (columns.tempsDeciC[index] ?? NaN) / 10;
   });
-  return new Map(miners.map(({ id, miner_key }) => [id, rollupsByKey.get(miner_key) ?? []]));
+  return new Map(miners.map(({ id, rollups }) => [id, rollups]));
 }

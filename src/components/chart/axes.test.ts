@@ -71,7 +71,7 @@ it('spaces time ticks by elapsed time across a daylight-saving change', () => {
 });
 
 it.each(RANGE_IDS)('has at most 400 points a line in the %s range', (rangeId) => {
-  const { firstBucket, lastBucket } = createHistoryWindow(rangeId, Date.UTC(2027, 0, 10));
+  const { bucketCount } = createHistoryWindow(rangeId, Date.UTC(2027, 0, 10));
 
-  expect(lastBucket - firstBucket + 1).toBeLessThanOrEqual(400);
+  expect(bucketCount).toBeLessThanOrEqual(400);
 });

@@ -3,27 +3,31 @@ import { START_TIME_MS } from '../../../test/manualClock';
 import type { Miner } from '../miner';
 import { buildFleetSeries, type MinerRollups } from './fleetSeries';
 import { createHistoryWindow } from './ranges';
-import type { Rollup, Series } from './series';
+import { createEmptyRollups, SOURCE } from './rollups';
+import type { Series } from './series';
 
 /** Buckets of 30 s, and a gap from 41 buckets on. */
 const window = createHistoryWindow('1h', START_TIME_MS);
 const BASE_BUCKET = window.fromAt / window.bucketMs;
 
-/** `values` maps a bucket index to both the hashrate and the temperature. */
-function buildRollups(values: Record<number, number | null>, isPolled = true): Rollup[] {
-  return Object.entries(values).map(([index, value]) => ({
-    bucket: BASE_BUCKET + Number(index),
-    hashrateHs: value,
-    tempC: value,
-    isPolled,
+type Entry = { index: number; value: number | null; source: number };
+
+/** `values` maps a bucket, counted from `BASE_BUCKET`, to both the hashrate and the temperature. */
+function buildRollups(values: Record<number, number | null>, isPolled = true): Entry[] {
+  return Object.entries(values).map(([key, value]) => ({
+    index: BASE_BUCKET - window.firstBucket + Number(key),
+    value,
+    source: isPolled ? SOURCE.poll : SOURCE.log,
   }));
 }
 
-function buildMember(rollups: Rollup[], fields: Partial<Miner> = {}): MinerRollups {
-  return {
-    miner: buildMiner({ createdAt: 0, ...fields }),
-    rollups: rollups.sort((first, second) => first.bucket - second.bucket),
-  };
+function buildMember(entries: Entry[], fields: Partial<Miner> = {}): MinerRollups {
+  const rollups = createEmptyRollups(window);
+  for (const { index, value, source } of entries) {
+    rollups.sources[index] = source;
+    rollups.hashratesHs[index] = rollups.tempsC[index] = value ?? NaN;
+  }
+  return { miner: buildMiner({ createdAt: 0, ...fields }), rollups };
 }
 
 function indexByBucket(series: Series = []) {

@@ -1,11 +1,11 @@
 import { COINS, MINER_TYPES, type Coin, type Miner, type MinerType } from '../miner';
 import type { HistoryWindow } from './ranges';
-import { createSeries, interpolateValue, type Rollup, type Series } from './series';
+import { SOURCE, type Rollups } from './rollups';
+import { createSeries, interpolateValue, type Series } from './series';
 
 export interface MinerRollups {
   miner: Pick<Miner, 'coin' | 'type' | 'createdAt'>;
-  /** Oldest first. */
-  rollups: readonly Rollup[];
+  rollups: Rollups;
 }
 
 export interface FleetSeries {
@@ -15,97 +15,99 @@ export interface FleetSeries {
   temperatures: Map<MinerType, Series>;
 }
 
-type Field = 'hashrateHs' | 'tempC';
+type Column = 'hashratesHs' | 'tempsC';
 
-/** One bucket in which at least one miner of a group has a sample. */
-interface GroupBucket {
-  bucket: number;
-  isPolled: boolean;
-  /** False when the value of a miner is unknown, so that `value` would be too low. */
-  isComplete: boolean;
-  value: number | null;
+/** The running result for a group of miners, by bucket index. */
+interface GroupTotals {
+  /** The highest `SOURCE` of any miner. */
+  sources: Uint8Array;
+  values: Float64Array;
+  /** The buckets in which a miner's value is unknown, so that the total would be too low. */
+  incompleteIndexes: Set<number>;
 }
 
-function listGroupBuckets(group: readonly MinerRollups[], window: HistoryWindow): GroupBucket[] {
-  // A bucket without a sample stays a hole, which forEach skips.
-  const pollFlags = new Array<boolean>(window.lastBucket - window.firstBucket + 1);
-  for (const { rollups } of group) {
-    rollups.forEach(({ bucket, isPolled }) => {
-      pollFlags[bucket - window.firstBucket] ||= isPolled;
-    });
+function mergeSources(group: readonly MinerRollups[], { bucketCount }: HistoryWindow): Uint8Array {
+  const merged = new Uint8Array(bucketCount);
+  for (const { sources } of group.map(({ rollups }) => rollups)) {
+    for (let index = 0; index < bucketCount; index += 1) {
+      const source = sources[index] ?? SOURCE.none;
+      if (source > (merged[index] ?? SOURCE.none)) merged[index] = source;
+    }
   }
-  const buckets: GroupBucket[] = [];
-  pollFlags.forEach((isPolled, index) => {
-    buckets.push({ bucket: window.firstBucket + index, isPolled, isComplete: true, value: null });
-  });
-  return buckets;
+  return merged;
 }
 
 /** The miner's log can begin before it was added, and `createdAt` can be from a wrong clock. */
-function findFirstFleetBucket({ miner, rollups }: MinerRollups, window: HistoryWindow): number {
-  const firstPolledBucket = rollups.find(({ isPolled }) => isPolled)?.bucket ?? Infinity;
-  return Math.min(Math.floor(miner.createdAt / window.bucketMs), firstPolledBucket);
+function findFirstFleetIndex({ miner, rollups }: MinerRollups, window: HistoryWindow): number {
+  const createdIndex = Math.floor(miner.createdAt / window.bucketMs) - window.firstBucket;
+  const firstPolledIndex = rollups.sources.indexOf(SOURCE.poll);
+  return firstPolledIndex < 0 ? createdIndex : Math.min(createdIndex, firstPolledIndex);
 }
 
-/** The value on the miner's own line between two rollups, or undefined where it has no line. */
-function interpolateRollups(
-  bucket: number,
-  previous: Rollup | undefined,
-  next: Rollup | undefined,
-  field: Field,
-  { bucketMs, maxGapMs }: HistoryWindow,
-): number | null | undefined {
-  if (!previous || !next || (next.bucket - previous.bucket) * bucketMs > maxGapMs) return undefined;
-  const from = previous[field];
-  const to = next[field];
-  if (from === null || to === null) return from;
-  return interpolateValue(from, to, (bucket - previous.bucket) / (next.bucket - previous.bucket));
+/** The first index from `fromIndex` on that has a sample, or Infinity. */
+function findSampleIndex(sources: Uint8Array, fromIndex: number): number {
+  for (let index = fromIndex; index < sources.length; index += 1) {
+    if (sources[index] !== SOURCE.none) return index;
+  }
+  return Infinity;
 }
 
-/**
- * Where the app polled and this miner has no sample, it missed the poll and keeps its value, as in
- * the live totals. Where only other miners' logs have samples, its value may be unknown.
- */
 function addMinerValues(
-  buckets: GroupBucket[],
+  totals: GroupTotals,
   member: MinerRollups,
-  field: Field,
+  column: Column,
   window: HistoryWindow,
 ): void {
-  const firstFleetBucket = findFirstFleetBucket(member, window);
-  let previous: Rollup | undefined;
-  let nextIndex = 0;
-  // forEach, because an interpreter allocates for each step of a for-of loop.
-  buckets.forEach((target) => {
-    const next = member.rollups[nextIndex];
-    const hasRollup = next?.bucket === target.bucket;
-    if (hasRollup) {
-      previous = next;
-      nextIndex += 1;
-    }
-    if (target.bucket < firstFleetBucket) return;
+  const { sources, [column]: values } = member.rollups;
+  const firstFleetIndex = findFirstFleetIndex(member, window);
+  const maxGapBucketCount = window.maxGapMs / window.bucketMs;
+  let previousIndex = -Infinity;
+  let nextIndex = -1;
 
-    const value =
-      hasRollup || target.isPolled
-        ? ((previous ?? next)?.[field] ?? null)
-        : interpolateRollups(target.bucket, previous, next, field, window);
-    if (value === null) return;
-    if (value === undefined) target.isComplete = false;
-    else if (target.value === null) target.value = value;
-    else target.value = field === 'tempC' ? Math.max(target.value, value) : target.value + value;
-  });
+  /** The value for a bucket without a sample of this miner; NaN adds nothing to the total. */
+  function estimateValue(index: number): number {
+    if (totals.sources[index] === SOURCE.none) return NaN;
+    if (nextIndex < index) nextIndex = findSampleIndex(sources, index);
+    // The miner missed a poll, and keeps its value as it does in the live totals.
+    if (totals.sources[index] === SOURCE.poll)
+      return values[previousIndex] ?? values[nextIndex] ?? NaN;
+
+    // Only other miners' logs cover this bucket. Its value is known where its own line is drawn.
+    const gapBucketCount = nextIndex - previousIndex;
+    if (gapBucketCount > maxGapBucketCount) totals.incompleteIndexes.add(index);
+    const from = values[previousIndex] ?? NaN;
+    const to = values[nextIndex] ?? NaN;
+    return Number.isNaN(to)
+      ? from
+      : interpolateValue(from, to, (index - previousIndex) / gapBucketCount);
+  }
+
+  for (let index = 0; index < sources.length; index += 1) {
+    if (sources[index]) previousIndex = index;
+    if (index < firstFleetIndex) continue;
+    const value = previousIndex === index ? (values[index] ?? NaN) : estimateValue(index);
+    if (Number.isNaN(value)) continue;
+    const total = totals.values[index] ?? NaN;
+    if (Number.isNaN(total)) totals.values[index] = value;
+    else if (column === 'hashratesHs') totals.values[index] = total + value;
+    else if (value > total) totals.values[index] = value;
+  }
 }
 
-function combineMiners(group: readonly MinerRollups[], field: Field, window: HistoryWindow) {
-  const buckets = listGroupBuckets(group, window);
-  for (const member of group) addMinerValues(buckets, member, field, window);
-  const completeBuckets = buckets.filter(({ isComplete }) => isComplete);
-  return createSeries(completeBuckets, window);
+function combineMiners(group: readonly MinerRollups[], column: Column, window: HistoryWindow) {
+  const totals: GroupTotals = {
+    sources: mergeSources(group, window),
+    values: new Float64Array(window.bucketCount).fill(NaN),
+    incompleteIndexes: new Set(),
+  };
+  for (const member of group) addMinerValues(totals, member, column, window);
+  for (const index of totals.incompleteIndexes) totals.values[index] = NaN;
+  return createSeries(totals.values, window);
 }
 
 export function sumHashrates(fleet: readonly MinerRollups[], coin: Coin, window: HistoryWindow) {
   const group = fleet.filter(({ miner }) => miner.coin === coin);
-  return combineMiners(group, 'hashrateHs', window);
+  return combineMiners(group, 'hashratesHs', window);
 }
 
 /** Groups by each miner's present coin and type, so an edit moves its whole history. */
@@ -120,7 +122,7 @@ export function buildFleetSeries(
   }
   for (const type of MINER_TYPES) {
     const group = fleet.filter(({ miner }) => miner.type === type);
-    if (group.length > 0) series.temperatures.set(type, combineMiners(group, 'tempC', window));
+    if (group.length > 0) series.temperatures.set(type, combineMiners(group, 'tempsC', window));
   }
   return series;
 }

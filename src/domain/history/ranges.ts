@@ -33,24 +33,25 @@ export interface HistoryWindow extends TimeSpan {
   bucketMs: number;
   /** `maxGapMs` before `fromAt`, for the point from which a line enters the window. */
   firstBucket: number;
-  lastBucket: number;
+  bucketCount: number;
 }
 
 export function createHistoryWindow(rangeId: RangeId, now: number): HistoryWindow {
   const { spanMs, bucketMs, maxGapMs } = HISTORY_RANGES[rangeId];
   const fromAt = now - spanMs;
+  const firstBucket = Math.floor((fromAt - maxGapMs) / bucketMs);
   return {
     rangeId,
     fromAt,
     toAt: now,
     maxGapMs,
     bucketMs,
-    firstBucket: Math.floor((fromAt - maxGapMs) / bucketMs),
-    lastBucket: Math.floor(now / bucketMs),
+    firstBucket,
+    bucketCount: Math.floor(now / bucketMs) - firstBucket + 1,
   };
 }
 
 /** The centre of the bucket, or the end of the window if that is earlier. */
-export function getBucketTime(window: HistoryWindow, bucket: number): number {
-  return Math.min((bucket + 0.5) * window.bucketMs, window.toAt);
+export function getBucketTime(window: HistoryWindow, bucketIndex: number): number {
+  return Math.min((window.firstBucket + bucketIndex + 0.5) * window.bucketMs, window.toAt);
 }

@@ -4,29 +4,31 @@ import { createHistoryWindow } from './ranges';
 import { calculateMean, createSeries } from './series';
 
 const window = createHistoryWindow('1h', START_TIME_MS);
-const firstVisibleBucket = window.fromAt / window.bucketMs;
+
+/** Each entry is `[index, value]`, counted from the first bucket after `fromAt`. */
+function buildValues(...entries: [number, number][]): Float64Array {
+  const values = new Float64Array(window.bucketCount).fill(NaN);
+  for (const [index, value] of entries) values[window.maxGapMs / window.bucketMs + index] = value;
+  return values;
+}
 
 describe('createSeries', () => {
-  it('omits null values', () => {
-    expect(createSeries([{ bucket: firstVisibleBucket, value: null }], window)).toEqual([]);
+  it('has a point at the centre of each bucket with a value', () => {
+    expect(createSeries(buildValues([2, 0]), window)).toEqual([
+      { at: window.fromAt + 75_000, value: 0 },
+    ]);
   });
 
   it('starts a line from an earlier bucket at the edge of the window', () => {
-    const buckets = [
-      { bucket: firstVisibleBucket - 10, value: 100 },
-      { bucket: firstVisibleBucket + 9, value: 200 },
-    ];
+    const series = createSeries(buildValues([-10, 100], [9, 200]), window);
 
-    expect(createSeries(buckets, window)[0]).toEqual({ at: window.fromAt, value: 150 });
+    expect(series[0]).toEqual({ at: window.fromAt, value: 150 });
   });
 
   it('draws no line into the window across a gap', () => {
-    const buckets = [
-      { bucket: firstVisibleBucket - 10, value: 100 },
-      { bucket: firstVisibleBucket + 50, value: 200 },
-    ];
+    const series = createSeries(buildValues([-10, 100], [50, 200]), window);
 
-    expect(createSeries(buckets, window).map(({ value }) => value)).toEqual([200]);
+    expect(series.map(({ value }) => value)).toEqual([200]);
   });
 });
 

@@ -1,16 +1,5 @@
 import { getBucketTime, type HistoryWindow } from './ranges';
 
-/** The samples of one miner within one bucket. */
-export interface Rollup {
-  bucket: number;
-  /** The mean. */
-  hashrateHs: number | null;
-  /** The peak. */
-  tempC: number | null;
-  /** False when every sample is from the miner's own log. */
-  isPolled: boolean;
-}
-
 export interface SeriesPoint {
   at: number;
   value: number;
@@ -23,15 +12,15 @@ export function interpolateValue(from: number, to: number, fraction: number): nu
   return from + (to - from) * fraction;
 }
 
-/** Omits null values. A line that enters the window from an earlier bucket starts at its edge. */
-export function createSeries(
-  buckets: readonly { bucket: number; value: number | null }[],
-  window: HistoryWindow,
-): Series {
+/**
+ * `values` has one entry per bucket of `window`, NaN where there is none. A line that enters the
+ * window from an earlier bucket starts at its edge.
+ */
+export function createSeries(values: Float64Array, window: HistoryWindow): Series {
   const { fromAt, maxGapMs } = window;
   const points: SeriesPoint[] = [];
-  buckets.forEach(({ bucket, value }) => {
-    if (value !== null) points.push({ at: getBucketTime(window, bucket), value });
+  values.forEach((value, index) => {
+    if (!Number.isNaN(value)) points.push({ at: getBucketTime(window, index), value });
   });
   const visiblePoints = points.filter(({ at }) => at >= fromAt);
   const previous = points[points.length - visiblePoints.length - 1];
@@ -42,11 +31,6 @@ export function createSeries(
   const fraction = (fromAt - previous.at) / (next.at - previous.at);
   const value = interpolateValue(previous.value, next.value, fraction);
   return [{ at: fromAt, value }, ...visiblePoints];
-}
-
-export function buildHashrateSeries(rollups: readonly Rollup[], window: HistoryWindow): Series {
-  const buckets = rollups.map(({ bucket, hashrateHs }) => ({ bucket, value: hashrateHs }));
-  return createSeries(buckets, window);
 }
 
 /** Null for an empty series. */

@@ -2,7 +2,8 @@ import { readRollups, writePolledSamples, type MinerSample } from '../../db/hist
 import { getEffectiveHashrateHs } from '../../domain/fleetTotals';
 import { buildFleetSeries, sumHashrates } from '../../domain/history/fleetSeries';
 import { createHistoryWindow, type HistoryWindow, type RangeId } from '../../domain/history/ranges';
-import { buildHashrateSeries } from '../../domain/history/series';
+import { createEmptyRollups } from '../../domain/history/rollups';
+import { createSeries } from '../../domain/history/series';
 import {
   appendSparklinePoint,
   SPARKLINE_RANGE_ID,
@@ -62,7 +63,7 @@ export function createHistoryService(services: CoreServices) {
     const rollupsByMinerId = await readRollups(database, window, minerId);
     const sparklines = new Map(minerId === undefined ? [] : store.getState().sparklines);
     for (const [id, rollups] of rollupsByMinerId) {
-      sparklines.set(id, thinToSparkline(buildHashrateSeries(rollups, window)));
+      sparklines.set(id, thinToSparkline(createSeries(rollups.hashratesHs, window)));
     }
     publishChange(sparklines);
   }
@@ -71,7 +72,7 @@ export function createHistoryService(services: CoreServices) {
     const rollupsByMinerId = await readRollups(database, window);
     return [...miners.store.getState().miners.values()].map((miner) => ({
       miner,
-      rollups: rollupsByMinerId.get(miner.id) ?? [],
+      rollups: rollupsByMinerId.get(miner.id) ?? createEmptyRollups(window),
     }));
   }
 
@@ -100,8 +101,9 @@ export function createHistoryService(services: CoreServices) {
 
     async readMinerHashrate(minerId: string, rangeId: RangeId) {
       const window = createWindow(rangeId);
-      const rollups = (await readRollups(database, window, minerId)).get(minerId) ?? [];
-      return { window, hashrate: buildHashrateSeries(rollups, window) };
+      const rollups =
+        (await readRollups(database, window, minerId)).get(minerId) ?? createEmptyRollups(window);
+      return { window, hashrate: createSeries(rollups.hashratesHs, window) };
     },
 
     start(): Unsubscribe {
