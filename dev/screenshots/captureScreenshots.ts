@@ -2,13 +2,16 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
+import { z } from 'zod';
 
+import { LANGUAGES, type Language } from '../../src/domain/settings';
 import { launchChromium } from '../browser/chromium';
 import { servePreviewBuild } from '../browser/previewBuild';
 import { openPreviewPage } from '../browser/previewPage';
 import { ROOT_DIRECTORY } from '../node/expoCli';
 import type { Scenario } from './scenario';
+import { findTextDefects } from './textDefects';
 
 const VIEWPORTS: Record<string, { width: number; height: number }> = {
   '320': { width: 320, height: 640 },
@@ -20,20 +23,41 @@ const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const ANIMATION_DELAY_MS = 500;
 
 const { values: options, positionals: areas } = parseArgs({
-  options: { width: { type: 'string', multiple: true, default: ['390', '1180'] } },
+  options: {
+    width: { type: 'string', multiple: true, default: ['390', '1180'] },
+    language: { type: 'string' },
+  },
   allowPositionals: true,
 });
+
+const language = z.enum(LANGUAGES).optional().parse(options.language);
+
+/** Returns the previous value of the setting. */
+function replaceLanguage(page: Page, nextLanguage: Language | null): Promise<Language | null> {
+  return page.evaluate(async (value) => {
+    const { settings } = await window.preview.loadServices();
+    const previousLanguage = settings.store.getState().language;
+    await settings.updateSettings({ language: value });
+    return previousLanguage;
+  }, nextLanguage);
+}
 
 async function runScenario(browser: Browser, url: string, width: string, scenario: Scenario) {
   const viewport = VIEWPORTS[width];
   if (!viewport) throw new Error(`width=${width} is not one of ${Object.keys(VIEWPORTS).join()}`);
   const preview = await openPreviewPage(browser, url, { viewport });
 
+  const { page } = preview;
+  const outputDirectory = path.join('screenshots', language ? `${width}-${language}` : width);
+
   async function capture(name: string): Promise<void> {
-    const filePath = path.join(ROOT_DIRECTORY, 'screenshots', width, `${name}.png`);
-    await preview.page.waitForTimeout(ANIMATION_DELAY_MS);
-    await preview.page.screenshot({ path: filePath });
-    console.log(path.relative(ROOT_DIRECTORY, filePath));
+    const filePath = path.join(outputDirectory, `${name}.png`);
+    const previousLanguage = language ? await replaceLanguage(page, language) : null;
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
+    await page.screenshot({ path: path.join(ROOT_DIRECTORY, filePath) });
+    const defects = await findTextDefects(page);
+    console.log([filePath, ...defects].join('\n  '));
+    if (language) await replaceLanguage(page, previousLanguage);
   }
 
   try {
@@ -48,7 +72,7 @@ async function runScenario(browser: Browser, url: string, width: string, scenari
   }
 }
 
-/** Usage: `npm run screenshots -- [--width 320]... [AREA[:SCENARIO]]...`. */
+/** Usage: `npm run screenshots -- [--width 320]... [--language de] [AREA[:SCENARIO]]...`. */
 async function captureScreenshots(): Promise<void> {
   const allAreas = readdirSync(SCENARIO_DIRECTORY).map((name) => path.basename(name, '.ts'));
   const build = await servePreviewBuild();

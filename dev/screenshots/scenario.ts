@@ -1,9 +1,9 @@
 import type { PreviewPage } from '../browser/previewPage';
 
 export interface ScenarioContext extends PreviewPage {
-  /** Saves `screenshots/<size>/<name>.png`. */
+  /** Saves `screenshots/<width>[-<language>]/<name>.png` and reports text that does not fit. */
   capture(name: string): Promise<void>;
 }
 
-/** Walks a fresh installation through some screens and states. */
+/** Walks a fresh installation through some screens and states. It always navigates in English. */
 export type Scenario = (context: ScenarioContext) => Promise<void>;

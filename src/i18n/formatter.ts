@@ -13,7 +13,10 @@ import { createTimeFormatter } from './formatterTime';
 export { MISSING_VALUE };
 
 export interface FormatterOptions {
+  /** The device's locale, for numbers and clock times, which match its keypad and status bar. */
   locale: string;
+  /** For dates, whose month names have to match the app's language. Defaults to `locale`. */
+  dateLocale?: string;
   temperatureUnit: 'C' | 'F';
   /** A free label, such as "USD", "€" or "kr". */
   currency: string;
@@ -43,7 +46,8 @@ const CURRENCY_SYMBOLS = new Map([
 const ENDS_WITH_CURRENCY_SYMBOL = /[$¢-¥₠-₿]$/;
 
 /** Every function returns `MISSING_VALUE` for a null value. */
-export function createFormatter({ locale, temperatureUnit, currency, t }: FormatterOptions) {
+export function createFormatter(options: FormatterOptions) {
+  const { locale, dateLocale = locale, temperatureUnit, currency, t } = options;
   const getNumberFormat = createNumberFormatCache(locale);
   const temperatureSymbol = `°${temperatureUnit}`;
 
@@ -71,7 +75,7 @@ export function createFormatter({ locale, temperatureUnit, currency, t }: Format
   }
 
   return {
-    ...createTimeFormatter(locale, t),
+    ...createTimeFormatter(locale, dateLocale, t),
     temperatureSymbol,
     /** Celsius to the user's unit. */
     convertTemp,

@@ -9,18 +9,17 @@ function countWholeUnits(spanMs: number, unitMs: number): string {
   return String(Math.floor(Math.max(spanMs, 0) / unitMs));
 }
 
-export function createTimeFormatter(locale: string, t: TFunction) {
-  function createDateFormat(options: Intl.DateTimeFormatOptions) {
-    let format: Intl.DateTimeFormat | undefined;
-    return acceptMissing((timeMs) => {
-      format ??= new Intl.DateTimeFormat(locale, options);
-      return format.format(timeMs);
-    });
-  }
+function createDateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
+  let format: Intl.DateTimeFormat | undefined;
+  return acceptMissing((timeMs) => {
+    format ??= new Intl.DateTimeFormat(locale, options);
+    return format.format(timeMs);
+  });
+}
 
-  const timeOptions = { hour: 'numeric', minute: '2-digit' } as const;
-  const dateOptions = { month: 'short', day: 'numeric' } as const;
-  const formatDate = createDateFormat(dateOptions);
+export function createTimeFormatter(clockLocale: string, dateLocale: string, t: TFunction) {
+  const formatClockTime = createDateFormat(clockLocale, { hour: 'numeric', minute: '2-digit' });
+  const formatDate = createDateFormat(dateLocale, { month: 'short', day: 'numeric' });
 
   const formatSpan = acceptMissing((spanMs) => {
     const measureSpan = (unitMs: number) => ({ value: countWholeUnits(spanMs, unitMs) });
@@ -32,13 +31,13 @@ export function createTimeFormatter(locale: string, t: TFunction) {
 
   return {
     /** "9:41 AM" or "09:41". */
-    formatClockTime: createDateFormat(timeOptions),
+    formatClockTime,
     /** "Jan 6". */
     formatDate,
     /** "Jan 6, 9:41 AM". */
-    formatDateTime: createDateFormat({ ...dateOptions, ...timeOptions }),
+    formatDateTime: acceptMissing((timeMs) => `${formatDate(timeMs)}, ${formatClockTime(timeMs)}`),
     /** "Jan 2027". */
-    formatMonth: createDateFormat({ month: 'short', year: 'numeric' }),
+    formatMonth: createDateFormat(dateLocale, { month: 'short', year: 'numeric' }),
     /** Milliseconds in their largest unit: "4 min". */
     formatSpan,
 

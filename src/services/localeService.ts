@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createFormatter } from '../i18n/formatter';
-import { createTranslator, resolveLanguage } from '../i18n';
+import { createTranslator, resolveDateLocale, resolveLanguage } from '../i18n';
 import type { ServiceContext } from './serviceContext';
 import type { SettingsService } from './settingsService';
 
@@ -13,11 +13,13 @@ export function createLocaleService({
   settings,
 }: ServiceContext & { settings: SettingsService }) {
   function readPreferences() {
-    const { language, temperatureUnit, currency } = settings.store.getState();
+    const { language: chosenLanguage, temperatureUnit, currency } = settings.store.getState();
     const deviceLocales = platform.device.getLocales();
+    const language = chosenLanguage ?? resolveLanguage(deviceLocales);
     return {
-      language: language ?? resolveLanguage(deviceLocales),
+      language,
       locale: deviceLocales[0] ?? 'en-US',
+      dateLocale: resolveDateLocale(language, deviceLocales),
       temperatureUnit,
       currency,
     };

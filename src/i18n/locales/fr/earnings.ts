@@ -1,0 +1,88 @@
+import type { Translation } from '../translation';
+
+export const earnings: Translation['earnings'] = {
+  empty: {
+    title: 'Rien à estimer pour l’instant',
+    message: 'Ajoutez un mineur pour voir ses chances de bloc, ses gains et ce qu’il coûte.',
+  },
+  otherCoin:
+    'Les gains sont estimés pour Bitcoin, Litecoin et Zcash. Les mineurs d’autres cryptos ne comptent que dans le coût.',
+  otherChain:
+    'Ce mineur indique une difficulté bien inférieure à celle de {{coin}}\u00a0: il semble miner une autre crypto. Ces chiffres valent pour {{coin}}.',
+  noHashrate: 'Pas d’estimation sans hashrate.',
+  enterFigures: 'Saisir les données réseau',
+  missingReward: 'Il manque la récompense de bloc.',
+  fromMiners: 'Reprendre de mes mineurs',
+  source: {
+    miners: 'Données réseau de vos mineurs, {{time}}',
+    typed: 'Données réseau saisies\u00a0: {{time}}',
+  },
+  perDay: '{{value}} par jour',
+  odds: {
+    heading: 'Chances de bloc',
+    fleetHeading: 'Chances de bloc {{coin}}',
+    today: 'Par jour',
+    year: 'Par an',
+    wait: 'Attente',
+    oneIn: '1 sur {{value}}',
+    years: '{{value}} ans',
+    days: '{{value}} jours',
+  },
+  payout: {
+    heading: 'Gains en pool',
+    fleetHeading: 'Gains en pool {{coin}}',
+    amount: '{{amount}} {{coin}}',
+    payout: 'Gains',
+    cost: 'Coût',
+    net: 'Net',
+    priceUnavailable: 'Pas de cours',
+    updatePrice: 'Actualiser',
+    gross: 'Hors frais de pool et merged mining',
+  },
+  balance: {
+    netHeading: 'Net · tout le parc',
+    costHeading: 'Coût · tout le parc',
+    unit: 'par jour',
+    power: 'Conso',
+    monthlyCost: 'Coût · 30 jours',
+    soloNote:
+      'Les mineurs en solo comptent dans le coût, mais ne gagnent rien avant de trouver un bloc.',
+    currencyNote:
+      'Les gains sont en USD et votre coût en {{currency}}\u00a0: ils ne sont donc pas soustraits.',
+  },
+  ranking: {
+    heading: 'Meilleurs shares · {{algorithm}}',
+    row: 'Rang {{rank}}, {{name}}, meilleur share {{share}}',
+    ofBlock: '{{percent}} d’un bloc',
+    emptyHeading: 'Meilleurs shares',
+    empty: 'Aucun de vos mineurs n’a encore signalé de meilleur share.',
+  },
+  figures: {
+    heading: 'Données réseau',
+    title: 'Données {{coin}}',
+    notSet: 'À saisir',
+    stale: 'Périmées',
+    lastEdited: 'Modifié\u00a0: {{time}}',
+    keptCurrent: 'Tenues à jour par vos mineurs',
+    refreshPrice: 'Actualiser le cours {{coin}}',
+    note: 'Hashhearth ne les demande à aucun site. Copiez-les depuis un explorateur de blocs ou votre pool.',
+    network: 'Réseau',
+    hashrate: 'Hashrate du réseau',
+    example: 'ex. {{value}}',
+    hashrateErrors: {
+      unreadable: 'Saisissez un nombre avec son unité, comme {{example}}.',
+      missing_unit: 'Sans unité, c’est bien trop bas. Ajoutez-en une, comme dans {{example}}.',
+      out_of_range: 'Saisissez un hashrate de {{min}} à {{max}}, comme {{example}}.',
+    },
+    fromMinersOn: 'Suit la difficulté indiquée par vos mineurs. Une valeur saisie la remplace.',
+    fromMinersUnavailable: 'Aucun de vos mineurs n’indique la difficulté de {{coin}} en ce moment.',
+    payout: 'Gains en pool',
+    blockReward: 'Récompense de bloc',
+    blockRewardHint: 'Ce que reçoit le mineur d’un bloc. Elle change à chaque halving.',
+    price: 'Cours de 1 {{coin}}',
+    priceHint: 'Un cours vaut une heure. Ensuite, les gains ne s’affichent qu’en {{coin}}.',
+    priceCurrent: 'Cours saisi\u00a0: {{time}}',
+    priceStale: 'Cours périmé, saisi\u00a0: {{time}}',
+    confirmPrice: 'Toujours bon',
+  },
+};
