@@ -18,6 +18,14 @@ function readState(state: NetInfoState, wifiAddress?: string) {
   return networkMonitor.readNetworkState();
 }
 
+function subscribeOnWifi() {
+  const listener = jest.fn();
+  networkMonitor.onChange(listener);
+  const emitState = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
+  emitState?.(buildState('wifi', '10.0.0.7'));
+  return { listener, emitState };
+}
+
 describe('networkMonitor', () => {
   it('disables the reachability request on import', () => {
     const configuration = jest.mocked(NetInfo.configure).mock.calls[0]?.[0];
@@ -59,15 +67,18 @@ describe('networkMonitor', () => {
     },
   );
 
-  it('ignores the unchanged state that refresh() emits', () => {
-    const listener = jest.fn();
-    networkMonitor.onChange(listener);
-    const emitState = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
+  it('ignores the current state that NetInfo sends to a new subscriber', () => {
+    const { listener } = subscribeOnWifi();
 
-    emitState?.(buildState('wifi', '10.0.0.7'));
-    emitState?.(buildState('wifi', '10.0.0.7'));
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('ignores the unchanged state that refresh() emits', () => {
+    const { listener, emitState } = subscribeOnWifi();
+
+    emitState?.(buildState('cellular'));
     emitState?.(buildState('cellular'));
 
-    expect(listener).toHaveBeenCalledTimes(2);
+    expect(listener).toHaveBeenCalledTimes(1);
   });
 });

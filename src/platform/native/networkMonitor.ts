@@ -27,13 +27,14 @@ export const networkMonitor: NetworkMonitor = {
   },
 
   onChange(listener) {
-    // refresh() notifies every subscriber, so a listener that reads the state would loop forever.
+    // NetInfo sends the current state to a new subscriber, and to every subscriber at refresh().
+    // Neither is a change, and a listener that reads the state would loop forever.
     let previousConnection: string | undefined;
     return NetInfo.addEventListener((state) => {
       const connection = JSON.stringify([state.type, state.isConnected, getLocalAddress(state)]);
-      if (connection === previousConnection) return;
+      const hasChanged = previousConnection !== undefined && connection !== previousConnection;
       previousConnection = connection;
-      listener();
+      if (hasChanged) listener();
     });
   },
 };
