@@ -193,6 +193,21 @@ describe('silence', () => {
     expect(miner.fail(1)).toBe('offline');
   });
 
+  it('is not offline within startupS of a write, which can restart the miner', () => {
+    const miner = createPolledMiner({ startupS: 240 });
+    miner.status = recordSettingsWrite(miner.status, miner.now);
+
+    expect(miner.fail(23)).toBe('online');
+    expect(miner.fail(1)).toBe('offline');
+  });
+
+  it('is offline after offlineAfterS when the miner was paused', () => {
+    const miner = createPolledMiner({ startupS: 240 });
+    miner.read({ hashrateHs: 0, isPaused: true }, 3);
+
+    expect(miner.fail(6)).toBe('offline');
+  });
+
   it('still becomes offline after the clock is set back', () => {
     const miner = createPolledMiner();
     miner.now -= 3_600_000;

@@ -42,10 +42,16 @@ function limitToNow(timestamp: number | null, now: number): number {
   return Math.min(timestamp ?? now, now);
 }
 
+/** A write or a resume can restart the mining process, or the whole miner (Avalon A series). */
+function wasJustInterrupted({ evidence }: MinerStatus, { now, startupS }: PollContext): boolean {
+  return (
+    evidence.interruptedAt !== null && Math.abs(now - evidence.interruptedAt) < startupS * 1000
+  );
+}
+
 function isWarmingUp(previous: MinerStatus, reading: MinerReading, context: PollContext): boolean {
   const { now, startupS } = context;
-  const { interruptedAt } = previous.evidence;
-  if (interruptedAt !== null && Math.abs(now - interruptedAt) < startupS * 1000) return true;
+  if (wasJustInterrupted(previous, context)) return true;
   if (reading.uptimeS === null) return isWithinRebootWindow(previous, startupS, now);
   return reading.uptimeS < startupS;
 }
@@ -137,7 +143,7 @@ function applyReading(
   const { now } = context;
   // The warm-up after a pause or a pool outage counts from the first poll that shows its end.
   const hasResumed =
-    previous.state === 'paused' ||
+    (previous.state === 'paused' && !reading.isPaused) ||
     (previous.state === 'pool_down' && reading.isPoolConnected !== false);
   const resumedEvidence = { ...previous.evidence, interruptedAt: now, startingSinceAt: null };
   const base = hasResumed ? { ...previous, evidence: resumedEvidence } : previous;
@@ -179,7 +185,8 @@ function applyFailure(
   const isOffline =
     consecutiveFailures >= MIN_OFFLINE_FAILURE_COUNT &&
     silentMs >= offlineAfterMs &&
-    !isWithinRebootWindow(previous, context.startupS, now);
+    !isWithinRebootWindow(previous, context.startupS, now) &&
+    !wasJustInterrupted(previous, context);
 
   return {
     ...previous,

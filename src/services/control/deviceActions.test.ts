@@ -1,4 +1,6 @@
+import { readAlertKinds } from '../../../test/alertHarness';
 import { launchControlWorld } from '../../../test/controlWorld';
+import { TestWorld } from '../../../test/testWorld';
 
 describe('rebootMiner', () => {
   it.each(['bitaxe', 'goldshell', 'avalon-q', 'antminer'])(
@@ -118,4 +120,15 @@ describe('identifyMiner', () => {
 
     expect(device.isIdentifying).toBe(false);
   });
+});
+
+it('raises no offline alert while an Avalon A series reboots to resume', async () => {
+  const world = await TestWorld.launch();
+  const { id } = await world.addMiner('avalon-a', { hardware: { bootDurationS: 120 } });
+  await world.clock.runUntilSettled(world.services.control.setPaused(id, true));
+
+  await world.clock.runUntilSettled(world.services.control.setPaused(id, false));
+  await world.advancePolls(30);
+
+  expect(await readAlertKinds(world)).toEqual([]);
 });
