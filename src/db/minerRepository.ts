@@ -3,6 +3,8 @@ import { minerSchema, tombstoneSchema } from '../domain/records';
 import type { SqlReader, Transaction } from './database';
 import { readJsonRows } from './jsonRows';
 
+const DEVICE_STATE_TABLES = ['miner_statuses', 'alert_states', 'pool_watches', 'recovery_states'];
+
 export function readMiners(reader: SqlReader): Promise<Miner[]> {
   return readJsonRows(reader, minerSchema, 'SELECT json FROM miners ORDER BY miner_key');
 }
@@ -15,6 +17,20 @@ export async function writeMiners(transaction: Transaction, miners: Miner[]): Pr
      ON CONFLICT (id) DO UPDATE SET json = excluded.json`,
     [JSON.stringify(miners.map((miner) => minerSchema.parse(miner)))],
   );
+}
+
+/** Deletes the status, baselines, accepted pool and recovery state. History and alerts stay. */
+export async function deleteDeviceStates(
+  transaction: Transaction,
+  minerIds: string[],
+): Promise<void> {
+  if (minerIds.length === 0) return;
+  for (const tableName of DEVICE_STATE_TABLES) {
+    await transaction.runStatement(
+      `DELETE FROM ${tableName} WHERE miner_id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(minerIds)],
+    );
+  }
 }
 
 export function readTombstones(reader: SqlReader): Promise<MinerTombstone[]> {

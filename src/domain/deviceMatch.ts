@@ -1,20 +1,57 @@
 import type { Miner, MinerType } from './miner';
 import type { MinerReading } from './reading';
 
-export interface ObservedDevice {
+export interface ObservedDevice<Reading = MinerReading> {
   type: MinerType;
   driverId: string;
   /** Null when the device needs a credential for reading. */
-  reading: MinerReading | null;
+  reading: Reading | null;
+}
+
+type ReportedIdentity = Pick<MinerReading, 'hardwareId' | 'model' | 'coin'>;
+
+/** Firmware spells one model as "Antminer S19j Pro+ (120T)", "S19J Pro Plus" or "S19jPro+ Hiveon". */
+function normalizeModel(model: string): string {
+  return model
+    .toLowerCase()
+    .replaceAll('+', 'plus')
+    .replace(/\(.*|antminer|hiveon|[\s_-]/g, '');
 }
 
 /** Whether the values of `device` may be attributed to `miner`. Writes use a stricter check. */
-export function isSameDevice(miner: Miner, { type, driverId, reading }: ObservedDevice): boolean {
+export function isSameDevice(
+  miner: Miner,
+  { type, driverId, reading }: ObservedDevice<ReportedIdentity>,
+): boolean {
   if (miner.hardwareId && reading?.hardwareId) return miner.hardwareId === reading.hardwareId;
-  if (miner.driverId === null) return true;
-  if (driverId === miner.driverId) {
-    return !miner.model || !reading?.model || miner.model === reading.model;
-  }
-  // Without a MAC address, new firmware of the same family and algorithm is taken as an update.
-  return !miner.hardwareId && type === miner.type && reading?.coin === miner.coin;
+  const isSameModel =
+    miner.model && reading?.model
+      ? normalizeModel(miner.model) === normalizeModel(reading.model)
+      : null;
+  if (miner.driverId === null || driverId === miner.driverId) return isSameModel ?? true;
+  // Without a MAC address, other firmware on the same model is taken as an update.
+  return !miner.hardwareId && type === miner.type && (isSameModel ?? reading?.coin === miner.coin);
+}
+
+/** Whether another device has taken over the entry between two versions of one miner's record. */
+export function isDeviceReplaced(previous: Miner, current: Miner): boolean {
+  const { type, driverId } = current;
+  if (current === previous || driverId === null) return false;
+  return !isSameDevice(previous, { type, driverId, reading: current });
+}
+
+/**
+ * Whether `miner`, which has no MAC address, would learn that of another miner in `fleet`. One that
+ * was added while locked may: it is that miner at a new address, and rediscovery joins the two.
+ */
+export function isOtherFleetMember(
+  miner: Miner,
+  reading: ReportedIdentity | null,
+  fleet: Iterable<Miner>,
+): boolean {
+  const wasAddedLocked = miner.driverId !== null && miner.model === null;
+  if (miner.hardwareId || !reading?.hardwareId || wasAddedLocked) return false;
+  return [...fleet].some(
+    ({ id, hardwareId }) => id !== miner.id && hardwareId === reading.hardwareId,
+  );
 }

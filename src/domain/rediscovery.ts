@@ -24,8 +24,7 @@ export function needsAutomaticSearch(miner: Miner, status: MinerStatus, now: num
   );
 }
 
-/** Only a known MAC address proves the home network: many networks share one subnet. */
-export function confirmsHomeNetwork(miner: Miner, reading: MinerReading | null): boolean {
+export function hasSameHardwareId(miner: Miner, reading: MinerReading | null): boolean {
   return miner.hardwareId !== null && reading?.hardwareId === miner.hardwareId;
 }
 

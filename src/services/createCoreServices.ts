@@ -20,7 +20,7 @@ export async function createCoreServices(platform: PlatformAdapters) {
   const credentials = createCredentialService(context);
   const miners = await createMinerService({ ...context, rules, credentials });
   const connectivity = createConnectivityService({ ...context, miners });
-  const gateway = createMinerGateway({ ...context, credentials });
+  const gateway = createMinerGateway({ ...context, credentials, miners });
   const polling = createPollingService({ ...context, miners, rules, connectivity, gateway });
   return {
     ...context,

@@ -24,14 +24,28 @@ describe('another device at the address', () => {
     },
   );
 
-  it('is not taken for a firmware update of a miner without a MAC address', async () => {
+  it.each(['bitaxe', 'avalon-q', 'braiins'])(
+    'is not taken for a firmware update of a miner without a MAC address: %s',
+    async (profileId) => {
+      const world = await TestWorld.launch();
+      const { id, device } = await world.addMiner('antminer');
+
+      world.lan.moveMiner(world.addDevice(profileId), device.address);
+      await world.advancePolls(8);
+
+      expect(world.services.miners.getMiner(id)?.driverId).toBe('antminer');
+    },
+  );
+
+  it('does not pass its MAC address to a second miner of the same model', async () => {
     const world = await TestWorld.launch();
-    const { id, device } = await world.addMiner('antminer');
+    const stock = await world.addMiner('antminer');
+    const vnish = await world.addMiner('vnish', { hardware: { model: 'Antminer S19' } });
 
-    world.lan.moveMiner(world.addDevice('bitaxe'), device.address);
-    await world.advancePolls(1);
+    world.lan.moveMiner(vnish.device, stock.device.address);
+    await world.advancePolls(8);
 
-    expect(world.services.miners.getMiner(id)?.driverId).toBe('antminer');
+    expect(world.services.miners.getMiner(stock.id)?.hardwareId).toBeNull();
   });
 
   it('gets no credential when its fingerprint differs', async () => {
@@ -60,6 +74,19 @@ describe('detection', () => {
       type: 'json_asic',
       driverId: 'hammer',
     });
+  });
+
+  it.each([
+    ['antminer', 'Antminer S19 (95T)'],
+    ['braiins', 'ANTMINER S19'],
+  ])('follows a miner without a MAC address to %s with model text %s', async (profileId, model) => {
+    const world = await TestWorld.launch();
+    const { id, device } = await world.addMiner('antminer');
+
+    world.addDevice(profileId, { address: device.address, hardware: { model } });
+    await world.advancePolls(8);
+
+    expect(world.services.miners.getMiner(id)).toMatchObject({ driverId: profileId, model });
   });
 
   it('completes a miner that was saved while it was unreachable', async () => {
@@ -113,14 +140,34 @@ describe.each(['kbox', 'elphapex'])('the credential of a %s', (profileId) => {
     expect(world.getStatus(id).state).toBe('online');
   });
 
-  it('changes no state while the secure store is locked', async () => {
+  async function restartWithFailingStore(isInForeground: boolean) {
     const world = await TestWorld.launch();
     const { id } = await world.addMiner(profileId);
-    world.phone.conditions.isSecretStoreLocked = true;
-
+    world.phone.setConditions({ isSecretStoreLocked: true, isInForeground });
     await world.restart();
-    await world.advancePolls(10);
+    return { world, id };
+  }
+
+  it('changes no state while the secure store is locked in the background', async () => {
+    const { world, id } = await restartWithFailingStore(false);
+
+    await world.clock.runUntilSettled(world.services.background.runBackgroundCheck());
 
     expect(world.getStatus(id)).toMatchObject({ state: 'online', consecutiveFailures: 0 });
+  });
+
+  it('is asked for when the secure store cannot read it in the foreground', async () => {
+    const { world, id } = await restartWithFailingStore(true);
+
+    expect(world.getStatus(id).state).toBe('unauthorized');
+  });
+
+  it('is used as soon as the secure store can read it again', async () => {
+    const { world, id } = await restartWithFailingStore(true);
+
+    world.phone.setConditions({ isSecretStoreLocked: false });
+    await world.advancePolls(1);
+
+    expect(world.getStatus(id).state).toBe('online');
   });
 });

@@ -6,10 +6,11 @@ import { isMinerError, MinerError } from '../api/minerError';
 import { findDriver } from '../api/registry';
 import { cacheSlowRead } from '../api/session';
 import { MINUTE_MS } from '../constants/time';
-import { isSameDevice } from '../domain/deviceMatch';
+import { isOtherFleetMember, isSameDevice } from '../domain/deviceMatch';
 import { DEFAULT_PORTS, type Credential, type Miner } from '../domain/miner';
 import type { MinerReading } from '../domain/reading';
 import type { CredentialService } from './credentialService';
+import type { MinerService } from './minerService';
 import type { ServiceContext } from './serviceContext';
 
 const MIN_DETECTION_INTERVAL_MS = MINUTE_MS;
@@ -37,9 +38,11 @@ export type MinerGateway = ReturnType<typeof createMinerGateway>;
 
 /** Connects a stored miner to its driver and its credential. */
 export function createMinerGateway({
+  platform,
   network,
   credentials,
-}: ServiceContext & { credentials: CredentialService }) {
+  miners,
+}: ServiceContext & { credentials: CredentialService; miners: MinerService }) {
   const pollStates = new Map<string, PollState>();
   const getFingerprintCache = cacheSlowRead(() => Promise.resolve({ isMatch: false }));
 
@@ -112,7 +115,11 @@ export function createMinerGateway({
     const state = getPollState(miner);
     let offeredCredential: Credential | null = null;
     async function getCredential() {
-      const credential = await readCredential(miner);
+      const credential = await readCredential(miner).catch((error: unknown) => {
+        // In the foreground the phone is unlocked, so the item is unreadable and is asked for.
+        if (platform.lifecycle.isInForeground()) return null;
+        throw error;
+      });
       if (credential === state.refusedCredential) return null;
       offeredCredential = credential;
       return credential;
@@ -174,7 +181,10 @@ export function createMinerGateway({
     async pollDevice(miner: Miner, options: PollOptions): Promise<DeviceReply> {
       const reply = await readDevice(miner, options);
       const { driver, reading } = reply;
-      if (isSameDevice(miner, { type: driver.type, driverId: driver.id, reading })) return reply;
+      const isMatch =
+        isSameDevice(miner, { type: driver.type, driverId: driver.id, reading }) &&
+        !isOtherFleetMember(miner, reading, miners.store.getState().miners.values());
+      if (isMatch) return reply;
       getPollState(miner).session = {};
       throw new MinerError('identity_mismatch', `host=${miner.host} is not minerId=${miner.id}`);
     },

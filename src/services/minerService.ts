@@ -1,11 +1,17 @@
 import { MAX_MINER_COUNT } from '../constants/limits';
 import type { SqlReader, Transaction } from '../db/database';
-import { readMiners, writeMiners, writeTombstones } from '../db/minerRepository';
+import {
+  deleteDeviceStates,
+  readMiners,
+  writeMiners,
+  writeTombstones,
+} from '../db/minerRepository';
 import { statusTable } from '../db/statusRepository';
+import { isDeviceReplaced } from '../domain/deviceMatch';
 import type { Credential, Miner, SyncMetadata } from '../domain/miner';
 import { createNextVersion } from '../domain/records';
 import { EMPTY_OVERRIDE, suggestMaxTempC } from '../domain/thresholds';
-import { createFleetStore, type FleetState } from '../store/fleetStore';
+import { createFleetStore, listReplacedIds, type FleetState } from '../store/fleetStore';
 import type { CredentialService } from './credentialService';
 import type { RuleEdit, RuleService } from './ruleService';
 import type { ServiceContext } from './serviceContext';
@@ -57,18 +63,34 @@ export async function createMinerService({
     return rules.writeRuleEdits(transaction, edits);
   }
 
-  /** Shows the stored miners once `transaction` commits, after a write that bypassed this service. */
+  /** Replaces the limit that was prefilled for `previous`. A limit that the user typed stays. */
+  function replacePrefilledOverride(transaction: Transaction, previous: Miner, miner: Miner) {
+    const override = rules.store.getState().overrides.get(miner.id) ?? EMPTY_OVERRIDE;
+    const maxTempC = suggestMaxTempC(miner);
+    const isTyped = override.maxTempC !== suggestMaxTempC(previous);
+    if (isTyped || maxTempC === override.maxTempC) return Promise.resolve();
+    const value = { ...override, maxTempC };
+    return rules.writeRuleEdits(transaction, [{ kind: 'override', key: miner.id, value }]);
+  }
+
+  /**
+   * Shows the stored miners once `transaction` commits, after a write that bypassed this service.
+   * An entry that another device has taken over loses what was recorded about the previous one.
+   */
   async function reloadFleet(transaction: Transaction): Promise<void> {
     const stored = await readFleet(transaction);
+    const replacedIds = listReplacedIds(stored, store.getState());
+    await deleteDeviceStates(transaction, replacedIds);
     await rules.reloadRules(transaction);
     transaction.afterCommit(() =>
       store.setState((state) => ({
         miners: stored.miners,
         // A status in the store can be newer than its committed copy.
-        statuses: new Map([
-          ...stored.statuses,
-          ...[...state.statuses].filter(([minerId]) => stored.miners.has(minerId)),
-        ]),
+        statuses: new Map(
+          [...stored.statuses, ...state.statuses].filter(
+            ([minerId]) => stored.miners.has(minerId) && !replacedIds.includes(minerId),
+          ),
+        ),
       })),
     );
   }
@@ -99,8 +121,11 @@ export async function createMinerService({
       const previous = getMiner(minerId);
       if (!previous) return;
       const miner = { ...previous, ...changes, ...createVersion(previous) };
-      if (miner.model !== previous.model) await prefillOverrides(transaction, [miner]);
-      await saveMiners(transaction, [miner]);
+      if (miner.model !== previous.model)
+        await replacePrefilledOverride(transaction, previous, miner);
+      if (!isDeviceReplaced(previous, miner)) return saveMiners(transaction, [miner]);
+      await writeMiners(transaction, [miner]);
+      await reloadFleet(transaction);
     });
   }
 

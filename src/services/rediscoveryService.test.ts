@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { TestWorld } from '../../test/testWorld';
+import { parseIpv4 } from '../domain/ipv4';
 
 /** Counts the scans of the subnet, by the requests to an address that no miner has. */
 function spyOnScans(world: TestWorld): () => number {
@@ -126,4 +127,24 @@ it('finds the only miner on request', async () => {
   await world.clock.runUntilSettled(world.services.rediscovery.rediscoverMinerHost(id));
 
   expect(world.services.miners.getMiner(id)?.host).toBe('192.168.1.222');
+});
+
+it('joins a moved miner that hides its MAC address with its new entry', async () => {
+  const world = await TestWorld.launch();
+  const { miners, scan, credentials } = world.services;
+  const { id, device } = await world.addMiner('elphapex');
+  world.lan.moveMiner(device, '192.168.1.222');
+  await world.advancePolls(8);
+  const networkAddress = parseIpv4(device.address) ?? 0;
+  await world.clock.runUntilSettled(scan.startScan({ networkAddress, prefixLength: 32 }));
+  const [added] = await scan.saveDevices(scan.store.getState().devices);
+
+  await credentials.saveCredential(added?.id ?? '', {
+    username: null,
+    secret: device.secret ?? '',
+  });
+  await world.advancePolls(1);
+
+  expect([...miners.store.getState().miners.keys()]).toEqual([id]);
+  expect(world.getStatus(id).state).toBe('online');
 });

@@ -9,7 +9,7 @@ import { createSubnet, parseIpv4 } from '../domain/ipv4';
 import type { Miner } from '../domain/miner';
 import {
   canSearchForMiner,
-  confirmsHomeNetwork,
+  hasSameHardwareId,
   isAutomaticSearchDue,
   needsAutomaticSearch,
 } from '../domain/rediscovery';
@@ -17,7 +17,7 @@ import { listSubnetHosts, orderScanHosts } from '../domain/scanPlan';
 import { runDetached } from '../utils/runDetached';
 import { createSerialQueue } from '../utils/serialQueue';
 import type { CoreServices } from './createCoreServices';
-import type { PollBatch } from './polling/pollOutcome';
+import type { PollBatch, PollOutcome } from './polling/pollOutcome';
 
 const storedLastSearchAt = defineStoredValue('lastAutomaticSearchAt', z.number());
 
@@ -33,7 +33,7 @@ function listNeighbourHosts(addresses: (string | null)[]): string[] {
 
 /** Follows miners to new addresses by their MAC address. */
 export async function createRediscoveryService(services: CoreServices) {
-  const { platform, database, network, miners, connectivity, polling } = services;
+  const { platform, database, network, miners, credentials, connectivity, polling } = services;
   const store = createStore(() => ({ isSearching: false }));
   const enqueueSearch = createSerialQueue();
   let lastSearchAt = (await storedLastSearchAt.readValue(database)) ?? null;
@@ -48,7 +48,7 @@ export async function createRediscoveryService(services: CoreServices) {
     const updates: Promise<void>[] = [];
 
     function handleDevice({ host, port, reading }: InspectedDevice): void {
-      const miner = listMiners().find((candidate) => confirmsHomeNetwork(candidate, reading));
+      const miner = listMiners().find((candidate) => hasSameHardwareId(candidate, reading));
       if (!miner || foundIds.has(miner.id)) return;
       foundIds.add(miner.id);
       if (isMissing(miner) && host !== miner.host) {
@@ -91,7 +91,8 @@ export async function createRediscoveryService(services: CoreServices) {
     const targets = outcomes
       .filter(({ miner, status }) => needsAutomaticSearch(miner, status, now))
       .map(({ miner }) => miner);
-    const isAtHome = outcomes.some(({ miner, reading }) => confirmsHomeNetwork(miner, reading));
+    // Only a known MAC address proves the home network: many networks share one subnet.
+    const isAtHome = outcomes.some(({ miner, reading }) => hasSameHardwareId(miner, reading));
     if (targets.length === 0 || !isAtHome || !platform.lifecycle.isInForeground()) return;
 
     lastSearchAt = now;
@@ -100,6 +101,27 @@ export async function createRediscoveryService(services: CoreServices) {
     await enqueueSearch(() => searchHosts(hosts, listMiners().filter(isMissing)));
   }
 
+  /**
+   * A scan sends no credential, so it lists a moved miner that needs one as new. The first reading
+   * of the new entry shows the MAC address, and the older entry, with its history, takes its place.
+   */
+  async function joinDuplicateEntry({ miner, reading }: PollOutcome): Promise<void> {
+    const original = listMiners().find((candidate) => hasSameHardwareId(candidate, reading));
+    if (!original || original.id === miner.id) return;
+    const credential = await credentials.readCredential(miner.id);
+    if (credential) await credentials.saveCredential(original.id, credential);
+    if (isMissing(original)) {
+      await miners.updateMiner(original.id, { host: miner.host, port: miner.port });
+    }
+    await miners.deleteMiner(miner.id);
+  }
+
+  polling.addBatchListener(async ({ outcomes }) => {
+    const firstReadings = outcomes.filter(
+      ({ reading, previousStatus }) => reading && !previousStatus.reading,
+    );
+    for (const outcome of firstReadings) await joinDuplicateEntry(outcome);
+  });
   // A search takes seconds, and pull to refresh must not wait for it.
   polling.addBatchListener((batch) => Promise.resolve(runDetached(searchAutomatically(batch))));
 

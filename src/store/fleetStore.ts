@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isDeviceReplaced } from '../domain/deviceMatch';
 import { calculateFleetTotals, type FleetTotals } from '../domain/fleetTotals';
 import type { Miner } from '../domain/miner';
 import { INITIAL_STATUS, type MinerStatus } from '../domain/status';
@@ -28,4 +29,11 @@ export function selectFleetTotals(state: FleetState): FleetTotals {
     totalsByState.get(state) ?? calculateFleetTotals(state.miners.values(), state.statuses);
   totalsByState.set(state, totals);
   return totals;
+}
+
+/** The ids of the entries that another device has taken over since `previous`. */
+export function listReplacedIds({ miners }: FleetState, previous: FleetState): string[] {
+  return [...miners.values()]
+    .filter((miner) => isDeviceReplaced(previous.miners.get(miner.id) ?? miner, miner))
+    .map(({ id }) => id);
 }

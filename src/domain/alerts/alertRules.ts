@@ -41,7 +41,6 @@ import {
 const OUTAGE_GRACE_MS = 10 * MINUTE_MS;
 
 export const alertStateSchema = z.object({
-  hardwareId: z.string().nullable(),
   lastAlertTimes: z.partialRecord(z.enum(ALERT_KINDS), z.number()),
   offline: incidentSchema.nullable(),
   highTemp: incidentSchema.nullable(),
@@ -59,7 +58,6 @@ export const alertStateSchema = z.object({
 export type AlertState = z.infer<typeof alertStateSchema>;
 
 export const INITIAL_ALERT_STATE: AlertState = {
-  hardwareId: null,
   lastAlertTimes: {},
   offline: null,
   highTemp: null,
@@ -183,12 +181,8 @@ function evaluatePool(evaluation: Evaluation, observation: Observation): void {
 
 /** Applies every alert rule to one poll. */
 export function evaluateAlertRules(previous: AlertState, observation: Observation): Evaluation {
-  const { miner, reading } = observation;
-  const hardwareId = miner.hardwareId ?? previous.hardwareId;
-  // The counters and records of a replaced device say nothing about its successor.
-  const isSameDevice = previous.hardwareId === null || previous.hardwareId === hardwareId;
-  const state = { ...(isSameDevice ? previous : INITIAL_ALERT_STATE), hardwareId };
-  const evaluation: Evaluation = { state, effects: [] };
+  const { reading } = observation;
+  const evaluation: Evaluation = { state: { ...previous }, effects: [] };
 
   applyFinding(evaluation, observation, 'offline', checkOffline(observation));
   if (!reading) return evaluation;

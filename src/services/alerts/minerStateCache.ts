@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Transaction } from '../../db/database';
 import type { defineMinerStateTable } from '../../db/jsonRows';
-import type { FleetStore } from '../../store/fleetStore';
+import { listReplacedIds, type FleetStore } from '../../store/fleetStore';
 import { runDetached } from '../../utils/runDetached';
 import type { CoreServices } from '../createCoreServices';
 
@@ -44,9 +44,15 @@ export async function createMinerStateCache<State>(
     });
   }
 
-  onMinerIdRemoved(miners.store, () => {
+  function reloadStates(): void {
     isStale = true;
     runDetached(database.runTransaction(readStates));
+  }
+
+  onMinerIdRemoved(miners.store, reloadStates);
+  miners.store.subscribe((state, previous) => {
+    if (state.miners === previous.miners) return;
+    if (listReplacedIds(state, previous).length > 0) reloadStates();
   });
 
   return { store, readStates, writeStates };

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../platform/clock';
-import type { FleetState } from '../../store/fleetStore';
+import { listReplacedIds, type FleetState } from '../../store/fleetStore';
 import { runDetached } from '../../utils/runDetached';
 import type { CoreServices } from '../createCoreServices';
 
@@ -54,8 +54,11 @@ export function startForegroundPolling(services: CoreServices): Unsubscribe {
     }),
     miners.store.subscribe((state, previous) => {
       if (state.miners === previous.miners) return;
-      const changedIds = listNewEndpoints(state.miners, previous.miners);
-      if (changedIds.length > 0) runDetached(polling.pollMiners(changedIds));
+      const changedIds = new Set([
+        ...listNewEndpoints(state.miners, previous.miners),
+        ...listReplacedIds(state, previous),
+      ]);
+      if (changedIds.size > 0) runDetached(polling.pollMiners([...changedIds]));
     }),
   ];
   handleLifecycleChange(platform.lifecycle.isInForeground());

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Transaction } from '../../db/database';
 import { statusTable } from '../../db/statusRepository';
+import { isDeviceReplaced } from '../../domain/deviceMatch';
 import { applyLearnedFields, hasComeBack } from '../../domain/learnedFields';
 import type { Miner } from '../../domain/miner';
 import { createNextVersion } from '../../domain/records';
@@ -49,7 +50,7 @@ export function createPollCommitter(
     const updatedMiners = new Map<string, Miner>();
     for (const poll of polls) {
       const miner = updatedMiners.get(poll.miner.id) ?? miners.getMiner(poll.miner.id);
-      if (!miner) continue;
+      if (!miner || isDeviceReplaced(poll.miner, miner)) continue;
       const update = findMinerUpdate(poll, miner);
       if (update) updatedMiners.set(miner.id, update);
       const { polledAt, reading, previousStatus, status } = poll;

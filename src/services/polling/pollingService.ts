@@ -2,6 +2,7 @@ import { isMinerError } from '../../api/minerError';
 import { findDriver } from '../../api/registry';
 import { REQUEST_TIMEOUT_MS } from '../../api/transport/minerNetwork';
 import { statusTable } from '../../db/statusRepository';
+import { isDeviceReplaced } from '../../domain/deviceMatch';
 import type { Miner } from '../../domain/miner';
 import { getModelProfile } from '../../domain/modelProfiles';
 import { applyPollResult, type PollResult } from '../../domain/stateTransition';
@@ -67,10 +68,11 @@ export function createPollingService(dependencies: Dependencies) {
       result = classifyPollError(error);
     }
 
-    // A poll that spans a suspension, a deletion or an address change is discarded.
+    // A poll that spans a suspension, a deletion, an address change or a replacement is discarded.
     const miner = miners.getMiner(polledMiner.id);
     const isSameAddress = miner?.host === polledMiner.host && miner.port === polledMiner.port;
     if (!result || period !== currentPeriod || !isSameAddress) return;
+    if (isDeviceReplaced(polledMiner, miner)) return;
 
     const polledAt = clock.getTimeMs();
     const previousStatus = publisher.getStatus(miner.id);
