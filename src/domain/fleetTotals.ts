@@ -1,4 +1,3 @@
-import { findMaximum } from '../utils/numbers';
 import type { Coin, Miner } from './miner';
 import { getLiveReading, INITIAL_STATUS, isHashing, needsAttention } from './status';
 import type { MinerStatus } from './status';
@@ -52,6 +51,10 @@ export function calculateDailyCost(powerW: number | null, kwhRate: number | null
   return Math.round((powerW / 1000) * 24 * kwhRate * 100) / 100;
 }
 
+function pickGreater(first: number | null, second: number | null): number | null {
+  return first === null || (second !== null && second > first) ? second : first;
+}
+
 export function calculateFleetTotals(
   miners: Iterable<Miner>,
   statuses: ReadonlyMap<string, MinerStatus>,
@@ -75,8 +78,8 @@ export function calculateFleetTotals(
     if (status.state === 'online') totals.onlineCount += 1;
     if (needsAttention(miner, status)) totals.attentionCount += 1;
     if (!draw && isHashing(status)) totals.unknownPowerCount += 1;
-    totals.hottestTempC = findMaximum([totals.hottestTempC, getLiveReading(status)?.tempC]);
-    totals.lastSeenAt = findMaximum([totals.lastSeenAt, status.lastSeenAt]);
+    totals.hottestTempC = pickGreater(totals.hottestTempC, getLiveReading(status)?.tempC ?? null);
+    totals.lastSeenAt = pickGreater(totals.lastSeenAt, status.lastSeenAt);
     if (draw) {
       totals.power ??= { powerW: 0, isEstimated: false };
       totals.power.powerW += draw.powerW;
