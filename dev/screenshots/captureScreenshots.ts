@@ -32,14 +32,12 @@ const { values: options, positionals: areas } = parseArgs({
 
 const language = z.enum(LANGUAGES).optional().parse(options.language);
 
-/** Returns the previous value of the setting. */
-function replaceLanguage(page: Page, nextLanguage: Language | null): Promise<Language | null> {
-  return page.evaluate(async (value) => {
-    const { settings } = await window.preview.loadServices();
-    const previousLanguage = settings.store.getState().language;
-    await settings.updateSettings({ language: value });
-    return previousLanguage;
-  }, nextLanguage);
+/** The app follows the device, so this switches the number and clock formats with the strings. */
+function setDeviceLanguage(page: Page, deviceLanguage: Language): Promise<void> {
+  return page.evaluate(async (locale) => {
+    window.preview.phone.setConditions({ locales: [locale] });
+    (await window.preview.loadServices()).locale.refreshLocale();
+  }, deviceLanguage);
 }
 
 async function runScenario(browser: Browser, url: string, width: string, scenario: Scenario) {
@@ -52,12 +50,12 @@ async function runScenario(browser: Browser, url: string, width: string, scenari
 
   async function capture(name: string): Promise<void> {
     const filePath = path.join(outputDirectory, `${name}.png`);
-    const previousLanguage = language ? await replaceLanguage(page, language) : null;
+    if (language) await setDeviceLanguage(page, language);
     await page.waitForTimeout(ANIMATION_DELAY_MS);
     await page.screenshot({ path: path.join(ROOT_DIRECTORY, filePath) });
     const defects = await findTextDefects(page);
     console.log([filePath, ...defects].join('\n  '));
-    if (language) await replaceLanguage(page, previousLanguage);
+    if (language) await setDeviceLanguage(page, 'en');
   }
 
   try {
@@ -72,7 +70,10 @@ async function runScenario(browser: Browser, url: string, width: string, scenari
   }
 }
 
-/** Usage: `npm run screenshots -- [--width 320]... [--language de] [AREA[:SCENARIO]]...`. */
+/**
+ * Usage: `npm run screenshots -- [--width 320]... [--language de] [AREA[:SCENARIO]]...`.
+ * `language` applies only during `capture`, so a toast or field error raised earlier stays English.
+ */
 async function captureScreenshots(): Promise<void> {
   const allAreas = readdirSync(SCENARIO_DIRECTORY).map((name) => path.basename(name, '.ts'));
   const build = await servePreviewBuild();

@@ -60,7 +60,7 @@ describe('SettingField', () => {
 
     await sendEvent('blur');
 
-    expect(screen.getByText("Couldn't save. Please try again.")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t save. Please try again.')).toBeOnTheScreen();
   });
 
   it('commits when it unmounts without a blur', async () => {

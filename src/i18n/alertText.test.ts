@@ -57,5 +57,5 @@ it('keeps translation syntax in a name as text', () => {
 
   const { title } = describeAlert({ kind: 'low_hash', cause: 'pool_down' }, name, { t, formatter });
 
-  expect(title).toBe(`${name} can't reach its pool`);
+  expect(title).toBe(`${name} can’t reach its pool`);
 });

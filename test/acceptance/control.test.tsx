@@ -84,7 +84,7 @@ it('refuses a malformed pool URL, then applies a pasted one and offers the resta
   await fillField(world, 'URL', ' stratum+tcp://solo.example:21496 ');
   await performAction(world, 'adjustable', 'Frequency', 'increment');
   await slideToConfirm(world, 'Slide to apply 2 changes');
-  expect(screen.getByText('Applied after a restart')).toBeOnTheScreen();
+  expect(screen.getByText('Applies after a restart')).toBeOnTheScreen();
   expect(screen.getByText('2 of 2 changes applied')).toBeOnTheScreen();
 
   await pressControl(world, 'Restart to finish');

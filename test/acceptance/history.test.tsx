@@ -70,7 +70,7 @@ it('shows an error with a retry when the history cannot be read', async () => {
     if (sql.includes('FROM rollups')) throw new Error('disk I/O error');
   };
   await pressControl(world, 'Fleet graph');
-  expect(screen.getByText("Couldn't load the history")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t load the history')).toBeOnTheScreen();
   logError.mockRestore();
 
   world.database.beforeStatement = () => undefined;

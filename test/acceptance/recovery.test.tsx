@@ -37,7 +37,7 @@ it.each(['bitaxe', 'goldshell', 'avalon-q'])(
     await advanceApp(world, 4 * MINUTE_MS);
 
     expect(listRebootGapsMs(device)).toEqual([MINUTE_MS, MINUTE_MS]);
-    expect(getStatusCard().getByText("3 reboots didn't help.")).toBeOnTheScreen();
+    expect(getStatusCard().getByText('3 reboots didn’t help.')).toBeOnTheScreen();
     await pressControl(world, 'Back');
     await pressControl(world, /^Alerts/);
     expect(await screen.findByText('Auto-recovery gave up on Shed')).toBeOnTheScreen();

@@ -38,7 +38,7 @@ describe('BackgroundSection', () => {
     await renderSection();
 
     expect(screen.getByText('Not yet')).toBeOnTheScreen();
-    expect(screen.getByText(/aren't guaranteed/)).toBeOnTheScreen();
+    expect(screen.getByText(/aren’t guaranteed/)).toBeOnTheScreen();
   });
 
   it('shows the age of the last check and why it was skipped', async () => {
@@ -50,7 +50,7 @@ describe('BackgroundSection', () => {
     await renderSection();
 
     expect(screen.getByText('12 min ago')).toBeOnTheScreen();
-    expect(screen.getByText(/wasn't on a local network/)).toBeOnTheScreen();
+    expect(screen.getByText(/wasn’t on a local network/)).toBeOnTheScreen();
   });
 
   it('starts and stops the Live Activity', async () => {

@@ -151,7 +151,7 @@ describe('a fleet that stops answering', () => {
     await world.restart(HOUR_MS);
     await world.advancePolls(14);
 
-    expect(listNotificationTitles(world)).toEqual(["Can't reach your miners"]);
+    expect(listNotificationTitles(world)).toEqual(['Can’t reach your miners']);
     expect(await readAlertKinds(world)).toEqual(['offline', 'offline', 'offline']);
   });
 

@@ -10,7 +10,7 @@ export const blocks: Translation['blocks'] = {
   height: 'Höhe',
   difficulty: 'Difficulty',
   foundAt: 'Gefunden',
-  acknowledge: 'Alles klar',
+  acknowledge: 'OK',
   celebration: {
     title_one: 'Block gefunden',
     title_other: '{{count}} Blöcke gefunden',

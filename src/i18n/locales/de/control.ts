@@ -35,7 +35,6 @@ export const control: Translation['control'] = {
     unsupported: 'Keine Steuerung möglich',
     unsupportedMessage:
       'Hashhearth kann die Einstellungen dieses Miners nicht ändern. Nutze seine Weboberfläche oder App.',
-    deleted: 'Miner gelöscht',
     other: 'Einstellungen nicht lesbar',
     editMiner: 'Miner bearbeiten',
   },
@@ -76,8 +75,8 @@ export const control: Translation['control'] = {
     performanceNote: 'Mehr Takt heißt mehr Hitze und Verbrauch. Prüfe Kühlung und Netzteil.',
   },
   apply: {
-    slide_one: 'Schieben: {{count}} Änderung anwenden',
-    slide_other: 'Schieben: {{count}} Änderungen anwenden',
+    slide_one: 'Schieben für {{count}} Änderung',
+    slide_other: 'Schieben für {{count}} Änderungen',
     noChanges: 'Keine Änderungen',
     applying: 'Anwenden und prüfen…',
     undo: 'Änderungen verwerfen',

@@ -24,8 +24,8 @@ export const earnings: Translation['earnings'] = {
     today: 'Heute',
     year: 'Pro Jahr',
     wait: 'Ø Dauer',
-    oneIn: '1 zu {{value}}',
-    years: '{{value}} Jahre',
+    oneIn: '1:{{value}}',
+    years: '{{value}} J.',
     days: '{{value}} Tage',
   },
   payout: {
@@ -37,7 +37,7 @@ export const earnings: Translation['earnings'] = {
     net: 'Netto',
     priceUnavailable: 'Kein Kurs',
     updatePrice: 'Ändern',
-    gross: 'Ohne Pool-Gebühren und Merged Mining',
+    gross: 'Ohne Gebühren und Merged Mining',
   },
   balance: {
     netHeading: 'Netto · ganze Flotte',

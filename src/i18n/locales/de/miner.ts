@@ -45,7 +45,7 @@ export const miner: Translation['miner'] = {
   },
   metrics: {
     temp: 'Temp.',
-    power: 'Verbrauch',
+    power: 'Verbr.',
     efficiency: 'Effizienz',
     bestShare: 'Best Share',
     uptime: 'Laufzeit',

@@ -14,7 +14,7 @@ export const minerForm: Translation['minerForm'] = {
   name: 'Name',
   namePlaceholder: 'Vom Miner übernehmen',
   coin: 'Coin',
-  mode: 'Mining',
+  mode: 'Mining-Art',
   power: 'Verbrauch',
   powerHint: 'Nur für Miner, die ihren Verbrauch nicht melden. Wird mit ~ angezeigt.',
   errors: {

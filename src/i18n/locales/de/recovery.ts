@@ -91,8 +91,8 @@ export const recovery: Translation['recovery'] = {
   },
   tuning: {
     label: 'Zum Abkühlen gedrosselt',
-    original: 'Vorher lief er mit {{freqMHz}} MHz und {{voltageMv}} mV.',
-    restore: 'Tuning zurückholen',
+    original: 'Vorher lief er mit {{freqMHz}}\u00a0MHz und {{voltageMv}}\u00a0mV.',
+    restore: 'Tuning zurücksetzen',
     keep: 'Gedrosselt lassen',
     restored: 'Das ursprüngliche Tuning ist wieder aktiv.',
   },

@@ -21,8 +21,8 @@ export const scan: Translation['scan'] = {
   },
   progress: '{{done}} von {{total}} Adressen geprüft',
   found: 'Gefunden · {{foundCount}}',
-  selectAll: 'Alle',
-  selectNone: 'Keine',
+  selectAll: 'Alle wählen',
+  selectNone: 'Abwählen',
   tags: {
     added: 'Vorhanden',
     moved: 'Neue IP',

@@ -7,7 +7,7 @@ export const settings: Translation['settings'] = {
   currency: 'Währung',
   currencyError: 'Verwende 1 bis {{max}} Zeichen, etwa EUR oder €.',
   monitoring: 'Überwachung',
-  pollInterval: 'Miner abfragen alle',
+  pollInterval: 'Abfrageintervall',
   seconds: 'Sekunden',
   thresholds: 'Alarmgrenzen',
   recovery: 'Auto-Neustart',

@@ -30,8 +30,4 @@ export const thresholds: Translation['thresholds'] = {
   typeDefault: '{{type}}: {{value}}',
   defaultOn: 'Standard (an)',
   defaultOff: 'Standard (aus)',
-  minerDeleted: {
-    title: 'Dieser Miner wurde gelöscht',
-    message: 'Seine Grenzen wurden mit ihm entfernt.',
-  },
 };

@@ -1,7 +1,7 @@
 export const alerts = {
   title: 'Alerts',
   export: 'Export alerts',
-  exportFailed: "Couldn't export the alerts. Please try again.",
+  exportFailed: 'Couldn’t export the alerts. Please try again.',
   filter: 'Filter by kind',
   allKinds: 'All',
   kinds: {
@@ -26,14 +26,14 @@ export const alerts = {
     reviewLimits: 'Review alert limits',
   },
   loadFailed: {
-    title: "Couldn't load your alerts",
-    message: "The phone's storage didn't respond.",
+    title: 'Couldn’t load your alerts',
+    message: 'This device’s storage didn’t respond.',
   },
   clear: {
     action: 'Clear history',
     title: 'Clear all alerts?',
     message:
-      "This removes every alert of every kind from this phone, and can't be undone. Found blocks stay on their gold cards.",
+      'This removes every alert of every kind from this device, and can’t be undone. Found blocks stay on their gold cards.',
     confirm: 'Clear all',
   },
   mute: {
@@ -46,7 +46,7 @@ export const alerts = {
   },
   permission: {
     title: 'Notifications are off',
-    message: 'Alerts are still recorded here, but your phone stays silent.',
+    message: 'Alerts are still recorded here, but your device stays silent.',
     allow: 'Turn on notifications',
   },
   channels: { problems: 'Miner problems', achievements: 'Best shares and blocks' },
@@ -57,8 +57,8 @@ export const alerts = {
     more_other: 'and {{count}} more',
   },
   unreachable: {
-    title: "Can't reach your miners",
-    body: 'They all stopped answering at once. Your phone may be on another network, or the power or router may be down.',
+    title: 'Can’t reach your miners',
+    body: 'They all stopped answering at once. Your device may be on another network, or the power or router may be down.',
   },
   offline: {
     title: '{{name}} is offline',
@@ -85,8 +85,8 @@ export const alerts = {
     hardware: 'It reports a hardware fault.',
   },
   poolDown: {
-    title: "{{name}} can't reach its pool",
-    body: "It isn't hashing. Check the pool and your internet connection.",
+    title: '{{name}} can’t reach its pool',
+    body: 'It isn’t hashing. Check the pool and your internet connection.',
   },
   bestShare: {
     title: 'New best on {{name}}',
@@ -105,8 +105,8 @@ export const alerts = {
     },
     gave_up: {
       title: 'Auto-recovery gave up on {{name}}',
-      body_one: "{{count}} reboot didn't help. Please check the miner.",
-      body_other: "{{count}} reboots didn't help. Please check the miner.",
+      body_one: '{{count}} reboot didn’t help. Please check the miner.',
+      body_other: '{{count}} reboots didn’t help. Please check the miner.',
     },
     run_limit: {
       title: 'Auto-recovery paused for {{name}}',
@@ -119,11 +119,11 @@ export const alerts = {
       both: 'From {{fromMHz}} to {{toMHz}} MHz, and from {{fromMv}} to {{toMv}} mV.',
     },
     action_failed: {
-      reboot: "Couldn't reboot {{name}}",
-      downclock: "Couldn't slow down {{name}}",
+      reboot: 'Couldn’t reboot {{name}}',
+      downclock: 'Couldn’t slow down {{name}}',
       unauthorized: 'It needs its password or key.',
       identity_mismatch: 'Another device answers at its address, so nothing was sent.',
-      no_reply: "It didn't answer.",
+      no_reply: 'It didn’t answer.',
       rejected: 'It refused the request.',
     },
   },
@@ -139,12 +139,12 @@ export const alerts = {
     changed: {
       title: 'Pool or worker changed',
       message:
-        "This app didn't make the change. If you didn't either, your rewards may be going to someone else.",
+        'This app didn’t make the change. If you didn’t either, your rewards may be going to someone else.',
       accept: 'Accept change',
     },
     fallback: {
       title: 'On the fallback pool',
-      message: "The miner isn't using its main pool. Check that the fallback pays you.",
+      message: 'The miner isn’t using its main pool. Check that the fallback pays you.',
       accept: 'Accept fallback',
     },
     before: 'Before',

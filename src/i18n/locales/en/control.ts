@@ -33,7 +33,6 @@ export const control = {
     unsupported: 'Control isn’t available',
     unsupportedMessage:
       'Hashhearth can’t change this miner’s settings. Use the miner’s own web page or app.',
-    deleted: 'Miner deleted',
     other: 'Couldn’t read the settings',
     editMiner: 'Edit miner',
   },
@@ -83,7 +82,7 @@ export const control = {
   },
   results: {
     applied: 'Applied',
-    needs_restart: 'Applied after a restart',
+    needs_restart: 'Applies after a restart',
     deviceMessage: 'Miner said: {{message}}',
     no_reply: 'Sent, but the miner didn’t confirm it',
     value_differs: 'Sent, but the miner still shows another value',

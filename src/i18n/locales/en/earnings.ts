@@ -6,7 +6,7 @@ export const earnings = {
   otherCoin:
     'Earnings are estimated for Bitcoin, Litecoin and Zcash. Miners of other coins count toward the cost only.',
   otherChain:
-    "This miner reports a difficulty far below {{coin}}'s, so it seems to mine another coin. These figures are for {{coin}}.",
+    'This miner reports a difficulty far below {{coin}}’s, so it seems to mine another coin. These figures are for {{coin}}.',
   noHashrate: 'No estimate without a hashrate.',
   enterFigures: 'Enter network figures in Settings',
   missingReward: 'The block reward is still missing.',
@@ -44,7 +44,7 @@ export const earnings = {
     power: 'Power',
     monthlyCost: 'Cost · 30 days',
     soloNote: 'Solo miners count toward the cost, but earn nothing until they find a block.',
-    currencyNote: "Payouts are in USD and your cost is in {{currency}}, so they aren't subtracted.",
+    currencyNote: 'Payouts are in USD and your cost is in {{currency}}, so they aren’t subtracted.',
   },
   ranking: {
     heading: 'Best shares · {{algorithm}}',
@@ -71,7 +71,7 @@ export const earnings = {
       out_of_range: 'Enter a hashrate from {{min}} to {{max}}, such as {{example}}.',
     },
     fromMinersOn: 'Follows the difficulty that your miners report. A typed figure replaces it.',
-    fromMinersUnavailable: "None of your miners reports {{coin}}'s difficulty right now.",
+    fromMinersUnavailable: 'None of your miners reports {{coin}}’s difficulty right now.',
     payout: 'Pool payout',
     blockReward: 'Block reward',
     blockRewardHint: 'What the miner of a block receives. It changes at each halving.',

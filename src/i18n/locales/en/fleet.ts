@@ -10,7 +10,7 @@ export const fleet = {
   scan: 'Scan network',
   scanDescription: 'Finds every miner on this Wi-Fi.',
   addManually: 'Add manually',
-  addManuallyDescription: "Enter a miner's address yourself.",
+  addManuallyDescription: 'Enter a miner’s address yourself.',
   empty: {
     title: 'No miners yet',
     message: 'Scan your Wi-Fi to find your miners, or add one by its address.',
@@ -18,10 +18,10 @@ export const fleet = {
   network: {
     noWifi: "Not on a local network — connect to your miners' Wi-Fi",
     deniedTitle: 'Local network access is off',
-    denied: "Hashhearth can't reach your miners until you allow it in the system settings.",
+    denied: 'Hashhearth can’t reach your miners until you allow it in the system settings.',
   },
   storage: {
-    title: "Readings aren't being saved",
+    title: 'Readings aren’t being saved',
     message: 'History and alerts are on hold. Free up some storage on this device.',
   },
   totals: {
@@ -74,7 +74,7 @@ export const fleet = {
     done: '{{name}} was deleted.',
   },
   alwaysOn: {
-    exit: 'Exit always-on display',
+    exit: 'Exit always-on mode',
     more_one: 'and {{count}} more',
     more_other: 'and {{count}} more',
     block: 'Block reported',

@@ -11,7 +11,6 @@ export const groups = {
     pool: 'Switch to',
     choosePool: 'Choose a pool',
     level: 'Work mode',
-    mode: 'Mining as',
     alsoSwitch: 'Also switch pool',
     keepPools: 'Keep current pools',
   },
@@ -24,7 +23,7 @@ export const groups = {
     resume: 'Resume',
   },
   notes: {
-    pool: 'Each miner keeps the name after the dot in its worker. Its backup pools are kept.',
+    pool: 'Each miner keeps the name after the dot in its worker. Its fallback pools are kept.',
     workMode: 'Each miner gets its own matching mode.',
     mode: 'On its own, this only changes how earnings are estimated.',
     reboot: 'Miners reboot one after another, and stop mining while they restart.',
@@ -38,7 +37,6 @@ export const groups = {
     selectAll: 'Select all',
     selectNone: 'Select none',
     readingModes: 'Reading its modes…',
-
     noMiners: 'No miners selected',
   },
   slide: {

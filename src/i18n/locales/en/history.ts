@@ -39,7 +39,7 @@ export const history = {
     showYear: 'Show the last year',
   },
   error: {
-    title: "Couldn't load the history",
+    title: 'Couldn’t load the history',
     message: 'Your readings are still stored on this device.',
   },
 } as const;

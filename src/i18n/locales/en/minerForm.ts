@@ -12,7 +12,7 @@ export const minerForm = {
   name: 'Name',
   namePlaceholder: 'Taken from the miner',
   coin: 'Coin',
-  mode: 'Mining',
+  mode: 'Mining as',
   power: 'Power draw',
   powerHint: 'Only for miners that don’t report their power. Shown with a ~.',
   errors: {

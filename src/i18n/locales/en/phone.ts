@@ -4,13 +4,13 @@ export const phone = {
     lastCheck: 'Last background check',
     never: 'Not yet',
     timing:
-      "While the app is closed, your device decides when it may check your miners. That can be every 15 minutes or hours apart, so alerts aren't guaranteed to arrive on time.",
+      'While the app is closed, your device decides when it may check your miners. That can be every 15 minutes or hours apart, so alerts aren’t guaranteed to arrive on time.',
     skipped: {
-      no_wifi: "Skipped: this device wasn't on a local network.",
+      no_wifi: 'Skipped: this device wasn’t on a local network.',
       permission_denied: 'Skipped: local network access was turned off.',
     },
     restricted:
-      "This device doesn't let Hashhearth run in the background, so you only get alerts while the app is open.",
+      'This device doesn’t let Hashhearth run in the background, so you only get alerts while the app is open.',
   },
   liveSummary: {
     heading: 'At a glance',
@@ -18,13 +18,14 @@ export const phone = {
       label: 'Live Activity',
       description:
         'Shows your fleet on the Lock Screen for up to 8 hours. It updates whenever the app checks your miners.',
-      startFailed: "Couldn't start it. Allow Live Activities for Hashhearth in system settings.",
+      startFailed:
+        'Couldn’t start it. Allow Live Activities for Hashhearth in the system settings.',
     },
     ongoing_notification: {
       label: 'Ongoing notification',
       description:
         'Keeps a silent fleet summary in your notifications. It updates whenever the app checks your miners.',
-      startFailed: "Couldn't show it. Allow notifications for Hashhearth in system settings.",
+      startFailed: 'Couldn’t show it. Allow notifications for Hashhearth in the system settings.',
     },
     widgetLabel: 'Home screen widget',
     widgetHint: 'Touch and hold your home screen, open the widget list and choose Hashhearth.',

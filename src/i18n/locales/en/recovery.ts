@@ -5,12 +5,12 @@ export const recovery = {
     description:
       'Reboots a miner that is stuck or too hot: up to 3 tries, a minute apart, or longer while it is still starting.',
     perPhone:
-      'This switch is for this phone only and never syncs. Use it on just one device, so that two never reboot the same miner.',
+      'This switch is for this device only and never syncs. Use it on just one, so that two never reboot the same miner.',
   },
   foreground: {
     title: 'Timed retries need the app open',
     message:
-      'With the app closed, your phone decides when Hashhearth runs. The next try can come much later, or not at all.',
+      'With the app closed, your device decides when Hashhearth runs. The next try can come much later, or not at all.',
     action: 'Always-on mode',
   },
   policy: {
@@ -28,13 +28,13 @@ export const recovery = {
     freqStepMHz: 'Frequency step',
     freqFloorMHz: 'Lowest frequency',
     voltFloorMv: 'Lowest voltage',
-    floorHint: "If the miner's own lowest setting is higher, that applies.",
+    floorHint: 'If the miner’s own lowest setting is higher, that applies.',
   },
   safeguards: {
     heading: 'Safeguards',
     excused:
       'Never reboots a miner that is paused, starting, without a pool or marked as turned off.',
-    protection: "Waits while the miner's own overheat protection is on.",
+    protection: 'Waits while the miner’s own overheat protection is on.',
     outage:
       'Waits when most of your miners stop together, which usually means the internet is down.',
     limit: 'Steps in at most 6 times per miner in 24 hours.',
@@ -51,7 +51,7 @@ export const recovery = {
     opted_out: 'Can reboot this miner for you when it is stuck or too hot.',
     type_disabled: 'Reboots are turned off for this type of miner.',
     suspended: 'You marked this miner as turned off.',
-    unsupported: "Hashhearth can't reboot this miner.",
+    unsupported: 'Hashhearth can’t reboot this miner.',
   },
   ready: 'Reboots this miner if it gets stuck or too hot.',
   pending: {
@@ -65,7 +65,7 @@ export const recovery = {
   holds: {
     booting: 'Waiting for it to finish starting.',
     no_reply: 'Waiting for it to answer.',
-    pool_down: "It has no pool, and a reboot wouldn't help.",
+    pool_down: 'It has no pool, and a reboot wouldn’t help.',
     overheat_protection: 'No reboot while its own overheat protection is on.',
     restart_interval: 'It was rebooted a moment ago, so the next try has to wait.',
     fleet_outage:
@@ -74,13 +74,13 @@ export const recovery = {
   recovered_one: 'Recovered after {{count}} reboot · {{time}}',
   recovered_other: 'Recovered after {{count}} reboots · {{time}}',
   runLimit: 'It needed help {{limit}} times in 24 hours. Auto-recovery resumes {{time}}.',
-  gaveUp_one: "{{count}} reboot didn't help.",
-  gaveUp_other: "{{count}} reboots didn't help.",
+  gaveUp_one: '{{count}} reboot didn’t help.',
+  gaveUp_other: '{{count}} reboots didn’t help.',
   failures: {
-    unauthorized: "Couldn't reboot it: it needs its password, key or one-time code.",
-    identity_mismatch: "Couldn't reboot it: the device at its address may be a different one.",
-    no_reply: "Couldn't reboot it: it didn't answer.",
-    rejected: "Couldn't reboot it: it refused.",
+    unauthorized: 'Couldn’t reboot it: it needs its password, key or one-time code.',
+    identity_mismatch: 'Couldn’t reboot it: the device at its address may be a different one.',
+    no_reply: 'Couldn’t reboot it: it didn’t answer.',
+    rejected: 'Couldn’t reboot it: it refused.',
   },
   reset: {
     text: 'Nothing more happens until it has run well for an hour, or you reset this.',

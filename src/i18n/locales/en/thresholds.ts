@@ -9,7 +9,7 @@ export const thresholds = {
   },
   minHashPct: {
     label: 'Minimum hashrate',
-    hint: "As a share of the miner's own 1-hour average.",
+    hint: 'As a share of the miner’s own 1-hour average.',
   },
   offlineAfterS: {
     label: 'Offline after',
@@ -39,8 +39,4 @@ export const thresholds = {
   typeDefault: '{{type}}: {{value}}',
   defaultOn: 'Type default (on)',
   defaultOff: 'Type default (off)',
-  minerDeleted: {
-    title: 'This miner was deleted',
-    message: 'Its limits were removed with it.',
-  },
 } as const;

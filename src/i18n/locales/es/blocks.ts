@@ -10,7 +10,7 @@ export const blocks: Translation['blocks'] = {
   height: 'Altura',
   difficulty: 'Dificultad',
   foundAt: 'Hallado',
-  acknowledge: 'Entendido',
+  acknowledge: 'OK',
   celebration: {
     title_one: 'Bloque encontrado',
     title_other: '{{count}} bloques encontrados',

@@ -35,7 +35,6 @@ export const control: Translation['control'] = {
     unsupported: 'Control no disponible',
     unsupportedMessage:
       'Hashhearth no puede cambiar los ajustes de este minero. Usa su propia web o app.',
-    deleted: 'Minero eliminado',
     other: 'No se pudieron leer los ajustes',
     editMiner: 'Editar minero',
   },

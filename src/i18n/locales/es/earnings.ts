@@ -7,7 +7,7 @@ export const earnings: Translation['earnings'] = {
       'Añade un minero para ver su probabilidad de bloque, su pago y lo que cuesta tenerlo encendido.',
   },
   otherCoin:
-    'Las ganancias se estiman para Bitcoin, Litecoin y Zcash. Los mineros de otras monedas solo cuentan en el coste.',
+    'Los ingresos se estiman para Bitcoin, Litecoin y Zcash. Los mineros de otras monedas solo cuentan en el coste.',
   otherChain:
     'Este minero informa de una dificultad muy inferior a la de {{coin}}, así que parece minar otra moneda. Estas cifras son de {{coin}}.',
   noHashrate: 'Sin hashrate no hay estimación.',

@@ -1,7 +1,7 @@
 import type { Translation } from '../translation';
 
 export const fleet: Translation['fleet'] = {
-  tabs: { Fleet: 'Flota', Earnings: 'Ganancias', Groups: 'Grupos' },
+  tabs: { Fleet: 'Flota', Earnings: 'Ingresos', Groups: 'Grupos' },
   header: {
     graph: 'Gráfica de la flota',
     alerts: 'Alertas',

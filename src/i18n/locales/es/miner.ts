@@ -4,7 +4,7 @@ export const miner: Translation['miner'] = {
   title: 'Minero',
   edit: 'Editar minero',
   removed: { title: 'Este minero se ha eliminado', message: 'Ya no forma parte de tu flota.' },
-  unlock: 'Desbloquear',
+  unlock: 'Acceder',
   problems: {
     no_reply: 'Sin respuesta de {{host}}',
     invalid_reply: 'Sus respuestas no se pueden leer',

@@ -90,7 +90,7 @@ export const recovery: Translation['recovery'] = {
   },
   tuning: {
     label: 'Más lento para enfriarse',
-    original: 'Antes iba a {{freqMHz}} MHz y {{voltageMv}} mV.',
+    original: 'Antes iba a {{freqMHz}}\u00a0MHz y {{voltageMv}}\u00a0mV.',
     restore: 'Restaurar tuning',
     keep: 'Dejarlo más lento',
     restored: 'Se ha restaurado el tuning original.',

@@ -7,7 +7,7 @@ export const settings: Translation['settings'] = {
   currency: 'Moneda',
   currencyError: 'Usa de 1 a {{max}} caracteres, como USD o €.',
   monitoring: 'Monitorización',
-  pollInterval: 'Consultar mineros cada',
+  pollInterval: 'Intervalo de consulta',
   seconds: 'segundos',
   thresholds: 'Límites de alerta',
   recovery: 'Autorreinicio',

@@ -36,8 +36,4 @@ export const thresholds: Translation['thresholds'] = {
   typeDefault: '{{type}}: {{value}}',
   defaultOn: 'Según el tipo (sí)',
   defaultOff: 'Según el tipo (no)',
-  minerDeleted: {
-    title: 'Este minero se ha eliminado',
-    message: 'Sus límites se eliminaron con él.',
-  },
 };

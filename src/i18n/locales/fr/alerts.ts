@@ -148,7 +148,7 @@ export const alerts: Translation['alerts'] = {
       accept: 'Accepter',
     },
     before: 'Avant',
-    now: 'Après',
+    now: 'Maintenant',
     edit: 'Changer de pool',
   },
   csv: {

@@ -10,7 +10,7 @@ export const blocks: Translation['blocks'] = {
   height: 'Hauteur',
   difficulty: 'Difficulté',
   foundAt: 'Trouvé',
-  acknowledge: 'Compris',
+  acknowledge: 'OK',
   celebration: {
     title_one: 'Bloc trouvé',
     title_other: '{{count}} blocs trouvés',

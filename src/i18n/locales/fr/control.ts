@@ -36,7 +36,6 @@ export const control: Translation['control'] = {
     unsupported: 'Contrôle indisponible',
     unsupportedMessage:
       'Hashhearth ne peut pas modifier les réglages de ce mineur. Utilisez son interface web ou son app.',
-    deleted: 'Mineur supprimé',
     other: 'Impossible de lire les réglages',
     editMiner: 'Modifier le mineur',
   },

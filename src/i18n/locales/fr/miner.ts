@@ -4,7 +4,7 @@ export const miner: Translation['miner'] = {
   title: 'Mineur',
   edit: 'Modifier le mineur',
   removed: { title: 'Ce mineur a été supprimé', message: 'Il ne fait plus partie de votre parc.' },
-  unlock: 'Déverrouiller',
+  unlock: 'Accéder',
   problems: {
     no_reply: 'Aucune réponse de {{host}}',
     invalid_reply: 'Ses réponses sont illisibles',

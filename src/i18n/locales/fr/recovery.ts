@@ -25,9 +25,9 @@ export const recovery: Translation['recovery'] = {
     },
     downclock: 'Ralentir si la surchauffe persiste',
     downclockText:
-      'À la deuxième fois en une heure, baisse sa fréquence d’un cran et sa tension en conséquence. Vous pouvez l’annuler.',
+      'À la deuxième fois en une heure, baisse sa fréquence d’un palier et sa tension en conséquence. Vous pouvez l’annuler.',
     downclockNeedsReboot: 'Les redémarrages doivent être activés.',
-    freqStepMHz: 'Pas de fréquence',
+    freqStepMHz: 'Palier de fréquence',
     freqFloorMHz: 'Fréquence minimale',
     voltFloorMv: 'Tension minimale',
     floorHint: 'Si le minimum du mineur est plus élevé, c’est lui qui s’applique.',
@@ -93,7 +93,7 @@ export const recovery: Translation['recovery'] = {
   },
   tuning: {
     label: 'Ralenti pour refroidir',
-    original: 'Il tournait avant à {{freqMHz}} MHz et {{voltageMv}} mV.',
+    original: 'Il tournait avant à {{freqMHz}}\u00a0MHz et {{voltageMv}}\u00a0mV.',
     restore: 'Rétablir le tuning',
     keep: 'Le laisser ralenti',
     restored: 'Le tuning d’origine est rétabli.',

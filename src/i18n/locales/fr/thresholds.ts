@@ -39,8 +39,4 @@ export const thresholds: Translation['thresholds'] = {
   typeDefault: '{{type}}\u00a0: {{value}}',
   defaultOn: 'Selon le type (oui)',
   defaultOff: 'Selon le type (non)',
-  minerDeleted: {
-    title: 'Ce mineur a été supprimé',
-    message: 'Ses seuils ont été supprimés avec lui.',
-  },
 };

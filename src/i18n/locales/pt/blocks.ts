@@ -10,7 +10,7 @@ export const blocks: Translation['blocks'] = {
   height: 'Altura',
   difficulty: 'Dificuldade',
   foundAt: 'Achado',
-  acknowledge: 'Entendi',
+  acknowledge: 'OK',
   celebration: {
     title_one: 'Bloco encontrado',
     title_other: '{{count}} blocos encontrados',

@@ -35,7 +35,6 @@ export const control: Translation['control'] = {
     unsupported: 'Controle indisponível',
     unsupportedMessage:
       'O Hashhearth não consegue mudar os ajustes deste minerador. Use a página web ou o app dele.',
-    deleted: 'Minerador excluído',
     other: 'Não foi possível ler os ajustes',
     editMiner: 'Editar minerador',
   },

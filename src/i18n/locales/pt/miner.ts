@@ -7,7 +7,7 @@ export const miner: Translation['miner'] = {
     title: 'Este minerador foi excluído',
     message: 'Ele não faz mais parte da sua frota.',
   },
-  unlock: 'Desbloquear',
+  unlock: 'Acessar',
   problems: {
     no_reply: 'Sem resposta de {{host}}',
     invalid_reply: 'As respostas dele são ilegíveis',

@@ -91,7 +91,7 @@ export const recovery: Translation['recovery'] = {
   },
   tuning: {
     label: 'Desacelerado para esfriar',
-    original: 'Antes ele rodava a {{freqMHz}} MHz e {{voltageMv}} mV.',
+    original: 'Antes ele rodava a {{freqMHz}}\u00a0MHz e {{voltageMv}}\u00a0mV.',
     restore: 'Restaurar tuning',
     keep: 'Manter mais lento',
     restored: 'O tuning original foi restaurado.',

@@ -7,7 +7,7 @@ export const settings: Translation['settings'] = {
   currency: 'Moeda',
   currencyError: 'Use de 1 a {{max}} caracteres, como USD ou R$.',
   monitoring: 'Monitoramento',
-  pollInterval: 'Consultar a cada',
+  pollInterval: 'Intervalo de consulta',
   seconds: 'segundos',
   thresholds: 'Limites de alerta',
   recovery: 'Autorreinício',

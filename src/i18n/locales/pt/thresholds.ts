@@ -38,8 +38,4 @@ export const thresholds: Translation['thresholds'] = {
   typeDefault: '{{type}}: {{value}}',
   defaultOn: 'Padrão (sim)',
   defaultOff: 'Padrão (não)',
-  minerDeleted: {
-    title: 'Este minerador foi excluído',
-    message: 'Os limites foram removidos com ele.',
-  },
 };
