@@ -46,8 +46,6 @@ const PANEL_STYLE: CSSProperties = {
   background: colors.raised,
   color: colors.body,
   font: `11px ${fontFamilies.mono}, monospace`,
-  maxHeight: '45%',
-  overflowY: 'auto',
   flexShrink: 0,
 };
 
@@ -73,7 +71,7 @@ function SimulatorControls(props: {
 }) {
   const { address: host, hostname, model, secret, faults } = props.simulator;
   return (
-    <>
+    <div role="group" aria-label={hostname}>
       {[hostname, model, host, secret && `password ${secret}`].filter(Boolean).join(' · ')}
       <div style={ROW_STYLE}>
         {FAULT_TOGGLES.map(({ label, name, on, off }) => {
@@ -100,7 +98,7 @@ function SimulatorControls(props: {
           />
         ))}
       </div>
-    </>
+    </div>
   );
 }
 
@@ -130,9 +128,8 @@ function PanelContent({ preview }: { preview: PreviewHandle }) {
   }
 
   return (
-    <div style={{ padding: '4px 12px' }}>
+    <div style={{ padding: '0 12px', maxHeight: '40vh', overflowY: 'auto' }}>
       <div style={ROW_STYLE}>
-        <PanelButton label="Load demo fleet" onPress={preview.loadDemoFleet} />
         <PanelButton label="Push a test alert" onPress={preview.pushGateway.emitTestAlert} />
         {CONDITION_TOGGLES.map(({ label, name, on, off }) => {
           const isOn = conditions[name] === on;
@@ -171,10 +168,24 @@ function PanelContent({ preview }: { preview: PreviewHandle }) {
 /** A strip below the app, so that it never covers one of the app's screens. */
 export function DevPanel({ preview }: { preview: PreviewHandle }) {
   const [isOpen, setIsOpen] = useState(false);
+  const [isLoading, setIsLoading] = useState(false);
+
+  async function loadDemoFleet() {
+    if (isLoading) return;
+    setIsLoading(true);
+    await preview.loadDemoFleet().finally(() => setIsLoading(false));
+    // The app chooses between Onboarding and Fleet at launch.
+    location.reload();
+  }
+
   return (
-    <details style={PANEL_STYLE} onToggle={(event) => setIsOpen(event.currentTarget.open)}>
-      <summary style={{ padding: '5px 12px', cursor: 'pointer' }}>Simulators</summary>
+    <div style={PANEL_STYLE}>
+      <div style={{ ...ROW_STYLE, alignItems: 'center', margin: '5px 12px' }}>
+        <span style={{ flexGrow: 1 }}>Preview</span>
+        <PanelButton label={isLoading ? 'Loading…' : 'Load demo fleet'} onPress={loadDemoFleet} />
+        <PanelButton label="Simulators" isOn={isOpen} onPress={() => setIsOpen(!isOpen)} />
+      </div>
       {isOpen && <PanelContent preview={preview} />}
-    </details>
+    </div>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -61,9 +62,17 @@ function SheetContent({
 
 /** `children` are mounted only while the sheet is visible, so their state resets on each opening. */
 export function BottomSheet({ isVisible, ...content }: SheetProps & { children: ReactNode }) {
+  const { onClose } = content;
+  const navigation = useContext(NavigationContext);
+  // A notification tap opens another screen, where this sheet's question would be misread.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isVisible, navigation, onClose],
+  );
+
   if (!isVisible) return null;
   return (
-    <QueuedModal onRequestClose={content.onClose}>
+    <QueuedModal onRequestClose={onClose}>
       <SheetContent {...content} />
     </QueuedModal>
   );

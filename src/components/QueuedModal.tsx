@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useEffect, useId } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { create } from 'zustand';
 
@@ -10,6 +10,8 @@ const useModalQueue = create<{ entries: { modalId: string }[] }>(() => ({ entrie
 const IsInsideModalContext = createContext(false);
 
 function enqueueModal(modalId: string): () => void {
+  // A keyboard that is already open would cover the modal's buttons.
+  Keyboard.dismiss();
   const entry = { modalId };
   useModalQueue.setState(({ entries }) => ({ entries: [...entries, entry] }));
   return () => {

@@ -94,7 +94,9 @@ export function NavigationRow({
     >
       <RowContent {...content} />
       {trailingIcon ? (
-        <View className="-ml-1.5 -mr-1">
+        <View
+          className={`-ml-1.5 -mr-1 ${content.value && content.description ? 'self-start pt-[15px]' : ''}`}
+        >
           <Icon name={trailingIcon} size={14} tone="secondary" />
         </View>
       ) : null}

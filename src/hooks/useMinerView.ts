@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Tone } from '../components/tones';
@@ -9,6 +8,7 @@ import type { MinerReading } from '../domain/reading';
 import { getLiveReading, type MinerStatus } from '../domain/status';
 import { selectStatus } from '../store/fleetStore';
 import { selectThreshold } from '../store/ruleStore';
+import { useFocusedStore } from './useFocusedSubscription';
 import { useServices } from './useServices';
 import { useFleet, useMiner, useMinerStatus, useNetworkProblem, useRules } from './useStores';
 
@@ -50,7 +50,7 @@ export function useMinerView(minerId: string): MinerView | null {
     (fleet) =>
       miner && getDisplayState(miner, selectStatus(fleet, minerId), platform.clock.getTimeMs()),
   );
-  const incidents = useStore(
+  const incidents = useFocusedStore(
     alerts.stateStore,
     useShallow(({ states }) => {
       const alertState = states.get(minerId);

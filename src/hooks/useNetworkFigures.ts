@@ -1,13 +1,12 @@
-import { useStore } from 'zustand';
-
 import type { CoinNetwork } from '../domain/earnings/networkFigures';
 import type { Coin } from '../domain/miner';
 import { selectReportedHashrate } from '../store/earningsStore';
+import { useFocusedStore } from './useFocusedSubscription';
 import { useServices } from './useServices';
 import { useFleet } from './useStores';
 
 export function useCoinNetwork(coin: Coin): CoinNetwork {
-  return useStore(useServices().earnings.store, (figures) => figures[coin]);
+  return useFocusedStore(useServices().earnings.store, (figures) => figures[coin]);
 }
 
 /** Whether a reachable miner reports this coin's network difficulty. */

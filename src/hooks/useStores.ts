@@ -6,10 +6,11 @@ import type { MinerStatus } from '../domain/status';
 import { selectNetworkProblem } from '../services/connectivityService';
 import { selectStatus, type FleetState } from '../store/fleetStore';
 import type { RuleState } from '../store/ruleStore';
+import { useFocusedStore } from './useFocusedSubscription';
 import { useServices } from './useServices';
 
 export function useFleet<Slice>(selector: (state: FleetState) => Slice): Slice {
-  return useStore(useServices().miners.store, selector);
+  return useFocusedStore(useServices().miners.store, selector);
 }
 
 /** Undefined once the miner has been deleted. */

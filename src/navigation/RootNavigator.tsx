@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   NavigationContainer,
+  type Route,
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -46,6 +47,11 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
+function isMinerDetail(route: Route<string> | undefined, minerId: string): boolean {
+  const params = route?.name === 'MinerDetail' ? route.params : undefined;
+  return params !== undefined && 'minerId' in params && params.minerId === minerId;
+}
+
 export function RootNavigator() {
   const { miners, platform } = useServices();
   const navigation = useNavigationContainerRef<StackRoutes>();
@@ -55,10 +61,11 @@ export function RootNavigator() {
   useEffect(() => {
     if (!isReady) return;
     return platform.notifier.onTap((minerId) => {
-      if (minerId !== null && miners.getMiner(minerId)) {
-        navigation.dispatch(StackActions.push('MinerDetail', { minerId }));
-      } else {
+      if (minerId === null || !miners.getMiner(minerId)) {
         navigation.navigate('Alerts');
+      } else if (!isMinerDetail(navigation.getCurrentRoute(), minerId)) {
+        // Pushing keeps an unsaved form underneath.
+        navigation.dispatch(StackActions.push('MinerDetail', { minerId }));
       }
     });
   }, [isReady, miners, navigation, platform]);

@@ -1,30 +1,10 @@
 import type { ScenarioContext } from '../scenario';
-
-const SETTLE_MS = 400;
+import { fillField, slideToConfirm, waitForText } from '../scenarioSteps';
 
 async function openMiner({ loadDemoFleet, pressControl }: ScenarioContext, name: string) {
   await loadDemoFleet();
   await pressControl('Not now');
   await pressControl(new RegExp(`^${name}`));
-}
-
-async function slideToConfirm({ page }: ScenarioContext, name: string | RegExp) {
-  await page.waitForTimeout(SETTLE_MS);
-  const box = await page.getByRole('button', { name }).last().boundingBox();
-  if (!box) throw new Error(`No visible slider with name=${String(name)}`);
-  const y = box.y + box.height / 2;
-  await page.mouse.move(box.x + 28, y);
-  await page.mouse.down();
-  await page.mouse.move(box.x + box.width, y, { steps: 30 });
-  await page.mouse.up();
-}
-
-async function fillField({ page }: ScenarioContext, name: string, text: string) {
-  await page.getByLabel(name, { exact: true }).filter({ visible: true }).last().fill(text);
-}
-
-async function waitForText({ page }: ScenarioContext, text: string | RegExp) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
 /** A narrow screen lists the group actions in a sheet. */

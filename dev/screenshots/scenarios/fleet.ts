@@ -1,19 +1,8 @@
 import type { ScenarioContext } from '../scenario';
+import { openDemoFleet, scrollBy } from '../scenarioSteps';
 
 const LONG_PRESS_MS = 900;
 const LONGEST_NAME = 'Wohnzimmerheizung hinter dem Bücherregal';
-
-async function openDemoFleet({ loadDemoFleet, pressControl, runPolls }: ScenarioContext) {
-  await loadDemoFleet();
-  await pressControl('Not now');
-  await runPolls(1);
-}
-
-/** Scrolls the list or pane at `widthFraction` of the window. */
-async function scrollBy({ page }: ScenarioContext, distance: number, widthFraction = 0.3) {
-  await page.mouse.move((page.viewportSize()?.width ?? 0) * widthFraction, 300);
-  await page.mouse.wheel(0, distance);
-}
 
 /** Adds a device whose readings need a key, without the key. */
 function addLockedMiner({ page, getDevice }: ScenarioContext) {

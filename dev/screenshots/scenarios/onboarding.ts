@@ -1,6 +1,8 @@
 import type { ScenarioContext } from '../scenario';
+import { scrollBy } from '../scenarioSteps';
 
-export async function scanNetwork({ page, capture, pressControl }: ScenarioContext) {
+export async function scanNetwork(context: ScenarioContext) {
+  const { page, capture, pressControl } = context;
   await page.getByText('No account, no tracking').waitFor();
   await capture('onboarding');
   await pressControl('Scan network');
@@ -8,6 +10,8 @@ export async function scanNetwork({ page, capture, pressControl }: ScenarioConte
   await capture('scan-running');
   await page.getByText('Finished').waitFor();
   await capture('scan-finished');
+  await scrollBy(context, 2000);
+  await capture('scan-finished-end');
   await pressControl(/^Add selected/);
   await capture('scan-added');
 }

@@ -1,3 +1,4 @@
+import { MAX_RUNS_PER_DAY } from '../../../src/domain/recovery/recoveryState';
 import type { ScenarioContext } from '../scenario';
 
 const OPT_IN_LABEL = 'Recover miners automatically';
@@ -55,4 +56,29 @@ export async function showRun(context: ScenarioContext) {
   faults.tempC = 84;
   for (let index = 0; index < 4; index += 1) await runBackgroundPolls(context);
   await captureStatus(context, 'recovery-status-gave-up');
+}
+
+export async function showHold(context: ScenarioContext) {
+  const { lan, pressControl, runPolls } = context;
+  await openRecoveryScreen(context);
+  await pressControl(OPT_IN_LABEL, 'switch');
+  await pressControl('Back');
+  for (const device of lan.miners) device.faults.isStuck = true;
+  await runPolls(4, 60_000);
+  await captureStatus(context, 'recovery-status-hold');
+}
+
+export async function showRunLimit(context: ScenarioContext) {
+  const { getDevice, pressControl } = context;
+  await openRecoveryScreen(context);
+  await pressControl(OPT_IN_LABEL, 'switch');
+  await pressControl('Back');
+  const { faults } = getDevice('desk-gamma');
+  for (let runIndex = 0; runIndex < MAX_RUNS_PER_DAY; runIndex += 1) {
+    Object.assign(faults, { tempC: 84, ignoresReboot: true });
+    await runBackgroundPolls(context);
+    faults.tempC = null;
+    await runBackgroundPolls(context);
+  }
+  await captureStatus(context, 'recovery-status-limit');
 }

@@ -1,33 +1,29 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { layout } from '../../constants/theme';
 import type { Alert } from '../../domain/alerts/alert';
 import type { MinerType } from '../../domain/miner';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { AlertSection } from '../../services/alerts/alertHistory';
 import { SectionHeading } from '../SectionHeading';
 import { TextButton } from '../TextButton';
+import { VirtualCardRow, VirtualList } from '../VirtualList';
 import { AlertRow } from './AlertRow';
 
-const ESTIMATED_ROW_HEIGHT = 68;
-
 type ListItem = { key: string } & (
-  | { type: 'heading' | 'showOlder'; section: AlertSection }
-  | { type: 'alert'; alert: Alert; isFirst: boolean; isLast: boolean }
+  | { kind: 'heading' | 'showOlder'; section: AlertSection }
+  | { kind: 'alert'; alert: Alert; isFirst: boolean; isLast: boolean }
 );
 
 function buildItems(section: AlertSection): ListItem[] {
   const { minerType, alerts, alertCount } = section;
-  const items: ListItem[] = [{ type: 'heading', key: `heading-${minerType}`, section }];
+  const items: ListItem[] = [{ kind: 'heading', key: `heading-${minerType}`, section }];
   alerts.forEach((alert, index) => {
     const edges = { isFirst: index === 0, isLast: index === alerts.length - 1 };
-    items.push({ type: 'alert', key: String(alert.id), alert, ...edges });
+    items.push({ kind: 'alert', key: String(alert.id), alert, ...edges });
   });
   if (alerts.length < alertCount) {
-    items.push({ type: 'showOlder', key: `showOlder-${minerType}`, section });
+    items.push({ kind: 'showOlder', key: `showOlder-${minerType}`, section });
   }
   return items;
 }
@@ -37,33 +33,23 @@ interface AlertListProps {
   /** Alerts with a higher id are marked as new. */
   lastReadId: number;
   header: ReactElement;
-  emptyState: ReactElement;
   onShowOlder: (minerType: MinerType) => void;
 }
 
-export function AlertList({
-  sections,
-  lastReadId,
-  header,
-  emptyState,
-  onShowOlder,
-}: AlertListProps) {
+export function AlertList({ sections, lastReadId, header, onShowOlder }: AlertListProps) {
   const { t } = useTranslation();
   const { formatInteger } = useFormatter();
 
   function renderItem({ item }: { item: ListItem }) {
-    if (item.type === 'alert') {
-      const edgeClasses = `${item.isFirst ? 'border-t' : ''} ${item.isLast ? 'border-b' : ''}`;
+    if (item.kind === 'alert') {
       return (
-        <View className={`border-x border-outline bg-panel ${edgeClasses}`}>
-          <View className={item.isFirst ? '' : 'border-t border-divider'}>
-            <AlertRow alert={item.alert} isUnread={item.alert.id > lastReadId} />
-          </View>
-        </View>
+        <VirtualCardRow isFirst={item.isFirst} isLast={item.isLast}>
+          <AlertRow alert={item.alert} isUnread={item.alert.id > lastReadId} />
+        </VirtualCardRow>
       );
     }
     const { minerType, alerts, alertCount } = item.section;
-    return item.type === 'heading' ? (
+    return item.kind === 'heading' ? (
       <SectionHeading
         title={t(`common.minerTypes.${minerType}`)}
         accessory={formatInteger(alertCount)}
@@ -81,18 +67,6 @@ export function AlertList({
   }
 
   return (
-    <LegendList
-      data={sections.flatMap(buildItems)}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
-      recycleItems={false}
-      maintainVisibleContentPosition={false}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      contentContainerStyle={{ padding: layout.gutter }}
-      style={{ flex: 1 }}
-    />
+    <VirtualList items={sections.flatMap(buildItems)} renderItem={renderItem} header={header} />
   );
 }

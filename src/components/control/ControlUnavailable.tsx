@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ControlFailure, ControlFailureReason } from '../../domain/controlResult';
 import type { ButtonAction } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { DeletedMinerState } from '../miner/DeletedMinerState';
 import { CredentialSheet } from '../minerForm/CredentialSheet';
 import { describeFailure } from './controlText';
 
@@ -19,7 +20,6 @@ const APPEARANCES = {
   invalid_reply: WRONG_DEVICE,
   unauthorized: { icon: 'lock-closed-outline', titleKey: 'locked' },
   unsupported: { icon: 'eye-outline', titleKey: 'unsupported' },
-  miner_deleted: { icon: 'trash-outline', titleKey: 'deleted' },
 } as const;
 
 function hasAppearance(reason: ControlFailureReason): reason is keyof typeof APPEARANCES {
@@ -38,10 +38,11 @@ export function ControlUnavailable({ minerId, failure, onRetry }: ControlUnavail
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { reason } = failure;
+  if (reason === 'miner_deleted') return <DeletedMinerState />;
   const { icon, titleKey } = hasAppearance(reason) ? APPEARANCES[reason] : OTHER_FAILURE;
 
   function listActions(): ButtonAction[] {
-    if (reason === 'unsupported' || reason === 'miner_deleted') {
+    if (reason === 'unsupported') {
       return [{ label: t('common.done'), onPress: () => navigation.goBack() }];
     }
     if (reason === 'unauthorized') {

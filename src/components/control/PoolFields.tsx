@@ -45,7 +45,6 @@ export function PoolFields({ passwordPlaceholder, isDisabled = false, onEdit }: 
 
   // A narrow field has no room for its error.
   const isAddressStacked = isCompact || errors.port !== undefined;
-  const isLoginStacked = isCompact || errors.password !== undefined;
 
   return (
     <>
@@ -65,25 +64,17 @@ export function PoolFields({ passwordPlaceholder, isDisabled = false, onEdit }: 
           name="port"
           label={t('control.pool.port')}
           keyboardType="number-pad"
-          className={isAddressStacked ? '' : 'w-[72px]'}
+          className={isAddressStacked ? '' : 'w-[76px]'}
         />
       </View>
-      <View className={isLoginStacked ? 'gap-3' : 'flex-row gap-2'}>
-        <FormTextField
-          {...fieldProps}
-          name="worker"
-          label={t('control.pool.worker')}
-          className={isLoginStacked ? '' : 'flex-1'}
-        />
-        <FormTextField
-          {...fieldProps}
-          name="password"
-          label={t('control.pool.password')}
-          placeholder={passwordPlaceholder}
-          isSecure
-          className={isLoginStacked ? '' : 'w-[120px]'}
-        />
-      </View>
+      <FormTextField {...fieldProps} name="worker" label={t('control.pool.worker')} />
+      <FormTextField
+        {...fieldProps}
+        name="password"
+        label={t('control.pool.password')}
+        placeholder={passwordPlaceholder}
+        isSecure
+      />
     </>
   );
 }

@@ -1,6 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 
 import type { ControlFailure } from '../../domain/controlResult';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { runDetached } from '../../utils/runDetached';
 import { CredentialSheet } from '../minerForm/CredentialSheet';
 import { OneTimeCodeSheet } from './OneTimeCodeSheet';
@@ -24,13 +26,8 @@ export function useControlOperation(minerId: string) {
   const [prompt, setPrompt] = useState<Prompt | null>(null);
   // State alone would let a second press through before the next render.
   const isLocked = useRef(false);
-  const isMounted = useRef(true);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
+  const navigation = useNavigation();
 
   function runOperation<Result extends { outcome: string }>(
     operation: (oneTimeCode?: string) => Promise<Result>,
@@ -46,8 +43,9 @@ export function useControlOperation(minerId: string) {
         setIsRunning(false);
       });
 
-      // A closed screen can show no prompt, so the failure goes to `onResult`.
-      const reason = isMounted.current && isFailure(result) ? result.reason : null;
+      // A closed or covered screen shows no prompt, so the failure goes to `onResult`.
+      const canPrompt = isMounted() && navigation.isFocused();
+      const reason = canPrompt && isFailure(result) ? result.reason : null;
       if (reason === 'unauthorized' && !hasNewCredential) {
         setPrompt({
           kind: 'credential',

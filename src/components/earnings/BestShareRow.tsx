@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { convertDifficultyToHashrate } from '../../domain/earnings/networkFigures';
+import { useFocusedStore } from '../../hooks/useFocusedSubscription';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useFleet, useMiner } from '../../hooks/useStores';
 import { selectStatus } from '../../store/fleetStore';
 import { AppText } from '../AppText';
-import { SURFACE_CLASSES } from '../tones';
 import { Touchable } from '../Touchable';
+import { VirtualCardRow } from '../VirtualList';
 
 interface BestShareRowProps {
   minerId: string;
@@ -30,7 +30,10 @@ export const BestShareRow = memo(function BestShareRow({
   const formatter = useFormatter();
   const miner = useMiner(minerId);
   const bestShare = useFleet((state) => selectStatus(state, minerId).reading?.bestShare);
-  const bitcoinHashHs = useStore(useServices().earnings.store, ({ BTC }) => BTC.networkHashHs);
+  const bitcoinHashHs = useFocusedStore(
+    useServices().earnings.store,
+    ({ BTC }) => BTC.networkHashHs,
+  );
   if (!miner || !bestShare) return null;
 
   // Scrypt and Equihash firmware scale share difficulties in ways of their own.
@@ -43,10 +46,9 @@ export const BestShareRow = memo(function BestShareRow({
       ? miner.model
       : t('earnings.ranking.ofBlock', { percent: formatter.formatPercent(blockFraction * 100) });
   const share = formatter.formatShare(bestShare);
-  const edgeClasses = `border-x ${rank === 1 ? 'border-t' : ''} ${isLast ? 'border-b' : ''}`;
 
   return (
-    <View className={`${edgeClasses} ${SURFACE_CLASSES.neutral}`}>
+    <VirtualCardRow isFirst={rank === 1} isLast={isLast}>
       <Touchable
         aria-label={t('earnings.ranking.row', { rank: String(rank), name: miner.name, share })}
         className="flex-row items-center gap-3 px-3.5 py-2.5"
@@ -65,7 +67,6 @@ export const BestShareRow = memo(function BestShareRow({
           {share}
         </AppText>
       </Touchable>
-      {isLast ? null : <View className="h-px bg-divider" />}
-    </View>
+    </VirtualCardRow>
   );
 });

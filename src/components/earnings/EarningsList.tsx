@@ -1,10 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { layout } from '../../constants/theme';
 import { ALGORITHM_NAMES, type Coin } from '../../domain/miner';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServices } from '../../hooks/useServices';
@@ -14,17 +12,11 @@ import type { FleetState } from '../../store/fleetStore';
 import { Card } from '../Card';
 import { FleetNotices } from '../fleet/FleetNotices';
 import { SectionHeading } from '../SectionHeading';
+import { VirtualList } from '../VirtualList';
 import { BestShareRow } from './BestShareRow';
 import { NoteRow } from './FigureRows';
 import { FleetBalanceCard } from './FleetBalanceCard';
 import { FleetEstimates } from './FleetEstimates';
-
-const ESTIMATED_ITEM_HEIGHT = 58;
-const CONTENT_STYLE = {
-  paddingLeft: layout.gutter,
-  paddingRight: layout.gutter,
-  paddingBottom: layout.gutter,
-};
 
 type RankingItem =
   { kind: 'heading'; key: Coin } | { kind: 'row'; key: string; rank: number; isLast: boolean };
@@ -54,9 +46,6 @@ function renderItem({ item }: { item: RankingItem }) {
   return <BestShareRow minerId={item.key} rank={item.rank} isLast={item.isLast} />;
 }
 
-const getItemKey = (item: RankingItem) => item.key;
-const getItemType = (item: RankingItem) => item.kind;
-
 /** The fleet's estimates, above a virtualized ranking that renders again only when it reorders. */
 export function EarningsList() {
   const { t } = useTranslation();
@@ -70,15 +59,10 @@ export function EarningsList() {
   );
 
   return (
-    <LegendList
-      data={items}
+    <VirtualList
+      items={items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
-      recycleItems={false}
-      maintainVisibleContentPosition={false}
-      ListHeaderComponent={
+      header={
         <View className="gap-3">
           <FleetNotices />
           <FleetBalanceCard />
@@ -91,8 +75,6 @@ export function EarningsList() {
         </View>
       }
       refreshControl={refreshControl}
-      contentContainerStyle={CONTENT_STYLE}
-      style={{ flex: 1 }}
     />
   );
 }

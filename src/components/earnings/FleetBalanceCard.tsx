@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { calculateNetUsd, isUsdLabel } from '../../domain/earnings/estimates';
 import { calculateDailyCost } from '../../domain/fleetTotals';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFocusedStore } from '../../hooks/useFocusedSubscription';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useFleet, useNetworkProblem, useSetting } from '../../hooks/useStores';
@@ -28,7 +28,7 @@ export function FleetBalanceCard() {
   const formatter = useFormatter();
   const { power, unknownPowerCount, minerCount } = useFleet(selectFleetTotals);
   const groups = useFleet(selectEarningsGroups);
-  const figures = useStore(useServices().earnings.store);
+  const figures = useFocusedStore(useServices().earnings.store, (state) => state);
   const kwhRate = useSetting('kwhRate');
   const currency = useSetting('currency');
   const isStale = useNetworkProblem() !== null;

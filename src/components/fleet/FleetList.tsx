@@ -1,6 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { View } from 'react-native';
 
 import { layout } from '../../constants/theme';
 import type { FleetSection } from '../../domain/fleetOrder';
@@ -11,17 +10,11 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useStores';
 import { BlockCard } from '../blocks/BlockCard';
+import { VirtualList } from '../VirtualList';
 import { buildFleetListItems, countGridColumns, type FleetListItem } from './fleetListItems';
 import { FleetSectionHeading } from './FleetSectionHeading';
 import { MinerListItem } from './MinerListItem';
 import { MinerTile } from './MinerTile';
-
-const ESTIMATED_ITEM_HEIGHT = 64;
-const CONTENT_STYLE = {
-  paddingLeft: layout.gutter,
-  paddingRight: layout.gutter,
-  paddingBottom: layout.gutter,
-};
 
 function renderItem({ item }: { item: FleetListItem }) {
   switch (item.kind) {
@@ -64,20 +57,6 @@ function renderItem({ item }: { item: FleetListItem }) {
   }
 }
 
-function renderScrollView(props: ScrollViewProps) {
-  return (
-    <ScrollView
-      {...props}
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-      indicatorStyle="white"
-    />
-  );
-}
-
-const getItemKey = (item: FleetListItem) => item.key;
-const getItemType = (item: FleetListItem) => item.kind;
-
 interface FleetListProps {
   sections: FleetSection[];
   header: ReactElement;
@@ -97,20 +76,11 @@ export function FleetList({ sections, header }: FleetListProps) {
 
   return (
     <View testID="fleet-list" className="flex-1" onLayout={handleLayout}>
-      <LegendList
-        data={items}
+      <VirtualList
+        items={items}
         renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
-        recycleItems={false}
-        // Anchoring would push a newly pinned miner, or a banner, above the visible area.
-        maintainVisibleContentPosition={false}
-        ListHeaderComponent={header}
+        header={header}
         refreshControl={refreshControl}
-        renderScrollComponent={renderScrollView}
-        contentContainerStyle={CONTENT_STYLE}
-        style={{ flex: 1 }}
       />
     </View>
   );

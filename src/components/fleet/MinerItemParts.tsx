@@ -79,7 +79,6 @@ export function MinerName({ view, variant = 'title', className = '' }: MinerName
       <AppText
         variant={variant}
         tone={view.stateTone === 'fault' ? 'faultText' : healthyTone}
-        numberOfLines={2}
         className="shrink"
       >
         {view.miner.name}

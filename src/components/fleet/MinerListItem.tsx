@@ -22,6 +22,8 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 /** From this font scale, a phone has no room for the hashrate beside the name. */
 const MIN_STACKED_FONT_SCALE = 1.5;
+/** A longer name needs the sparkline's width to fit two lines. */
+const MAX_SPARKLINE_NAME_LENGTH = 28;
 
 interface MinerListItemProps {
   minerId: string;
@@ -47,6 +49,7 @@ export const MinerListItem = memo(function MinerListItem({
 
   const hashrate = formatter.splitRate(view.reading?.hashrateHs, view.miner.coin);
   const { temp, power, bestShare, uptime } = formatCoreReadings(view, formatter);
+  const hasSparkline = !isCompact && view.miner.name.length <= MAX_SPARKLINE_NAME_LENGTH;
   const edgeClasses = `border-x ${isFirst ? 'border-t' : ''} ${isLast ? 'border-b' : ''}`;
 
   return (
@@ -61,7 +64,7 @@ export const MinerListItem = memo(function MinerListItem({
             <MinerName view={view} className={isStacked ? '' : 'flex-1'} />
             {view.state === 'online' ? (
               <>
-                {isCompact ? null : <MinerSparkline minerId={minerId} />}
+                {hasSparkline ? <MinerSparkline minerId={minerId} /> : null}
                 <View className="min-w-[80px] flex-row items-baseline justify-end gap-2">
                   <AppText variant="value" tone={view.isStale ? 'secondary' : 'strong'}>
                     {hashrate.value}

@@ -38,7 +38,7 @@ export const MinerTile = memo(function MinerTile({ minerId }: { minerId: string 
       <MinerButton view={view} className="grow gap-1.5 px-3.5 py-3">
         <View className="gap-0.5">
           <MinerName view={view} />
-          <AppText variant="detail" numberOfLines={1}>
+          <AppText variant="detail" numberOfLines={2}>
             {miner.model ?? miner.host}
           </AppText>
         </View>

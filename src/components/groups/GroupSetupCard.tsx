@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupActionKind } from '../../domain/groupAction';
-import { MINING_MODES, type MinerType } from '../../domain/miner';
+import type { MinerType } from '../../domain/miner';
 import { WORK_MODE_LEVELS } from '../../domain/minerSettings';
 import { useSavedPools } from '../../hooks/useSavedPools';
 import { AppText } from '../AppText';
 import { Card, CardBody } from '../Card';
 import { SavedPoolSheet } from '../control/SavedPoolSheet';
+import { MiningModeRow } from '../MiningModeRow';
 import { ControlRow, NavigationRow } from '../Rows';
 import { SegmentedControl } from '../SegmentedControl';
 import { ChoiceRow } from './ChoiceRow';
@@ -65,14 +66,7 @@ export function GroupSetupCard({ setup, types, onChange }: GroupSetupCardProps) 
           </ControlRow>
         ) : null}
         {kind === 'mode' ? (
-          <ControlRow label={t('groups.setup.mode')}>
-            <SegmentedControl
-              label={t('groups.setup.mode')}
-              options={MINING_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
-              value={setup.mode}
-              onChange={(mode) => onChange({ mode, poolId: null })}
-            />
-          </ControlRow>
+          <MiningModeRow value={setup.mode} onChange={(mode) => onChange({ mode, poolId: null })} />
         ) : null}
         {hasPoolChoice ? (
           <NavigationRow

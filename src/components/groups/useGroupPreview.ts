@@ -8,10 +8,10 @@ import { selectStatus } from '../../store/fleetStore';
 import type { ControlStateReads } from './useControlStateReads';
 
 export type PreviewItem =
-  | { kind: 'skippedHeading'; id: string; skippedCount: number }
+  | { kind: 'skippedHeading'; key: string; skippedCount: number }
   | {
       kind: 'miner';
-      id: string;
+      key: string;
       miner: Miner;
       skipReason: SkipReason | null;
       isFirst: boolean;
@@ -26,13 +26,17 @@ function buildPreview(members: Miner[], skipReasons: (SkipReason | null)[]) {
     section.map((row, index) => ({
       ...row,
       kind: 'miner',
-      id: row.miner.id,
+      key: row.miner.id,
       isFirst: index === 0,
       isLast: index === section.length - 1,
     }));
   const eligible = rows.filter(({ skipReason }) => skipReason === null);
   const skipped = rows.filter(({ skipReason }) => skipReason !== null);
-  const heading = { kind: 'skippedHeading', id: ':skipped', skippedCount: skipped.length } as const;
+  const heading = {
+    kind: 'skippedHeading',
+    key: ':skipped',
+    skippedCount: skipped.length,
+  } as const;
   return {
     eligibleIds: eligible.map(({ miner }) => miner.id),
     items: [...toItems(eligible), ...(skipped.length > 0 ? [heading] : []), ...toItems(skipped)],

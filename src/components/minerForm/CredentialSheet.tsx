@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MinerDriver } from '../../api/driver';
 import { findDriver } from '../../api/registry';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { useServices } from '../../hooks/useServices';
 import { useMiner } from '../../hooks/useStores';
 import { AppText } from '../AppText';
@@ -30,6 +31,7 @@ function CredentialForm({
   const [input, setInput] = useState(EMPTY_CREDENTIAL_INPUT);
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const isMounted = useIsMounted();
 
   /** Returns the error to show, or null. */
   async function saveAndVerify(): Promise<string | null> {
@@ -46,12 +48,15 @@ function CredentialForm({
   }
 
   async function submitCredential() {
+    if (isSaving) return;
     setIsSaving(true);
     const message = await saveAndVerify().catch(() => t('common.saveFailed'));
     setIsSaving(false);
     setError(message);
     if (message !== null) return;
     showToast(t('minerForm.credential.saved'));
+    // A sheet that the user has closed must not repeat the operation that opened it.
+    if (!isMounted()) return;
     onClose();
     onSaved?.();
   }

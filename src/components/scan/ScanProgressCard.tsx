@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useServices';
-import type { HostProgress } from '../../store/scanStore';
+import type { HostProgress, ScanState } from '../../store/scanStore';
 import { AppText } from '../AppText';
 
 const CELL_PITCH = 10;
@@ -30,10 +28,10 @@ function buildCellPath(progress: HostProgress[], value: HostProgress, columnCoun
 }
 
 /** One square per address of the subnet. */
-export function ScanProgressCard() {
+export function ScanProgressCard({ scanState }: { scanState: ScanState }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { phase, isSlowScan, progress } = useStore(useServices().scan.store);
+  const { phase, isSlowScan, progress } = scanState;
   if (phase === 'idle') return null;
 
   const doneCount = progress.filter((value) => value === 'empty' || value === 'found').length;

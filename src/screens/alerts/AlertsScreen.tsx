@@ -104,7 +104,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
   );
 
   const header = (
-    <View className="gap-3">
+    <View className="gap-3 pt-3.5">
       <NotificationPermissionBanner />
       <MuteCard />
       {hasAlerts ? (
@@ -120,6 +120,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
           />
         </View>
       ) : null}
+      {sections.length === 0 ? <View className="pt-16">{renderEmptyState()}</View> : null}
     </View>
   );
 
@@ -129,7 +130,6 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
         sections={sections}
         lastReadId={lastReadId}
         header={header}
-        emptyState={renderEmptyState()}
         onShowOlder={showOlder}
       />
       <ConfirmSheet

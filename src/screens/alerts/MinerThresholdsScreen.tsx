@@ -10,7 +10,7 @@ import {
 } from '../../components/alerts/LimitField';
 import { AppText } from '../../components/AppText';
 import { Card, CardBody } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { DeletedMinerState } from '../../components/miner/DeletedMinerState';
 import { SwitchRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -86,21 +86,12 @@ function OverrideForm({ miner }: { miner: Miner }) {
   );
 }
 
-export function MinerThresholdsScreen({ route, navigation }: ScreenProps<'MinerThresholds'>) {
+export function MinerThresholdsScreen({ route }: ScreenProps<'MinerThresholds'>) {
   const { t } = useTranslation();
   const miner = useMiner(route.params.minerId);
   return (
     <Screen title={t('thresholds.title')} subtitle={miner?.name} body="form">
-      {miner ? (
-        <OverrideForm miner={miner} />
-      ) : (
-        <EmptyState
-          icon="trash-outline"
-          title={t('thresholds.minerDeleted.title')}
-          message={t('thresholds.minerDeleted.message')}
-          actions={[{ label: t('common.close'), onPress: () => navigation.goBack() }]}
-        />
-      )}
+      {miner ? <OverrideForm miner={miner} /> : <DeletedMinerState />}
     </Screen>
   );
 }

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EarningsList } from '../../components/earnings/EarningsList';
-import { EmptyState } from '../../components/EmptyState';
+import { NoMinersState } from '../../components/fleet/NoMinersState';
 import { Screen } from '../../components/Screen';
 import { TabHeaderActions } from '../../components/TabHeaderActions';
 import { useFleet } from '../../hooks/useStores';
 
 export function EarningsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const hasMiners = useFleet((state) => state.miners.size > 0);
 
   return (
@@ -23,18 +21,10 @@ export function EarningsScreen() {
       {hasMiners ? (
         <EarningsList />
       ) : (
-        <EmptyState
+        <NoMinersState
           icon="cube-outline"
           title={t('earnings.empty.title')}
           message={t('earnings.empty.message')}
-          actions={[
-            {
-              label: t('fleet.scan'),
-              icon: 'scan-outline',
-              onPress: () => navigation.navigate('Scan'),
-            },
-            { label: t('fleet.addManually'), onPress: () => navigation.navigate('MinerForm') },
-          ]}
         />
       )}
     </Screen>

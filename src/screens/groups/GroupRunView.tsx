@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,9 +6,9 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FleetNotices } from '../../components/fleet/FleetNotices';
-import { GroupList, GroupListRow } from '../../components/groups/GroupList';
 import { GroupRunRow } from '../../components/groups/GroupRunRow';
 import { GroupRunSummary } from '../../components/groups/GroupRunSummary';
+import { VirtualCardRow, VirtualList } from '../../components/VirtualList';
 import { isRetryable } from '../../domain/groupAction';
 import { useServices } from '../../hooks/useServices';
 import { type GroupRun, listRestartIds, listResultIds } from '../../store/controlStores';
@@ -20,6 +20,7 @@ export function GroupRunView({ run }: { run: GroupRun }) {
   const { groups, platform } = useServices();
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
   const { members, phase } = run;
+  const items = useMemo(() => members.map((member) => ({ ...member, key: member.id })), [members]);
   const isFinished = phase === 'finished';
   const retryCount = listResultIds(run, isRetryable).length;
   const restartCount = listRestartIds(run).length;
@@ -73,13 +74,13 @@ export function GroupRunView({ run }: { run: GroupRun }) {
 
   return (
     <GroupsLayout body="bare" footer={footer}>
-      <GroupList
-        items={members}
+      <VirtualList
+        items={items}
         header={header}
-        renderItem={(member, index) => (
-          <GroupListRow isFirst={index === 0} isLast={index === members.length - 1}>
-            <GroupRunRow member={member} />
-          </GroupListRow>
+        renderItem={({ item, index }) => (
+          <VirtualCardRow isFirst={index === 0} isLast={index === members.length - 1}>
+            <GroupRunRow member={item} />
+          </VirtualCardRow>
         )}
       />
       <ConfirmSheet

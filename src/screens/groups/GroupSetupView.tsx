@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FleetNotices } from '../../components/fleet/FleetNotices';
-import { GroupList, GroupListRow } from '../../components/groups/GroupList';
 import { buildGroupAction, type GroupSetup } from '../../components/groups/groupSetup';
 import { GroupSetupCard } from '../../components/groups/GroupSetupCard';
 import { PreviewRow } from '../../components/groups/PreviewRow';
@@ -13,6 +12,7 @@ import { CheckboxRow } from '../../components/Rows';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SlideToConfirm } from '../../components/SlideToConfirm';
 import { TextButton } from '../../components/TextButton';
+import { VirtualCardRow, VirtualList } from '../../components/VirtualList';
 import type { MinerType } from '../../domain/miner';
 import { useSavedPools } from '../../hooks/useSavedPools';
 import { useServices } from '../../hooks/useServices';
@@ -48,18 +48,19 @@ export function GroupSetupView({ viewSwitch, setup, types, onChange }: GroupSetu
     });
   }
 
-  function renderItem(item: PreviewItem) {
+  function renderItem({ item }: { item: PreviewItem }) {
     if (item.kind === 'skippedHeading') {
       const title = t('groups.preview.skipped', { total: String(item.skippedCount) });
       return <SectionHeading title={title} className="min-h-touch pt-1" />;
     }
-    const { id, miner, skipReason } = item;
+    const { miner, skipReason } = item;
+    const { id } = miner;
     const selection = {
       isChecked: !deselectedIds.has(id),
       onChange: (isChecked: boolean) => setSelected([id], isChecked),
     };
     return (
-      <GroupListRow isFirst={item.isFirst} isLast={item.isLast}>
+      <VirtualCardRow isFirst={item.isFirst} isLast={item.isLast}>
         {skipReason ? (
           <CheckboxRow
             {...selection}
@@ -78,7 +79,7 @@ export function GroupSetupView({ viewSwitch, setup, types, onChange }: GroupSetu
             />
           )
         )}
-      </GroupListRow>
+      </VirtualCardRow>
     );
   }
 
@@ -125,7 +126,7 @@ export function GroupSetupView({ viewSwitch, setup, types, onChange }: GroupSetu
 
   return (
     <GroupsLayout body="bare" footer={footer}>
-      <GroupList items={items} header={header} extraData={rowInputs} renderItem={renderItem} />
+      <VirtualList items={items} header={header} extraData={rowInputs} renderItem={renderItem} />
     </GroupsLayout>
   );
 }

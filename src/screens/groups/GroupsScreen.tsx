@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { EmptyState } from '../../components/EmptyState';
+import { NoMinersState } from '../../components/fleet/NoMinersState';
 import { INITIAL_SETUP } from '../../components/groups/groupSetup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MINER_TYPES } from '../../domain/miner';
@@ -19,7 +18,6 @@ const VIEWS = ['actions', 'pools'] as const;
 
 export function GroupsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const run = useStore(useServices().groups.store, (state) => state.run);
   const miners = useFleet((state) => state.miners);
   const [view, setView] = useState<(typeof VIEWS)[number]>('actions');
@@ -56,14 +54,10 @@ export function GroupsScreen() {
   return (
     <GroupsLayout body="scroll">
       {viewSwitch}
-      <EmptyState
+      <NoMinersState
         icon="layers-outline"
         title={t('groups.empty.title')}
         message={t('groups.empty.message')}
-        actions={[
-          { label: t('fleet.scan'), onPress: () => navigation.navigate('Scan') },
-          { label: t('fleet.addManually'), onPress: () => navigation.navigate('MinerForm') },
-        ]}
       />
     </GroupsLayout>
   );

@@ -11,10 +11,11 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { PoolFields } from '../../components/control/PoolFields';
 import { FormTextField } from '../../components/FormTextField';
 import { savedPoolFormSchema } from '../../components/groups/savedPoolFormSchema';
+import { MiningModeRow } from '../../components/MiningModeRow';
 import { ControlRow, SwitchRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { COINS, MINING_MODES } from '../../domain/miner';
+import { COINS } from '../../domain/miner';
 import { toPoolInput } from '../../domain/poolInput';
 import { MAX_POOL_NAME_LENGTH, MAX_SAVED_POOL_COUNT } from '../../domain/savedPool';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -127,28 +128,17 @@ export function SavedPoolScreen({ route, navigation }: ScreenProps<'SavedPool'>)
             )}
           />
         </ControlRow>
-        <ControlRow label={t('groups.setup.mode')}>
-          <Controller
-            control={control}
-            name="mode"
-            render={({ field }) => (
-              <SegmentedControl
-                label={t('groups.setup.mode')}
-                options={MINING_MODES.map((value) => ({
-                  value,
-                  label: t(`common.modes.${value}`),
-                }))}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </ControlRow>
+        <Controller
+          control={control}
+          name="mode"
+          render={({ field }) => <MiningModeRow value={field.value} onChange={field.onChange} />}
+        />
       </Card>
       {pool ? (
         <>
           <Button
             label={t('groups.pools.delete')}
+            icon="trash-outline"
             variant="danger"
             onPress={() => setIsConfirmingDelete(true)}
           />

@@ -1,9 +1,10 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { FleetNotices } from '../../components/fleet/FleetNotices';
+import { NoMinersState } from '../../components/fleet/NoMinersState';
 import { RangeSelector } from '../../components/history/RangeSelector';
 import { Screen } from '../../components/Screen';
 import { RANGE_IDS, type RangeId } from '../../domain/history/ranges';
@@ -47,7 +48,6 @@ function FleetHistory(props: { rangeId: RangeId; onRangeChange: (rangeId: RangeI
 
 export function FleetGraphScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { display } = usePlatform();
   const hasMiners = useFleet((state) => state.miners.size > 0);
   const [rangeId, setRangeId] = useState<RangeId>('1h');
@@ -62,14 +62,10 @@ export function FleetGraphScreen() {
           <FleetHistory rangeId={rangeId} onRangeChange={setRangeId} />
         </>
       ) : (
-        <EmptyState
+        <NoMinersState
           icon="pulse-outline"
           title={t('history.noMiners.title')}
           message={t('history.noMiners.message')}
-          actions={[
-            { label: t('fleet.scan'), onPress: () => navigation.navigate('Scan') },
-            { label: t('fleet.addManually'), onPress: () => navigation.navigate('MinerForm') },
-          ]}
         />
       )}
     </Screen>

@@ -6,10 +6,10 @@ import { BlockCard } from '../../components/blocks/BlockCard';
 import { Card } from '../../components/Card';
 import { MinerActionBar } from '../../components/control/MinerActionBar';
 import { MinerEarningsCard } from '../../components/earnings/MinerEarningsCard';
-import { EmptyState } from '../../components/EmptyState';
 import { FleetNotices } from '../../components/fleet/FleetNotices';
 import { MinerHashratePanel } from '../../components/history/MinerHashratePanel';
 import { IconButton } from '../../components/IconButton';
+import { DeletedMinerState } from '../../components/miner/DeletedMinerState';
 import { MinerInfoCard } from '../../components/miner/MinerInfoCard';
 import { MinerMetrics } from '../../components/miner/MinerMetrics';
 import { MinerStatusLine } from '../../components/miner/MinerStatusLine';
@@ -34,11 +34,7 @@ export function MinerDetail({ minerId, kind }: { minerId: string; kind: 'stack' 
   if (!view) {
     return (
       <Screen kind={kind} title={t('miner.title')}>
-        <EmptyState
-          icon="trash-outline"
-          title={t('miner.removed.title')}
-          message={t('miner.removed.message')}
-        />
+        <DeletedMinerState />
       </Screen>
     );
   }

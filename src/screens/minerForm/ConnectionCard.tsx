@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Card, CardBody } from '../../components/Card';
 import { FieldMessage } from '../../components/FieldMessage';
 import { FormTextField } from '../../components/FormTextField';
+import { joinFigures } from '../../components/miner/minerText';
 import { OptionSheet } from '../../components/OptionSheet';
 import { NavigationRow } from '../../components/Rows';
 import { DEFAULT_PORTS, MINER_TYPES } from '../../domain/miner';
@@ -42,7 +43,7 @@ function ConnectionMessage({ result }: { result: ConnectionResult }) {
   const message = reading?.hashrateHs
     ? t('minerForm.connectedWithRate', {
         model,
-        hashrate: formatter.formatRate(reading.hashrateHs, reading.coin),
+        hashrate: joinFigures([formatter.formatRate(reading.hashrateHs, reading.coin)]),
       })
     : t('minerForm.connected', { model });
   return <FieldMessage kind="success" message={message} />;
@@ -83,6 +84,8 @@ export function ConnectionCard({ form }: { form: MinerForm }) {
               className="flex-1"
               placeholder="192.168.1.41"
               keyboardType="numbers-and-punctuation"
+              returnKeyType="go"
+              onSubmitEditing={form.testAddress}
               onChangeText={handleAddressChange}
             />
             <FormTextField

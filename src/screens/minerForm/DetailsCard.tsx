@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardBody } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
+import { MiningModeRow } from '../../components/MiningModeRow';
 import { ControlRow } from '../../components/Rows';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { ALGORITHM_NAMES, COINS, MINING_MODES } from '../../domain/miner';
+import { ALGORITHM_NAMES, COINS } from '../../domain/miner';
 import type { MinerForm } from './useMinerForm';
 
 export function DetailsCard({ form, isEditing }: { form: MinerForm; isEditing: boolean }) {
@@ -43,14 +44,7 @@ export function DetailsCard({ form, isEditing }: { form: MinerForm; isEditing: b
           onChange={coin.onChange}
         />
       </ControlRow>
-      <ControlRow label={t('minerForm.mode')}>
-        <SegmentedControl
-          label={t('minerForm.mode')}
-          options={MINING_MODES.map((value) => ({ value, label: t(`common.modes.${value}`) }))}
-          value={mode.value}
-          onChange={mode.onChange}
-        />
-      </ControlRow>
+      <MiningModeRow value={mode.value} onChange={mode.onChange} />
       <CardBody>
         <FormTextField
           control={control}

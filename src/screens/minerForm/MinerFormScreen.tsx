@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -47,14 +48,19 @@ function PendingSaveSheet({ form, minerName }: { form: MinerForm; minerName: str
 function MinerEditor({ miner, navigation }: { miner?: Miner; navigation: Navigation }) {
   const { t } = useTranslation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const form = useMinerForm(miner, closeAfterSave);
+  const form = useMinerForm(miner);
   const guard = useDiscardGuard(form.hasUnsavedChanges);
 
-  function closeAfterSave() {
+  const closeForm = useEffectEvent(() => {
     guard.allowLeaving();
     if (miner) navigation.goBack();
     else openFleet(navigation);
-  }
+  });
+  // A notification tap during the save opens another screen, which must stay open.
+  const shouldClose = useIsFocused() && form.isSaved;
+  useEffect(() => {
+    if (shouldClose) closeForm();
+  }, [shouldClose]);
 
   const saveButton = (
     <Button

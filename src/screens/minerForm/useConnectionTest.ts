@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { MinerDriver } from '../../api/driver';
 import { findDriver } from '../../api/registry';
 import { EMPTY_CREDENTIAL_INPUT, toCredential } from '../../components/minerForm/CredentialFields';
 import type { Miner } from '../../domain/miner';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { useServices } from '../../hooks/useServices';
 import { testConnection } from '../../services/connectionTest';
 import type { ConnectionResult, ConnectionTarget } from '../../services/connectionTest';
@@ -14,6 +15,8 @@ export function useConnectionTest(miner: Miner | undefined) {
   const [result, setResult] = useState<ConnectionResult | null>(null);
   const [driver, setDriver] = useState(() => findDriver(miner?.driverId ?? null));
   const [credentialInput, setCredentialInput] = useState(EMPTY_CREDENTIAL_INPUT);
+  const pendingTarget = useRef<ConnectionTarget | null>(null);
+  const isMounted = useIsMounted();
 
   /** Null unless something was typed for the driver with `driverId`. */
   function getTypedCredential(driverId: string | null) {
@@ -28,13 +31,18 @@ export function useConnectionTest(miner: Miner | undefined) {
     );
   }
 
-  async function runTest(target: ConnectionTarget): Promise<ConnectionResult> {
+  /** Null if the address was edited, or the form closed, before the test ended. */
+  async function runTest(target: ConnectionTarget): Promise<ConnectionResult | null> {
+    pendingTarget.current = target;
     const testResult = await testConnection(services, target, getCredential);
+    if (pendingTarget.current !== target || !isMounted()) return null;
     setResult(testResult);
     if ('device' in testResult && testResult.device.driver !== driver) {
       setDriver(testResult.device.driver);
       setCredentialInput(EMPTY_CREDENTIAL_INPUT);
     }
+    // The field of a device at a previous address would ask for the wrong key.
+    if ('problem' in testResult && !miner && credentialInput.secret === '') setDriver(null);
     return testResult;
   }
 
@@ -45,6 +53,9 @@ export function useConnectionTest(miner: Miner | undefined) {
     setCredentialInput,
     getTypedCredential,
     runTest,
-    clearResult: () => setResult(null),
+    clearResult: () => {
+      pendingTarget.current = null;
+      setResult(null);
+    },
   };
 }

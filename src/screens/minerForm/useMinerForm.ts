@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { InspectedDevice } from '../../api/inspection';
 import { MAX_ESTIMATED_POWER_W, MAX_MINER_NAME_LENGTH } from '../../constants/limits';
@@ -35,7 +36,7 @@ export interface PendingSave {
 export type MinerForm = ReturnType<typeof useMinerForm>;
 
 /** Adds a miner, or edits `miner`. A new or changed address is tested before it is saved. */
-export function useMinerForm(miner: Miner | undefined, onSaved: () => void) {
+export function useMinerForm(miner: Miner | undefined) {
   const { t } = useTranslation();
   const { miners, credentials } = useServices();
   const readNumber = useNumberReader();
@@ -46,6 +47,7 @@ export function useMinerForm(miner: Miner | undefined, onSaved: () => void) {
   });
   const [runningAction, setRunningAction] = useState<'test' | 'save' | null>(null);
   const [pendingSave, setPendingSave] = useState<PendingSave | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
 
   const isEdited = (field: keyof MinerFormValues) => form.getFieldState(field).isDirty;
 
@@ -96,7 +98,7 @@ export function useMinerForm(miner: Miner | undefined, onSaved: () => void) {
 
   async function testTarget(target: ConnectionTarget) {
     const result = await connection.runTest(target);
-    if ('device' in result && !miner) prefillUneditedFields(result.device);
+    if (result && 'device' in result && !miner) prefillUneditedFields(result.device);
     return result;
   }
 
@@ -113,7 +115,7 @@ export function useMinerForm(miner: Miner | undefined, onSaved: () => void) {
       const newMiner = { ...fields, ...details, credential: credential ?? undefined };
       showAdded(await miners.addMiners([newMiner]));
     }
-    onSaved();
+    setIsSaved(true);
   }
 
   async function submitForm(): Promise<void> {
@@ -125,6 +127,7 @@ export function useMinerForm(miner: Miner | undefined, onSaved: () => void) {
 
     const hasAskedForCredential = connection.driver !== null;
     const result = await testTarget(target);
+    if (!result) return;
     if ('problem' in result) {
       const fields = getUnverifiedFields(target, miner);
       if (!form.getValues('name').trim())
@@ -143,6 +146,9 @@ export function useMinerForm(miner: Miner | undefined, onSaved: () => void) {
   }
 
   function runAction(action: 'test' | 'save', work: () => Promise<unknown>): void {
+    if (runningAction || isSaved) return;
+    // The keyboard would cover the result. A rejected field takes the focus again.
+    Keyboard.dismiss();
     form.clearErrors();
     setRunningAction(action);
     void work()
@@ -154,6 +160,7 @@ export function useMinerForm(miner: Miner | undefined, onSaved: () => void) {
     control: form.control,
     clearErrors: form.clearErrors,
     hasUnsavedChanges: form.formState.isDirty || connection.credentialInput.secret !== '',
+    isSaved,
     connection,
     runningAction,
     pendingSave,

@@ -1,58 +1,35 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldMessage } from '../../components/FieldMessage';
 import { ScanProgressCard } from '../../components/scan/ScanProgressCard';
-import { ScanResultList } from '../../components/scan/ScanResultList';
+import { ScanResultRow } from '../../components/scan/ScanResultRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
+import { VirtualCardRow, VirtualList } from '../../components/VirtualList';
 import { useAddedNotice } from '../../hooks/useAddedNotice';
 import { useServices } from '../../hooks/useServices';
-import { useFleet, useNetworkProblem } from '../../hooks/useStores';
+import { useNetworkProblem } from '../../hooks/useStores';
 import { openFleet } from '../../navigation/openFleet';
 import type { ScreenProps } from '../../navigation/routes';
-import { matchDeviceToFleet } from '../../services/scanService';
 import { runDetached } from '../../utils/runDetached';
+import { useScanResults } from './useScanResults';
 import { useSubnetScan } from './useSubnetScan';
-
-/** The found devices with their relation to the fleet. Each starts out selected. */
-function useScanSelection() {
-  const devices = useStore(useServices().scan.store, (state) => state.devices);
-  const miners = useFleet((state) => state.miners);
-  const [deselectedHosts, setDeselectedHosts] = useState<string[]>([]);
-
-  const results = useMemo(
-    () =>
-      devices.map((device) => {
-        const match = matchDeviceToFleet(device, miners.values());
-        const isSelected = match.relation !== 'added' && !deselectedHosts.includes(device.host);
-        return { device, match, isSelected };
-      }),
-    [devices, miners, deselectedHosts],
-  );
-  const selectHosts = useCallback((hosts: string[], isSelected: boolean) => {
-    setDeselectedHosts((current) =>
-      isSelected ? current.filter((host) => !hosts.includes(host)) : [...current, ...hosts],
-    );
-  }, []);
-  return { results, selectHosts };
-}
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { scan, connectivity, platform } = useServices();
-  const phase = useStore(scan.store, (state) => state.phase);
   const networkProblem = useNetworkProblem();
   const subnet = useSubnetScan();
-  const { results, selectHosts } = useScanSelection();
+  const { scanState, results, selectHosts } = useScanResults();
+  const { phase } = scanState;
   const { showAdded, showSaveFailure } = useAddedNotice();
   const [isSaving, setIsSaving] = useState(false);
 
@@ -126,8 +103,8 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     />
   );
 
-  return (
-    <Screen title={t('scan.title')} body="form" footer={footer}>
+  const header = (
+    <View className="gap-3 pt-3.5">
       <View className="flex-row items-end gap-2">
         <TextField
           label={t('scan.subnet')}
@@ -149,21 +126,13 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
       {subnet.subnetError && (
         <FieldMessage kind="error" message={t(`scan.subnetErrors.${subnet.subnetError}`)} />
       )}
-      <ScanProgressCard />
-
+      <ScanProgressCard scanState={scanState} />
       {results.length > 0 && (
-        <View>
-          <SectionHeading
-            title={t('scan.found', { foundCount: String(results.length) })}
-            accessory={selectAllButton}
-          />
-          <ScanResultList results={results} onSelect={selectHosts} />
-          <View className="flex-row flex-wrap items-center justify-center gap-x-3 pt-1">
-            <AppText>{t('scan.missingOne')}</AppText>
-            {!isScanning && <TextButton variant="link" {...slowScanAction} />}
-            <TextButton variant="link" {...manualAction} />
-          </View>
-        </View>
+        <SectionHeading
+          title={t('scan.found', { foundCount: String(results.length) })}
+          accessory={selectAllButton}
+          className="-mt-2 min-h-touch"
+        />
       )}
       {results.length === 0 && (phase === 'finished' || phase === 'stopped') && (
         <EmptyState
@@ -181,6 +150,35 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
           actions={[manualAction]}
         />
       )}
+    </View>
+  );
+  const otherOptions = (
+    <View className="items-center pt-4">
+      <AppText variant="note">{t('scan.missingOne')}</AppText>
+      <View className="flex-row flex-wrap justify-center gap-x-5">
+        {!isScanning && <TextButton variant="link" {...slowScanAction} />}
+        <TextButton variant="link" {...manualAction} />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen title={t('scan.title')} body="bare" footer={footer}>
+      <VirtualList
+        items={results}
+        header={header}
+        footer={results.length > 0 ? otherOptions : null}
+        renderItem={({ item: { device, match, isSelected, isFirst, isLast } }) => (
+          <VirtualCardRow isFirst={isFirst} isLast={isLast}>
+            <ScanResultRow
+              device={device}
+              match={match}
+              isSelected={isSelected}
+              onSelect={selectHosts}
+            />
+          </VirtualCardRow>
+        )}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DEFAULT_PREFIX_LENGTH, parseSubnetInput } from '../../domain/addressInput';
@@ -27,6 +28,7 @@ export function useSubnetScan() {
       setSubnetError(input.error);
       return;
     }
+    Keyboard.dismiss();
     setTypedText(formatSubnet(input.subnet));
     runDetached(scan.startScan(input.subnet));
   }

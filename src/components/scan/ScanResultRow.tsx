@@ -4,33 +4,25 @@ import { useTranslation } from 'react-i18next';
 import type { InspectedDevice } from '../../api/inspection';
 import type { FleetMatch } from '../../domain/scanPlan';
 import { createMinerDraft } from '../../services/minerDraft';
-import { Card } from '../Card';
 import { CheckboxRow } from '../Rows';
 
-export interface ScanResult {
+interface ScanResultRowProps {
   device: InspectedDevice;
   match: FleetMatch;
   isSelected: boolean;
+  onSelect: (hosts: string[], isSelected: boolean) => void;
 }
 
-type SelectionHandler = (hosts: string[], isSelected: boolean) => void;
-
-interface ScanResultRowProps extends Omit<ScanResult, 'match'> {
-  relation: FleetMatch['relation'];
-  knownName: string | undefined;
-  onSelect: SelectionHandler;
-}
-
-const ScanResultRow = memo(function ScanResultRow({
+export const ScanResultRow = memo(function ScanResultRow({
   device,
-  relation,
-  knownName,
+  match,
   isSelected,
   onSelect,
 }: ScanResultRowProps) {
   const { t } = useTranslation();
   const { host, driver, model, reading } = device;
-  const name = knownName ?? createMinerDraft(device).name;
+  const { relation } = match;
+  const { name } = relation === 'new' ? createMinerDraft(device) : match.miner;
   const details = [t(`common.minerTypes.${driver.type}`), model === name ? null : model, host];
   const lockedTag = driver.credential?.kind === 'api_key' ? 'needsKey' : 'needsPassword';
   const newTag = reading ? null : lockedTag;
@@ -48,20 +40,3 @@ const ScanResultRow = memo(function ScanResultRow({
     />
   );
 });
-
-export function ScanResultList(props: { results: ScanResult[]; onSelect: SelectionHandler }) {
-  return (
-    <Card>
-      {props.results.map(({ device, match, isSelected }) => (
-        <ScanResultRow
-          key={device.host}
-          device={device}
-          relation={match.relation}
-          knownName={match.relation === 'new' ? undefined : match.miner.name}
-          isSelected={isSelected}
-          onSelect={props.onSelect}
-        />
-      ))}
-    </Card>
-  );
-}
