@@ -1,6 +1,7 @@
 import type { ObservedDevice } from './deviceMatch';
 import type { Miner } from './miner';
 import { getModelProfile } from './modelProfiles';
+import { isSoloPool } from './poolUrl';
 import { isHashing, type MinerStatus } from './status';
 
 /** The miner with what its device has just reported about itself; null when nothing differs. */
@@ -27,6 +28,7 @@ export function applyLearnedFields(
   return {
     ...learned,
     coin: reading.coin ?? miner.coin,
+    mode: isSoloPool(reading.poolUrl) ? 'solo' : miner.mode,
     estimatedPowerW: miner.estimatedPowerW ?? nameplatePowerW,
   };
 }

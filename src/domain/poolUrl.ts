@@ -61,3 +61,7 @@ export function resolvePoolUrl(pool: PoolAddress, storedUrl: string | null | und
     ? storedUrl
     : formatPoolUrl(pool);
 }
+
+export function isSoloPool(poolUrl: string | null): boolean {
+  return /solo/i.test(splitPoolUrl(poolUrl ?? '')?.host ?? '');
+}

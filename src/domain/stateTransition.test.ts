@@ -93,6 +93,16 @@ describe('start-up', () => {
     expect(miner.read({ hashrateHs: 0, uptimeS: 20 })).toBe('starting');
   });
 
+  it('is a boot loop when two consecutive background runs find it starting', () => {
+    const miner = createPolledMiner({ isBackground: true });
+    miner.read({ hashrateHs: 0, uptimeS: 20 }, 3);
+    miner.now += 900_000;
+
+    miner.read({ hashrateHs: 0, uptimeS: 10 });
+
+    expect(miner.status).toMatchObject({ state: 'stuck', stuckReason: 'boot_loop' });
+  });
+
   it('is starting for startupS after a pause ends', () => {
     const miner = createPolledMiner();
     miner.read({ hashrateHs: 0, isPaused: true });

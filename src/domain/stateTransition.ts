@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../constants/time';
+import { HOUR_MS, MINUTE_MS } from '../constants/time';
 import type { MinerReading } from './reading';
 import {
   INITIAL_STATUS,
@@ -15,6 +15,8 @@ export const CONFIRMATION_POLL_COUNT = 3;
 const MIN_OFFLINE_FAILURE_COUNT = 2;
 const MIN_FROZEN_READING_MS = 10 * MINUTE_MS;
 const FROZEN_SHARE_INTERVAL_COUNT = 20;
+/** Background runs up to this far apart count as consecutive observations of a boot loop. */
+const MAX_BACKGROUND_GAP_MS = HOUR_MS;
 
 export type PollResult =
   | { kind: 'reading'; reading: MinerReading }
@@ -67,7 +69,8 @@ function collectEvidence(
   const isStarting = isIdle && isWarmingUp(previous, reading, context);
   const isPoolDown = isIdle && reading.isPoolConnected === false;
   // After a long silence, a start-up is a new one and not the continuation of a boot loop.
-  const isContinuous = getElapsedMs(previous.lastSeenAt, now) <= 2 * startupS * 1000;
+  const maxGapMs = context.isBackground ? MAX_BACKGROUND_GAP_MS : 2 * startupS * 1000;
+  const isContinuous = getElapsedMs(previous.lastSeenAt, now) <= maxGapMs;
   const lastStartingAt = isIdle && isContinuous ? evidence.startingSinceAt : null;
   const isUptimeUnchanged = reading.uptimeS !== null && reading.uptimeS === lastReading?.uptimeS;
   const isReadingUnchanged =

@@ -2,12 +2,11 @@ import type { InspectedDevice } from '../api/inspection';
 import { MAX_MINER_NAME_LENGTH } from '../constants/limits';
 import type { MiningMode } from '../domain/miner';
 import { getModelProfile } from '../domain/modelProfiles';
-import { splitPoolUrl } from '../domain/poolUrl';
+import { isSoloPool } from '../domain/poolUrl';
 import type { NewMiner } from './minerService';
 
 function guessMiningMode({ driver, reading }: InspectedDevice): MiningMode {
-  const poolHost = splitPoolUrl(reading?.poolUrl ?? '')?.host ?? '';
-  return driver.type === 'axeos' || /solo/i.test(poolHost) ? 'solo' : 'pool';
+  return driver.type === 'axeos' || isSoloPool(reading?.poolUrl ?? null) ? 'solo' : 'pool';
 }
 
 /** The miner that a detected device becomes unless the user changes something. */

@@ -89,6 +89,16 @@ describe('detection', () => {
     expect(world.services.miners.getMiner(id)).toMatchObject({ driverId: profileId, model });
   });
 
+  it('learns the coin and mode of a miner that was added while locked', async () => {
+    const world = await TestWorld.launch();
+    const pools = [{ url: 'stratum+tcp://solo.example:3333', worker: 'wallet.1', password: 'x' }];
+    const fields = { model: null, coin: null, mode: 'pool' } as const;
+
+    const { id } = await world.addMiner('elphapex', { settings: { pools }, fields });
+
+    expect(world.services.miners.getMiner(id)).toMatchObject({ coin: 'LTC', mode: 'solo' });
+  });
+
   it('completes a miner that was saved while it was unreachable', async () => {
     const world = await TestWorld.launch();
     const fields = { type: 'axeos', port: 80, driverId: null, model: null, coin: 'BTC' } as const;

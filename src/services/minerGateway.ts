@@ -113,14 +113,14 @@ export function createMinerGateway({
     options: PollOptions,
   ): Promise<MinerReading | null> {
     const state = getPollState(miner);
-    let offeredCredential: Credential | null = null;
+    let offeredCredential = state.refusedCredential;
     async function getCredential() {
       const credential = await readCredential(miner).catch((error: unknown) => {
         // In the foreground the phone is unlocked, so the item is unreadable and is asked for.
         if (platform.lifecycle.isInForeground()) return null;
         throw error;
       });
-      if (credential === state.refusedCredential) return null;
+      if (!credential || credential === state.refusedCredential) return null;
       offeredCredential = credential;
       return credential;
     }
@@ -143,7 +143,7 @@ export function createMinerGateway({
       state.lastUptime = null;
       if (!isMinerError(error, 'unauthorized')) throw error;
       // A refused credential is not sent again until it changes or the app returns.
-      state.refusedCredential = (offeredCredential as Credential | null) ?? state.refusedCredential;
+      state.refusedCredential = offeredCredential;
       return null;
     }
   }

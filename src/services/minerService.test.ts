@@ -41,6 +41,17 @@ it('removes the status, the override and the credential with the miner', async (
   expect(world.phone.secrets.size).toBe(0);
 });
 
+it('deletes a miner although the secure store fails', async () => {
+  const world = await TestWorld.launch();
+  const { id } = await world.addMiner('bitaxe');
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  world.phone.setConditions({ isSecretStoreLocked: true });
+
+  await world.services.miners.deleteMiner(id);
+
+  expect(world.services.miners.getMiner(id)).toBeUndefined();
+});
+
 it('adds none of a batch that would exceed 500 miners', async () => {
   const { miners } = (await TestWorld.create()).services;
   await miners.addMiners(Array.from({ length: 499 }, () => buildMiner()));

@@ -12,6 +12,7 @@ import type { Credential, Miner, SyncMetadata } from '../domain/miner';
 import { createNextVersion } from '../domain/records';
 import { EMPTY_OVERRIDE, suggestMaxTempC } from '../domain/thresholds';
 import { createFleetStore, listReplacedIds, type FleetState } from '../store/fleetStore';
+import { logError } from '../utils/runDetached';
 import type { CredentialService } from './credentialService';
 import type { RuleEdit, RuleService } from './ruleService';
 import type { ServiceContext } from './serviceContext';
@@ -140,7 +141,8 @@ export async function createMinerService({
       ]);
       await reloadFleet(transaction);
     });
-    await credentials.deleteCredential(minerId);
+    // The deletion has committed, so a failure here must not report it as failed.
+    await credentials.deleteCredential(minerId).catch(logError);
   }
 
   return {

@@ -123,7 +123,10 @@ export async function createRediscoveryService(services: CoreServices) {
     for (const outcome of firstReadings) await joinDuplicateEntry(outcome);
   });
   // A search takes seconds, and pull to refresh must not wait for it.
-  polling.addBatchListener((batch) => Promise.resolve(runDetached(searchAutomatically(batch))));
+  polling.addBatchListener((batch) => {
+    runDetached(searchAutomatically(batch));
+    return Promise.resolve();
+  });
 
   return {
     store,
