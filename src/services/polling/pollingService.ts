@@ -46,8 +46,6 @@ function classifyPollError(error: unknown): PollResult | null {
   return { kind: 'failure', reason: 'invalid_reply' };
 }
 
-export type PollingService = ReturnType<typeof createPollingService>;
-
 export function createPollingService(dependencies: Dependencies) {
   const { platform, database, miners, rules, connectivity, gateway } = dependencies;
   const { clock } = platform;
