@@ -52,7 +52,7 @@ export function AppText({ variant = 'body', tone, className = '', style, ...prop
   return (
     <Text
       maxFontSizeMultiplier={variantStyle.maxScale ?? MAX_FONT_SCALE}
-      className={`${variantStyle.classes} ${TEXT_TONE_CLASSES[tone ?? variantStyle.tone]} ${className}`}
+      className={`min-w-0 ${variantStyle.classes} ${TEXT_TONE_CLASSES[tone ?? variantStyle.tone]} ${className}`}
       style={[NO_LIGATURES, style]}
       {...props}
     />

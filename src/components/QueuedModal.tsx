@@ -10,8 +10,8 @@ const useModalQueue = create<{ entries: { modalId: string }[] }>(() => ({ entrie
 const IsInsideModalContext = createContext(false);
 
 function enqueueModal(modalId: string): () => void {
-  // A keyboard that is already open would cover the modal's buttons.
-  Keyboard.dismiss();
+  // The screen's keyboard would cover the modal's buttons. An open modal keeps its own.
+  if (useModalQueue.getState().entries.length === 0) Keyboard.dismiss();
   const entry = { modalId };
   useModalQueue.setState(({ entries }) => ({ entries: [...entries, entry] }));
   return () => {

@@ -1,8 +1,9 @@
 import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 
 import { layout } from '../constants/theme';
+import { useFormatter } from '../hooks/useFormatter';
 
 const ESTIMATED_ITEM_HEIGHT = 56;
 // Legend List's browser build ignores `paddingHorizontal`.
@@ -47,12 +48,17 @@ export function VirtualList<Item extends ListItem>({
   items,
   header,
   footer,
+  extraData,
   ...listProps
 }: VirtualListProps<Item>) {
+  // The formatter changes with the language, the temperature unit and the currency.
+  const formatter = useFormatter();
+  const rowInputs = useMemo(() => [extraData, formatter], [extraData, formatter]);
   return (
     <LegendList
       {...listProps}
       data={items}
+      extraData={rowInputs}
       keyExtractor={getItemKey}
       getItemType={getItemKind}
       estimatedItemSize={ESTIMATED_ITEM_HEIGHT}

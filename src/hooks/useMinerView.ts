@@ -64,7 +64,7 @@ export function useMinerView(minerId: string): MinerView | null {
   if (!miner || !state || maxTempC === undefined) return null;
 
   const alertContext = { maxTempC, ...incidents };
-  const isStale = isNetworkDown || isReadingStale(status);
+  const isStale = isNetworkDown || state === 'reconnecting' || isReadingStale(status);
   return {
     miner,
     status,

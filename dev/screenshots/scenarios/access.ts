@@ -36,8 +36,9 @@ export async function enterOneTimeCode(context: ScenarioContext) {
   await fillField(context, 'IP address or host', address);
   await pressControl('Add miner');
   await pressControl(/^den-qaxe/);
-  await pressControl('Reboot');
-  await slideToConfirm(context, 'Slide to reboot');
+  await pressControl('Control');
+  await pressControl('Eco', 'radio');
+  await slideToConfirm(context, /^Slide to apply/);
   const codeField = context.page.getByRole('textbox', { name: /code/i });
   await codeField.waitFor();
   await capture('access-one-time-code');

@@ -77,6 +77,7 @@ export async function findMovedMiner(context: ScenarioContext) {
   lan.moveMiner(getDevice('desk-gamma'), '192.168.1.45');
   await pressControl(/^Find Desk Gamma/);
   await waitForText(context, /^Found Desk Gamma/);
+  await waitForText(context, 'AxeOS · 4');
   await capture('find-miner-found');
 }
 

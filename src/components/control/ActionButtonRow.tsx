@@ -1,14 +1,16 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { layout } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { TONE_COLORS } from '../tones';
 import { Touchable } from '../Touchable';
 
-/** More buttons than this fit one line of a phone only with the icon above the label. */
-const MAX_INLINE_BUTTON_COUNT = 3;
+/** A narrower button has its icon above the label. */
+const MIN_INLINE_BUTTON_WIDTH = 112;
 
 export interface BarAction {
   label: string;
@@ -29,7 +31,7 @@ function StackedButton({ label, icon, onPress, variant, isLoading, isDisabled }:
       aria-busy={isLoading}
       disabled={isDisabled}
       onPress={onPress}
-      className={`grow items-center justify-center border px-1 py-1.5 ${boxClasses}`}
+      className={`grow items-center justify-center gap-0.5 border px-1 py-1.5 ${boxClasses}`}
     >
       <View className="h-5 justify-center">
         {isLoading ? (
@@ -38,7 +40,7 @@ function StackedButton({ label, icon, onPress, variant, isLoading, isDisabled }:
           <Icon name={icon} size={18} tone={tone} />
         )}
       </View>
-      <AppText variant="title" tone={tone}>
+      <AppText variant="tab" tone={tone}>
         {label}
       </AppText>
     </Touchable>
@@ -46,9 +48,11 @@ function StackedButton({ label, icon, onPress, variant, isLoading, isDisabled }:
 }
 
 export function ActionButtonRow({ actions }: { actions: BarAction[] }) {
-  const isStacked = useLayout().isCompact || actions.length > MAX_INLINE_BUTTON_COUNT;
+  const { width: windowWidth, fontScale } = useLayout();
+  const [width, handleLayout] = useMeasuredWidth(windowWidth - 2 * layout.gutter);
+  const isStacked = width / fontScale < actions.length * MIN_INLINE_BUTTON_WIDTH;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-2" onLayout={handleLayout}>
       {actions.map((action) =>
         isStacked ? (
           <StackedButton key={action.label} {...action} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { FieldResult } from '../../domain/controlResult';
 import type { WorkModeOption } from '../../domain/minerSettings';
+import { formatWorkMode } from '../../i18n/workModeText';
 import { AppText } from '../AppText';
 import { OptionSheet } from '../OptionSheet';
 import { SegmentedControl } from '../SegmentedControl';
@@ -32,7 +33,7 @@ export function WorkModeRow(props: WorkModeRowProps) {
   const editedMode = workModes.find(({ id }) => id === selectedId && id !== currentId);
   const options = workModes.map((mode) => ({
     value: mode.id,
-    label: mode.id,
+    label: formatWorkMode(t, mode.id),
     detail: formatModeValues(mode),
   }));
 
@@ -52,7 +53,7 @@ export function WorkModeRow(props: WorkModeRowProps) {
           />
         ) : (
           <TextButton
-            label={selectedId ?? t('control.tuning.customMode')}
+            label={selectedId ? formatWorkMode(t, selectedId) : t('control.tuning.customMode')}
             icon="chevron-forward"
             variant="detail"
             tone="strong"

@@ -7,6 +7,7 @@ import {
   type FieldResults,
 } from '../../domain/controlResult';
 import type { PoolAddress, WorkModeOption } from '../../domain/minerSettings';
+import { formatWorkMode } from '../../i18n/workModeText';
 
 interface ResultMessage {
   kind: 'success' | 'caution' | 'error';
@@ -53,6 +54,7 @@ export function formatModeValues({ freqMHz, voltageMv }: WorkModeOption): string
 
 /** "Default → Eco · 400 MHz · 1100 mV". `currentId` is null for tuning that matches no mode. */
 export function formatModeChange(t: TFunction, currentId: string | null, mode: WorkModeOption) {
-  const transition = `${currentId ?? t('control.tuning.customMode')} → ${mode.id}`;
+  const currentName = currentId ? formatWorkMode(t, currentId) : t('control.tuning.customMode');
+  const transition = `${currentName} → ${formatWorkMode(t, mode.id)}`;
   return [transition, formatModeValues(mode)].filter(Boolean).join(' · ');
 }

@@ -61,7 +61,7 @@ export const MinerListItem = memo(function MinerListItem({
         <SelectionTint minerId={minerId} />
         <MinerButton view={view} className="gap-1 px-3.5 py-3">
           <View className={isStacked ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}>
-            <MinerName view={view} className={isStacked ? '' : 'flex-1'} />
+            <MinerName view={view} className={isStacked ? 'self-stretch' : 'flex-1'} />
             {view.state === 'online' ? (
               <>
                 {hasSparkline ? <MinerSparkline minerId={minerId} /> : null}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { MinerView } from '../../hooks/useMinerView';
 import { MISSING_VALUE } from '../../i18n/formatter';
+import { formatWorkMode } from '../../i18n/workModeText';
 import { Card } from '../Card';
 import { ValueRow } from '../Rows';
 import { joinFigures } from './minerText';
@@ -27,7 +28,10 @@ export function MinerInfoCard({ view }: { view: MinerView }) {
       value: reading?.poolUrl?.replace('stratum+tcp://', '') ?? MISSING_VALUE,
     },
     { label: t('miner.info.worker'), value: reading?.poolWorker ?? MISSING_VALUE },
-    { label: t('miner.info.workMode'), value: reading?.workMode },
+    {
+      label: t('miner.info.workMode'),
+      value: reading?.workMode && formatWorkMode(t, reading.workMode),
+    },
     { label: t('miner.info.tuning'), value: tuning },
     { label: t('miner.info.firmware'), value: reading?.firmware ?? MISSING_VALUE },
     { label: t('miner.info.type'), value: t(`common.minerTypes.${miner.type}`) },

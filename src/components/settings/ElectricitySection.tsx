@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { KWH_RATE_RANGE, MAX_CURRENCY_LENGTH } from '../../domain/settings';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useNumberReader } from '../../hooks/useNumberReader';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useStores';
@@ -14,6 +15,7 @@ const CURRENCY_SYMBOL_PATTERN = /[$€£¥₹]/g;
 export function ElectricitySection() {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isCompact } = useLayout();
   const readNumber = useNumberReader();
   const { updateSettings } = useServices().settings;
   const kwhRate = useSetting('kwhRate');
@@ -38,17 +40,17 @@ export function ElectricitySection() {
 
   return (
     <Card heading={t('settings.electricity')}>
-      <CardBody className="flex-row flex-wrap">
+      <CardBody className={isCompact ? '' : 'flex-row'}>
         <SettingField
           label={t('settings.rate')}
-          className="min-w-32 flex-[2]"
+          className={isCompact ? '' : 'flex-[2]'}
           value={kwhRate === null ? '' : formatter.formatEditable(kwhRate)}
           placeholder={formatter.formatEditable(EXAMPLE_KWH_RATE)}
           onCommit={saveRate}
         />
         <SettingField
           label={t('settings.currency')}
-          className="min-w-24 flex-1"
+          className={isCompact ? '' : 'flex-1'}
           value={currency}
           keyboardType="default"
           onCommit={saveCurrency}

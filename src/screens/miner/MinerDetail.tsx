@@ -48,7 +48,7 @@ export function MinerDetail({ minerId, kind }: { minerId: string; kind: 'stack' 
       kind={kind}
       isFullWidth={kind === 'pane'}
       title={miner.name}
-      subtitle={joinDetails([miner.model, address])}
+      subtitle={joinDetails([miner.model !== miner.name && miner.model, address])}
       actions={
         <IconButton
           icon="pencil"

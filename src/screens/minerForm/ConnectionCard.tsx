@@ -12,6 +12,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { NavigationRow } from '../../components/Rows';
 import { DEFAULT_PORTS, MINER_TYPES } from '../../domain/miner';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { usePlatform } from '../../hooks/usePlatform';
 import type { ConnectionResult } from '../../services/connectionTest';
 import type { MinerFormValues } from './minerFormValues';
@@ -51,10 +52,13 @@ function ConnectionMessage({ result }: { result: ConnectionResult }) {
 
 export function ConnectionCard({ form }: { form: MinerForm }) {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const { control, connection } = form;
   const { field: type } = useController({ control, name: 'type' });
-  const { field: port } = useController({ control, name: 'port' });
+  const { field: port, fieldState: portState } = useController({ control, name: 'port' });
   const [isChoosingType, setIsChoosingType] = useState(false);
+  // A narrow field has no room for its error.
+  const isStacked = isCompact || portState.invalid;
 
   const getTypeName = (value: MinerFormValues['type']) =>
     value === 'auto' ? t('minerForm.detectType') : t(`common.minerTypes.${value}`);
@@ -76,12 +80,12 @@ export function ConnectionCard({ form }: { form: MinerForm }) {
     <>
       <Card heading={t('minerForm.connection')}>
         <CardBody>
-          <View className="flex-row gap-2">
+          <View className={isStacked ? 'gap-3' : 'flex-row gap-2'}>
             <FormTextField
               control={control}
               name="host"
               label={t('minerForm.host')}
-              className="flex-1"
+              className={isStacked ? '' : 'flex-1'}
               placeholder="192.168.1.41"
               keyboardType="numbers-and-punctuation"
               returnKeyType="go"
@@ -92,7 +96,7 @@ export function ConnectionCard({ form }: { form: MinerForm }) {
               control={control}
               name="port"
               label={t('minerForm.port')}
-              className="w-[28%]"
+              className={isStacked ? '' : 'w-[28%]'}
               placeholder={
                 type.value === 'auto' ? t('minerForm.automatic') : String(DEFAULT_PORTS[type.value])
               }

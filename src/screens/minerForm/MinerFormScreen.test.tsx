@@ -47,3 +47,21 @@ it('leaves a screen open that a notification tap opened during the save', async 
   expect(countMiners(world)).toBe(1);
   expect(screen.getByTestId('alerts-screen')).toBeOnTheScreen();
 });
+
+it('takes the coin from the device that takes over a miner, and keeps the name', async () => {
+  const world = await TestWorld.create();
+  const { id } = await world.addMiner('bitaxe', { fields: { name: 'Desk' } });
+  const { address } = world.addDevice('goldshell');
+  await renderApp(world);
+  await pressControl(world, /^Desk/);
+  await pressControl(world, /^Edit/);
+  fireEvent.changeText(screen.getByLabelText('IP address or host'), address);
+  await pressControl(world, /^Type/);
+  await pressControl(world, 'Detect automatically', 'radio');
+  await pressControl(world, 'Save');
+  await advanceApp(world, CONNECTION_TEST_DURATION_MS);
+
+  await pressControl(world, 'Use this miner');
+
+  expect(world.services.miners.getMiner(id)).toMatchObject({ name: 'Desk', coin: 'LTC' });
+});

@@ -31,6 +31,8 @@ const POWER_RANGE_W = { min: 2, max: MAX_ESTIMATED_POWER_W };
 export interface PendingSave {
   reason: ConnectionProblem | 'other_device';
   fields: ConnectionFields;
+  /** The device that takes over the miner. */
+  otherDevice?: InspectedDevice;
 }
 
 export type MinerForm = ReturnType<typeof useMinerForm>;
@@ -90,7 +92,8 @@ export function useMinerForm(miner: Miner | undefined) {
   function prefillUneditedFields(device: InspectedDevice): void {
     const detected = toFormValues(createMinerDraft(device));
     for (const field of ['name', 'coin', 'mode', 'power'] as const) {
-      if (isEdited(field) || (!device.reading && field !== 'name')) continue;
+      const isApplicable = field === 'name' ? !miner : device.reading !== null;
+      if (isEdited(field) || !isApplicable) continue;
       form.clearErrors(field);
       form.resetField(field, { defaultValue: detected[field] });
     }
@@ -141,7 +144,8 @@ export function useMinerForm(miner: Miner | undefined) {
     if (rejectDuplicate(fields)) return;
     // The form shows the credential field or its error, and the user tries again.
     if (!device.reading && (result.hasOfferedCredential || !hasAskedForCredential)) return;
-    if (miner && isOtherDevice(miner, device)) setPendingSave({ reason: 'other_device', fields });
+    if (miner && isOtherDevice(miner, device))
+      setPendingSave({ reason: 'other_device', fields, otherDevice: device });
     else await saveMiner(fields);
   }
 
@@ -165,7 +169,10 @@ export function useMinerForm(miner: Miner | undefined) {
     runningAction,
     pendingSave,
     cancelPendingSave: () => setPendingSave(null),
-    confirmSave: ({ fields }: PendingSave) => runAction('save', () => saveMiner(fields)),
+    confirmSave: ({ fields, otherDevice }: PendingSave) => {
+      if (otherDevice) prefillUneditedFields(otherDevice);
+      runAction('save', () => saveMiner(fields));
+    },
     submitForm: () => runAction('save', submitForm),
     testAddress: () =>
       runAction('test', async () => {
