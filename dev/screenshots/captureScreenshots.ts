@@ -36,7 +36,9 @@ const language = z.enum(LANGUAGES).optional().parse(options.language);
 function setDeviceLanguage(page: Page, deviceLanguage: Language): Promise<void> {
   return page.evaluate(async (locale) => {
     window.preview.phone.setConditions({ locales: [locale] });
-    (await window.preview.loadServices()).locale.refreshLocale();
+    // On the start-up error screen there are no services, and the text stays English.
+    const services = await window.preview.loadServices().catch(() => null);
+    services?.locale.refreshLocale();
   }, deviceLanguage);
 }
 

@@ -75,8 +75,8 @@ export const control: Translation['control'] = {
     performanceNote: 'Mehr Takt heißt mehr Hitze und Verbrauch. Prüfe Kühlung und Netzteil.',
   },
   apply: {
-    slide_one: 'Schieben für {{count}} Änderung',
-    slide_other: 'Schieben für {{count}} Änderungen',
+    slide_one: 'Schieben: {{count}} Änderung anwenden',
+    slide_other: 'Schieben: {{count}} Änderungen anwenden',
     noChanges: 'Keine Änderungen',
     applying: 'Anwenden und prüfen…',
     undo: 'Änderungen verwerfen',

@@ -25,7 +25,7 @@ export const earnings: Translation['earnings'] = {
     year: 'Pro Jahr',
     wait: 'Ø Dauer',
     oneIn: '1:{{value}}',
-    years: '{{value}} J.',
+    years: '{{value}} Jahre',
     days: '{{value}} Tage',
   },
   payout: {

@@ -7,7 +7,7 @@ export const miner: Translation['miner'] = {
     title: 'Dieser Miner wurde gelöscht',
     message: 'Er gehört nicht mehr zu deiner Flotte.',
   },
-  unlock: 'Entsperren',
+  unlock: 'Anmelden',
   problems: {
     no_reply: 'Keine Antwort von {{host}}',
     invalid_reply: 'Seine Antworten sind nicht lesbar',

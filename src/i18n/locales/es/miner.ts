@@ -40,7 +40,7 @@ export const miner: Translation['miner'] = {
   },
   metrics: {
     temp: 'Temp.',
-    power: 'Consumo',
+    power: 'Cons.',
     efficiency: 'Eficiencia',
     bestShare: 'Récord',
     uptime: 'Activo',

@@ -43,7 +43,7 @@ export const miner: Translation['miner'] = {
   },
   metrics: {
     temp: 'Temp.',
-    power: 'Consumo',
+    power: 'Cons.',
     efficiency: 'Eficiência',
     bestShare: 'Recorde',
     uptime: 'Uptime',
