@@ -3,8 +3,10 @@ import path from 'node:path';
 
 import { PROJECT_ROOT, runExpoTool } from './expoTools';
 
-const TCP_MODULE_PATH =
-  'node_modules/react-native-tcp-socket/android/src/main/java/com/asterinet/react/tcpsocket/TcpSocketModule.java';
+function readTcpSocketSource(filePath: string) {
+  const packageDirectory = path.join(PROJECT_ROOT, 'node_modules/react-native-tcp-socket');
+  return readFileSync(path.join(packageDirectory, filePath), 'utf8');
+}
 
 function runAutolinking(command: string, platform: string) {
   return JSON.parse(
@@ -14,10 +16,21 @@ function runAutolinking(command: string, platform: string) {
 
 describe('native dependencies', () => {
   it('patches react-native-tcp-socket to connect on a cached thread pool', () => {
-    const source = readFileSync(path.join(PROJECT_ROOT, TCP_MODULE_PATH), 'utf8');
+    const source = readTcpSocketSource(
+      'android/src/main/java/com/asterinet/react/tcpsocket/TcpSocketModule.java',
+    );
 
     expect(source).toContain('executorService = Executors.newCachedThreadPool()');
   });
+
+  it.each(['ios/TcpSockets.m', 'ios/TcpSocketClient.m'])(
+    'runs %s on the main queue',
+    (filePath) => {
+      expect(readTcpSocketSource(filePath)).toMatch(
+        /methodQueue \{\s+return dispatch_get_main_queue\(\);/,
+      );
+    },
+  );
 
   it.each(['apple', 'android'])('links the local module on %s', (platform) => {
     expect(runAutolinking('resolve', platform).modules).toContainEqual(

@@ -27,11 +27,15 @@ export function createTcpTransport(
     send: (request) =>
       new Promise((resolve, reject) => {
         let isSettled = false;
+        // On Android, a destroy() that overtakes its connect is lost, and the library ignores a
+        // second one. The open socket would block a miner that serves one client at a time.
+        // A failed connect needs no call: the library destroys the socket after `connectTimeout`.
+        let canDestroy = operatingSystem !== 'android';
         const connectTimeout = getConnectTimeoutMs(request.connectTimeoutMs, operatingSystem);
         const options = { host: request.host, port: request.port, connectTimeout };
 
         const socket = connectSocket(options, () => {
-          // On Android, a destroy() that overtakes its connect does nothing.
+          canDestroy = true;
           if (isSettled) {
             socket.destroy();
             return;
@@ -44,7 +48,7 @@ export function createTcpTransport(
         function closeSocket(error?: Error) {
           if (isSettled) return;
           isSettled = true;
-          socket.destroy();
+          if (canDestroy) socket.destroy();
           if (error) reject(error);
           else resolve();
         }
