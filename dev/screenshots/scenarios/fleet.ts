@@ -92,11 +92,15 @@ export async function showNetworkProblems(context: ScenarioContext) {
 export async function showSearchAndDeletion(context: ScenarioContext) {
   const { page, pressControl, capture } = context;
   await openDemoFleet(context);
-  await page.evaluate(async (name) => {
-    const { miners } = await window.preview.loadServices();
-    const [first] = miners.store.getState().miners.values();
-    if (first) await miners.addMiners([{ ...first, name, hardwareId: null }]);
-  }, LONGEST_NAME);
+  const { address } = context.lan.addMiner('bitaxe', { address: '192.168.1.44' });
+  await page.evaluate(
+    async (fields) => {
+      const { miners } = await window.preview.loadServices();
+      const [first] = miners.store.getState().miners.values();
+      if (first) await miners.addMiners([{ ...first, ...fields, hardwareId: null }]);
+    },
+    { name: LONGEST_NAME, host: address },
+  );
   await context.runPolls(1);
   await pressControl(/^Sort by/);
   await capture('fleet-sort');

@@ -1,7 +1,7 @@
 import type { ScenarioContext } from '../scenario';
 import { openDemoFleet, slideToConfirm, waitForText } from '../scenarioSteps';
 
-/** The preview's connection is shared, so the statement applies to the app's own. */
+/** expo-sqlite shares one connection per file, so `sql` runs on the app's connection. */
 function executeSql({ page }: ScenarioContext, sql: string) {
   return page.evaluate(async (statement) => {
     const connection = await window.preview.platform.openDatabase();
@@ -77,7 +77,6 @@ export async function findMovedMiner(context: ScenarioContext) {
   lan.moveMiner(getDevice('desk-gamma'), '192.168.1.45');
   await pressControl(/^Find Desk Gamma/);
   await waitForText(context, /^Found Desk Gamma/);
-  await waitForText(context, 'AxeOS · 4');
   await capture('find-miner-found');
 }
 

@@ -14,12 +14,18 @@ import { FormTextField } from '../FormTextField';
 
 interface PoolFieldsProps {
   passwordPlaceholder: string;
+  workerHint?: string;
   isDisabled?: boolean;
   onEdit?: () => void;
 }
 
 /** URL, port, worker and password of the enclosing `FormProvider`. */
-export function PoolFields({ passwordPlaceholder, isDisabled = false, onEdit }: PoolFieldsProps) {
+export function PoolFields({
+  passwordPlaceholder,
+  workerHint,
+  isDisabled = false,
+  onEdit,
+}: PoolFieldsProps) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const { control, getValues, setValue } = useFormContext<PoolInput>();
@@ -67,7 +73,12 @@ export function PoolFields({ passwordPlaceholder, isDisabled = false, onEdit }: 
           className={isAddressStacked ? '' : 'w-[76px]'}
         />
       </View>
-      <FormTextField {...fieldProps} name="worker" label={t('control.pool.worker')} />
+      <FormTextField
+        {...fieldProps}
+        name="worker"
+        label={t('control.pool.worker')}
+        hint={workerHint}
+      />
       <FormTextField
         {...fieldProps}
         name="password"

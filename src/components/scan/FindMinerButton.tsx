@@ -11,7 +11,7 @@ import { showToast } from '../Toast';
 /** Renders nothing unless a scan could find the miner at another address. */
 export function FindMinerButton({ minerId }: { minerId: string }) {
   const { t } = useTranslation();
-  const { rediscovery, miners } = useServices();
+  const { rediscovery, miners, polling } = useServices();
   const miner = useMiner(minerId);
   const status = useMinerStatus(minerId);
   const networkProblem = useNetworkProblem();
@@ -26,6 +26,8 @@ export function FindMinerButton({ minerId }: { minerId: string }) {
     setHasRequestedSearch(true);
     try {
       const isFound = await rediscovery.rediscoverMinerHost(minerId);
+      // Without a reading, the miner would still show as offline under the toast.
+      if (isFound) await polling.pollMiners([minerId]);
       const host = miners.getMiner(minerId)?.host;
       if (isFound && host) showToast(t('scan.foundAt', { name, host }));
       else showToast(t('scan.notFound', { name }), 'error');

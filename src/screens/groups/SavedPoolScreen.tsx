@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, CardBody } from '../../components/Card';
@@ -92,12 +91,12 @@ export function SavedPoolScreen({ route, navigation }: ScreenProps<'SavedPool'>)
           />
           <FormProvider {...form}>
             <PoolFields
+              workerHint={t('groups.pools.workerNote')}
               passwordPlaceholder={t(
                 pool?.hasPassword ? 'control.pool.unchanged' : 'groups.pools.optional',
               )}
             />
           </FormProvider>
-          <AppText variant="note">{t('groups.pools.workerNote')}</AppText>
         </CardBody>
         {pool?.hasPassword ? (
           <Controller
