@@ -7,7 +7,7 @@ import type { MinerStatus } from '../src/domain/status';
 import { DEFAULT_THRESHOLDS } from '../src/domain/thresholds';
 import { buildMiner, buildReading, buildStatus } from './builders';
 import { START_TIME_MS } from './manualClock';
-import type { TestWorld } from './testWorld';
+import type { TestApp } from './testApp';
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -59,14 +59,14 @@ export class RuleHarness {
 }
 
 /** The stored history, oldest first. */
-export async function readAlerts(world: TestWorld) {
-  return (await readAllAlerts(world.services.database)).reverse();
+export async function readAlerts(app: TestApp) {
+  return (await readAllAlerts(app.services.database)).reverse();
 }
 
-export async function readAlertKinds(world: TestWorld) {
-  return (await readAlerts(world)).map(({ details }) => details.kind);
+export async function readAlertKinds(app: TestApp) {
+  return (await readAlerts(app)).map(({ details }) => details.kind);
 }
 
-export function listNotificationTitles(world: TestWorld): string[] {
-  return world.phone.notifications.map(({ title }) => title);
+export function listNotificationTitles(app: TestApp): string[] {
+  return app.phone.notifications.map(({ title }) => title);
 }

@@ -1,4 +1,5 @@
 import type { Miner } from '../src/domain/miner';
+import type { ControlState } from '../src/domain/minerSettings';
 import { EMPTY_READING, type MinerReading } from '../src/domain/reading';
 import { INITIAL_STATUS, type MinerStatus } from '../src/domain/status';
 import { START_TIME_MS } from './manualClock';
@@ -45,6 +46,29 @@ export function buildStatus(overrides: Partial<MinerStatus> = {}): MinerStatus {
     state: 'online',
     reading: buildReading(),
     lastSeenAt: START_TIME_MS,
+    ...overrides,
+  };
+}
+
+/** A Bitaxe Gamma at its default tuning. */
+export function buildControlState(overrides: Partial<ControlState> = {}): ControlState {
+  return {
+    capabilities: ['pool', 'workMode', 'frequency', 'voltage', 'fan', 'reboot'],
+    settings: {
+      pool: { host: 'pool.example', port: 3333, worker: 'bc1qold.desk' },
+      workMode: 'Default',
+      freqMHz: 525,
+      voltageMv: 1150,
+      fan: { mode: 'auto' },
+    },
+    workModes: [
+      { id: 'Eco', level: 'eco', freqMHz: 400, voltageMv: 1100 },
+      { id: 'Default', level: 'default', freqMHz: 525, voltageMv: 1150 },
+    ],
+    frequencyRange: { min: 400, max: 625, step: 1, options: [400, 490, 525, 550, 625] },
+    voltageRange: { min: 1000, max: 1250, step: 1, options: [1000, 1100, 1150, 1250] },
+    fanRange: { min: 25, max: 100, step: 5 },
+    needsOneTimeCode: false,
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import { SIMULATOR_PROFILES } from '../dev/simulators/profiles';
-import type { TestMiner, TestMinerOptions, TestWorld } from './testWorld';
+import type { TestMiner, TestMinerOptions, TestApp } from './testApp';
 
 /** A step that is coprime to the number of profiles, so that a small fleet mixes the families. */
 const PROFILE_STEP = 7;
@@ -13,9 +13,9 @@ export function listMixedProfileIds(minerCount: number): string[] {
 }
 
 export function addMixedFleet(
-  world: TestWorld,
+  app: TestApp,
   minerCount: number,
   options: TestMinerOptions = {},
 ): Promise<TestMiner[]> {
-  return world.addMiners(listMixedProfileIds(minerCount).map((profileId) => [profileId, options]));
+  return app.addMiners(listMixedProfileIds(minerCount).map((profileId) => [profileId, options]));
 }

@@ -64,7 +64,7 @@ export function overrideInfo(profileId: string, keys: object): SimulatorProfile 
 }
 
 /** A successful reply whose one section is named after `command`. */
-export function buildAnswer(command: string, ...rows: object[]): RpcAnswer {
+export function buildRpcReply(command: string, ...rows: object[]): RpcAnswer {
   return { code: 0, message: command, sections: { [command.toUpperCase()]: rows } };
 }
 

@@ -1,27 +1,27 @@
 import { SimulatedLan } from '../dev/simulators/simulatedLan';
 import type { SimulatedMiner } from '../dev/simulators/simulatedMiner';
 import { MINUTE_MS } from '../src/constants/time';
-import { readAllAlerts } from '../src/db/alertRepository';
 import type { RecoveryPolicy } from '../src/domain/recoveryPolicy';
 import { selectRecoveryState } from '../src/store/recoveryStore';
+import { readAlerts } from './alertHarness';
 import { ManualClock } from './manualClock';
-import { TestWorld } from './testWorld';
+import { TestApp } from './testApp';
 
 /** A miner that stays stuck through every reboot. */
-export const HUNG = { faults: { isStuck: true, ignoresReboot: true } };
+export const PERMANENTLY_STUCK = { faults: { isStuck: true, ignoresReboot: true } };
 
-export type RecoveryWorld = Awaited<ReturnType<typeof launchRecoveryWorld>>;
+export type RecoveryApp = Awaited<ReturnType<typeof launchRecoveryApp>>;
 
 /** An opted-in app. The simulators keep real time when `jumpPhoneClock` moves the phone's clock. */
-export async function launchRecoveryWorld(axeosPolicy: Partial<RecoveryPolicy> = {}) {
+export async function launchRecoveryApp(axeosPolicy: Partial<RecoveryPolicy> = {}) {
   const clock = new ManualClock();
   let totalJumpMs = 0;
   const getRealTimeMs = () => clock.getTimeMs() - totalJumpMs;
   const lan = new SimulatedLan({ getTimeMs: getRealTimeMs, startTimer: clock.startTimer });
-  const world = await TestWorld.launch({ clock, lan });
-  await world.services.settings.updateSettings({ isAutoRecoveryEnabled: true });
-  await world.services.rules.updatePolicy('axeos', axeosPolicy);
-  return Object.assign(world, {
+  const app = await TestApp.launch({ clock, lan });
+  await app.services.settings.updateSettings({ isAutoRecoveryEnabled: true });
+  await app.services.rules.updatePolicy('axeos', axeosPolicy);
+  return Object.assign(app, {
     jumpPhoneClock(offsetMs: number): void {
       totalJumpMs += offsetMs;
       clock.jumpWallClock(offsetMs);
@@ -30,20 +30,18 @@ export async function launchRecoveryWorld(axeosPolicy: Partial<RecoveryPolicy> =
   });
 }
 
-export function getRecoveryState(world: TestWorld, minerId: string) {
-  return selectRecoveryState(world.services.recovery.store.getState(), minerId);
+export function getRecoveryState(app: TestApp, minerId: string) {
+  return selectRecoveryState(app.services.recovery.store.getState(), minerId);
 }
 
 /** Oldest first. */
-export async function readRecoveryAlerts(world: TestWorld) {
-  const alerts = await readAllAlerts(world.services.database);
-  return alerts
-    .sort((first, second) => first.id - second.id)
-    .flatMap(({ details }) => (details.kind === 'recovery' ? [details] : []));
+export async function readRecoveryAlerts(app: TestApp) {
+  const alerts = await readAlerts(app);
+  return alerts.flatMap(({ details }) => (details.kind === 'recovery' ? [details] : []));
 }
 
-export async function readRecoveryEvents(world: TestWorld) {
-  return (await readRecoveryAlerts(world)).map(({ event }) => event);
+export async function readRecoveryEvents(app: TestApp) {
+  return (await readRecoveryAlerts(app)).map(({ event }) => event);
 }
 
 export function listRebootGapsMs({ rebootTimes }: SimulatedMiner): number[] {

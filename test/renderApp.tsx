@@ -6,7 +6,7 @@ import { createLoopbackTransports } from '../dev/simulators/loopbackTransports';
 import { SimulatedLan } from '../dev/simulators/simulatedLan';
 import type { StreamingFetch } from '../src/platform/native/httpTransport';
 import { ManualClock } from './manualClock';
-import { TestWorld, type WorldOptions } from './testWorld';
+import { TestApp, type TestAppOptions } from './testApp';
 
 /** Set by `setup/nativeEnvironment.js`. */
 declare const nodeFetch: StreamingFetch;
@@ -19,14 +19,14 @@ const ANIMATION_DURATION_MS = 100;
 const cleanups: (() => Promise<void>)[] = [];
 afterEach(() => Promise.all(cleanups.splice(0).map((cleanup) => cleanup())));
 
-/** A world whose production transports reach the simulators' real servers on loopback. */
-export function createAppWorld(options: WorldOptions = {}): Promise<TestWorld> {
+/** An app whose production transports reach the simulators' real servers on loopback. */
+export function createLoopbackApp(options: TestAppOptions = {}): Promise<TestApp> {
   const { clock = new ManualClock(), lan = new SimulatedLan(clock) } = options;
   const transports = createLoopbackTransports(lan, createNodeAdapters(nodeFetch));
-  const waitForOtherWorlds = clock.waitForIdle;
-  clock.waitForIdle = () => waitForOtherWorlds().then(transports.waitForIdle);
+  const waitForOtherApps = clock.waitForIdle;
+  clock.waitForIdle = () => waitForOtherApps().then(transports.waitForIdle);
   cleanups.push(transports.closeServers);
-  return TestWorld.create({ ...options, clock, lan, transports });
+  return TestApp.create({ ...options, clock, lan, transports });
 }
 
 /** Legend List renders no rows until its scroll view has a size. */
@@ -38,29 +38,29 @@ function layOutLists(): void {
 }
 
 /** Advances the clock, and lets the screen show everything that has happened. */
-export async function advanceApp(world: TestWorld, durationMs = 0): Promise<void> {
-  await act(() => world.clock.advanceTime(durationMs));
+export async function advanceApp(app: TestApp, durationMs = 0): Promise<void> {
+  await act(() => app.clock.advanceTime(durationMs));
   await act(async () => {
     layOutLists();
     jest.advanceTimersByTime(ANIMATION_DURATION_MS);
-    await world.clock.advanceTime(0);
+    await app.clock.advanceTime(0);
   });
 }
 
-/** Renders the whole app, which starts the world's services. */
-export async function renderApp(world: TestWorld): Promise<void> {
-  const loadServices = () => Promise.resolve(world.services);
-  render(<App platform={world.platform} loadServices={loadServices} />);
-  await advanceApp(world);
-  await advanceApp(world);
+/** Renders the root component, which starts `app.services`. */
+export async function renderApp(app: TestApp): Promise<void> {
+  const loadServices = () => Promise.resolve(app.services);
+  render(<App platform={app.platform} loadServices={loadServices} />);
+  await advanceApp(app);
+  await advanceApp(app);
 }
 
 /** Presses the control with this accessible name. */
 export async function pressControl(
-  world: TestWorld,
+  app: TestApp,
   name: string | RegExp,
   role = 'button',
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceApp(world);
+  await advanceApp(app);
 }

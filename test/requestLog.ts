@@ -5,6 +5,11 @@ export function listRequestLines(miner: SimulatedMiner): string[] {
   return miner.requests.map(({ line }) => line);
 }
 
+/** The HTTP requests other than GET that a simulator has received. */
+export function listHttpWrites({ requests }: SimulatedMiner) {
+  return requests.filter(({ line }) => /^(POST|PUT|PATCH|DELETE) /.test(line));
+}
+
 /** Each request other than a GET, as its request line followed by its parsed body, if any. */
 export function listWrites(miner: SimulatedMiner): unknown[][] {
   return miner.requests

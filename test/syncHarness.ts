@@ -4,7 +4,7 @@ import type { FleetRecords } from '../src/domain/sync/fleetRecords';
 import type { NewMiner } from '../src/services/minerService';
 import { MemoryCloud } from './adapters/memorySyncStore';
 import { ManualClock } from './manualClock';
-import { TestWorld, type WorldOptions } from './testWorld';
+import { TestApp, type TestAppOptions } from './testApp';
 
 export function buildRecords(overrides: Partial<FleetRecords> = {}): FleetRecords {
   return { miners: [], tombstones: [], aliases: [], rules: [], ...overrides };
@@ -29,73 +29,71 @@ export function buildDeviceFields(deviceIndex: number): NewMiner {
 }
 
 /** What the installations of one owner share. */
-export function createHousehold() {
+export function createSyncEnvironment() {
   const clock = new ManualClock();
   return { clock, lan: new SimulatedLan(clock), cloud: new MemoryCloud() };
 }
 
 /** An installation with sync turned on. It syncs only on request until it is started. */
-export async function createInstallation(options: WorldOptions): Promise<TestWorld> {
-  const world = await TestWorld.create(options);
-  await world.services.sync.setSyncEnabled(true);
-  return world;
+export async function createInstallation(options: TestAppOptions): Promise<TestApp> {
+  const app = await TestApp.create(options);
+  await app.services.sync.setSyncEnabled(true);
+  return app;
 }
 
 export async function createPair() {
-  const household = createHousehold();
-  const phone = await createInstallation(household);
-  const tablet = await createInstallation(household);
-  return { ...household, phone, tablet };
+  const environment = createSyncEnvironment();
+  const phone = await createInstallation(environment);
+  const tablet = await createInstallation(environment);
+  return { ...environment, phone, tablet };
 }
 
 /** Moves the clock first, so that no two actions of the user share a timestamp. */
-export async function addDevice(world: TestWorld, index: number, fields: Partial<NewMiner> = {}) {
-  world.clock.jumpWallClock(1000);
-  const miners = await world.services.miners.addMiners([
-    { ...buildDeviceFields(index), ...fields },
-  ]);
+export async function addDevice(app: TestApp, index: number, fields: Partial<NewMiner> = {}) {
+  app.clock.jumpWallClock(1000);
+  const miners = await app.services.miners.addMiners([{ ...buildDeviceFields(index), ...fields }]);
   return miners[0] as Miner;
 }
 
-export function addDevices(world: TestWorld, deviceCount: number, firstIndex = 0) {
-  return world.services.miners.addMiners(
+export function addDevices(app: TestApp, deviceCount: number, firstIndex = 0) {
+  return app.services.miners.addMiners(
     Array.from({ length: deviceCount }, (_, index) => buildDeviceFields(firstIndex + index)),
   );
 }
 
-export async function syncInOrder(...worlds: TestWorld[]): Promise<void> {
-  for (const world of worlds) await world.services.sync.syncNow();
+export async function syncInOrder(...apps: TestApp[]): Promise<void> {
+  for (const app of apps) await app.services.sync.syncNow();
 }
 
-export function listMiners(world: TestWorld): Miner[] {
-  return [...world.services.miners.store.getState().miners.values()];
+export function listMiners(app: TestApp): Miner[] {
+  return [...app.services.miners.store.getState().miners.values()];
 }
 
-export function getMinerId(world: TestWorld, name: string): string {
-  const miner = listMiners(world).find((candidate) => candidate.name === name);
+export function getMinerId(app: TestApp, name: string): string {
+  const miner = listMiners(app).find((candidate) => candidate.name === name);
   if (!miner) throw new Error(`No miner with name=${name}`);
   return miner.id;
 }
 
-export function listMinerNames(world: TestWorld): string[] {
-  return listMiners(world)
+export function listMinerNames(app: TestApp): string[] {
+  return listMiners(app)
     .map(({ name }) => name)
     .sort();
 }
 
-export async function exportFleetText(world: TestWorld): Promise<string> {
-  await world.services.sync.exportFleet();
-  return world.phone.sharedFiles.at(-1)?.text ?? '';
+export async function exportFleetText(app: TestApp): Promise<string> {
+  await app.services.sync.exportFleet();
+  return app.phone.sharedFiles.at(-1)?.text ?? '';
 }
 
-export async function previewFile(world: TestWorld, text: string) {
-  world.phone.pickedFileText = text;
-  const preview = await world.services.sync.previewImport();
+export async function previewFile(app: TestApp, text: string) {
+  app.phone.pickedFileText = text;
+  const preview = await app.services.sync.previewImport();
   if (!preview || 'problem' in preview) throw new Error(`Refused: ${JSON.stringify(preview)}`);
   return preview;
 }
 
-export async function importFile(world: TestWorld, text: string, shouldRestoreDeleted = false) {
-  const { file } = await previewFile(world, text);
-  return world.services.sync.importFleet(file, { shouldRestoreDeleted });
+export async function importFile(app: TestApp, text: string, shouldRestoreDeleted = false) {
+  const { file } = await previewFile(app, text);
+  return app.services.sync.importFleet(file, { shouldRestoreDeleted });
 }

@@ -27,6 +27,6 @@ export type BridgeRequest =
   | { action: 'set_faults'; host: string; faults: Partial<SimulatedFaults> }
   | { action: 'trigger'; host: string; event: SimulatorEvent };
 
-/** `silent` is answered at once, because a browser allows only six connections to the bridge. */
+/** `timeout` is answered at once, because a browser allows only six connections to the bridge. */
 export type RelayReply =
-  { outcome: 'silent' | 'failed' } | { outcome: 'replied'; head: HttpResponseHead; body: string };
+  { outcome: 'timeout' | 'failed' } | { outcome: 'replied'; head: HttpResponseHead; body: string };

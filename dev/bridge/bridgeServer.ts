@@ -37,7 +37,7 @@ export async function startBridge(lan: SimulatedLan) {
   const transports = createLoopbackTransports(lan, createNodeAdapters());
 
   async function relayRequest(request: RelayRequest, signal: AbortSignal): Promise<RelayReply> {
-    if (!lan.findReachableMiner(request.host)) return { outcome: 'silent' };
+    if (!lan.findReachableMiner(request.host)) return { outcome: 'timeout' };
     const chunks: Uint8Array[] = [];
     const stream = { signal, onData: (chunk: Uint8Array) => void chunks.push(chunk) };
     let head = { status: 0, headers: {} };

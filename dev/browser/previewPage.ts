@@ -57,7 +57,7 @@ export async function openPreviewPage(browser: Browser, url: string, options: Pa
     setConditions: (conditions: Partial<PhoneConditions>) =>
       page.evaluate((changes) => window.preview.phone.setConditions(changes), conditions),
 
-    /** Skips `intervalMs` before each poll cycle. A cycle with a silent miner takes 4 s. */
+    /** Skips `intervalMs` before each poll cycle. A cycle with an unresponsive miner takes 4 s. */
     async runPolls(pollCount: number, intervalMs = 10_000): Promise<void> {
       for (let index = 0; index < pollCount; index += 1) {
         await skipTime(intervalMs);

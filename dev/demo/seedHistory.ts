@@ -3,7 +3,7 @@ import { writePolledSamples, type MinerSample } from '../../src/db/historyReposi
 import type { Miner } from '../../src/domain/miner';
 import type { MinerReading } from '../../src/domain/reading';
 import type { Services } from '../../src/services/createServices';
-import { scaleKnown } from '../../src/utils/numbers';
+import { scaleNullable } from '../../src/utils/numbers';
 import { hashToUnitInterval } from '../simulators/seededRandom';
 
 const YEAR_MS = 365 * DAY_MS;
@@ -66,12 +66,12 @@ function createValues(reading: MinerReading, seed: number, ageMs: number, load: 
   const hashrateFactor =
     load * (1 + noiseWeight * (0.025 * getNoise(1) + 0.015 * getWave(11 * MINUTE_MS)));
   return {
-    hashrateHs: scaleKnown(reading.hashrateHs, hashrateFactor),
+    hashrateHs: scaleNullable(reading.hashrateHs, hashrateFactor),
     tempC:
       reading.tempC === null
         ? null
         : reading.tempC + summerC + dailyC + 0.6 * noiseWeight * getNoise(2) - 20 * (1 - load),
-    powerW: scaleKnown(reading.powerW, load),
+    powerW: scaleNullable(reading.powerW, load),
   };
 }
 

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { HttpTransport, TcpTransport } from '../../src/platform/transports';
-import { staySilent } from './memoryTransports';
+import { createPendingPromise } from './memoryTransports';
 import { LOOPBACK_HOST, startMinerServer, type Protocol } from './minerServers';
 import type { SimulatedLan } from './simulatedLan';
 
@@ -12,7 +12,7 @@ interface Transports {
 
 /**
  * Maps display addresses to the simulators' real servers. It connects to 127.0.0.1 only; an
- * unmapped address stays silent without a packet being sent.
+ * unmapped address stays unresponsive without a packet being sent.
  */
 export function createLoopbackTransports(lan: SimulatedLan, sockets: Transports) {
   const servers = new Map<string, ReturnType<typeof startMinerServer>>();
@@ -24,7 +24,7 @@ export function createLoopbackTransports(lan: SimulatedLan, sockets: Transports)
     send: (request: Request) => Promise<Result>,
   ): Promise<Result> {
     const miner = lan.findReachableMiner(request.host);
-    if (!miner) return staySilent();
+    if (!miner) return createPendingPromise();
     if (!miner.servers[protocol]?.[request.port]) {
       return Promise.reject(new Error(`port=${request.port} refused the connection`));
     }

@@ -5,7 +5,7 @@ import type { SimulatedLan } from './simulatedLan';
 const encoder = new TextEncoder();
 
 /** Never settles; the caller's timeout ends the request. */
-export function staySilent(): Promise<never> {
+export function createPendingPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
 
@@ -25,7 +25,7 @@ export function createMemoryTransports(lan: SimulatedLan): {
     http: {
       async send({ host, port, method, path, headers, body = '', signal, onData }) {
         const miner = lan.findReachableMiner(host);
-        if (!miner) return staySilent();
+        if (!miner) return createPendingPromise();
         if (!miner.servers.http?.[port]) throw new Error(`port=${port} refused the connection`);
         const lowerCaseHeaders = Object.fromEntries(
           Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]),
@@ -41,7 +41,7 @@ export function createMemoryTransports(lan: SimulatedLan): {
     tcp: {
       async send({ host, port, payload, signal, onConnect, onData }) {
         const miner = lan.findReachableMiner(host);
-        if (!miner) return staySilent();
+        if (!miner) return createPendingPromise();
         if (!miner.servers.tcp?.[port]) throw new Error(`port=${port} refused the connection`);
         onConnect();
         const reply = answerTcpRequest(miner, port, payload);

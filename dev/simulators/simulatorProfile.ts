@@ -42,7 +42,7 @@ export interface SimulatedHardware {
   nominalHashrateHs: number;
   nominalPowerW: number;
   normalTempC: number;
-  /** After a reboot the device is silent for `bootDurationS`, then idle for `warmupDurationS`. */
+  /** After a reboot the device is unresponsive for `bootDurationS`, then idle for `warmupDurationS`. */
   bootDurationS: number;
   warmupDurationS: number;
 }

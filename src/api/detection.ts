@@ -18,7 +18,7 @@ export interface DetectionTarget {
   type?: MinerType;
   priority: RequestPriority;
   signal?: AbortSignal;
-  /** How long the host may stay silent before it counts as absent. */
+  /** The timeout of the first HTTP request and of the TCP connect. */
   probeTimeoutMs?: number;
 }
 
@@ -27,11 +27,18 @@ export interface DetectedDevice extends DeviceFingerprint {
   port: number;
 }
 
-/** `refused` shows that a host may exist; `silent` that every probe timed out. */
-const PRESENCES = ['answered', 'refused', 'silent'] as const;
+/** In order of precedence. `refused` means that a host may exist. */
+const PROBE_RESULTS = ['replied', 'refused', 'timeout'] as const;
+type ProbeResult = (typeof PROBE_RESULTS)[number];
+
+const ERROR_KINDS = {
+  replied: 'invalid_reply',
+  refused: 'unreachable',
+  timeout: 'timeout',
+} as const;
 
 export interface HostProbe {
-  presence: (typeof PRESENCES)[number];
+  result: ProbeResult;
   /** Null when no driver recognises the host. */
   identifyDevice(): Promise<DetectedDevice | null>;
 }
@@ -56,14 +63,14 @@ async function matchDrivers(
   return null;
 }
 
-async function classifyProbe(reply: Promise<unknown>): Promise<HostProbe['presence']> {
+async function classifyProbe(reply: Promise<unknown>): Promise<ProbeResult> {
   try {
     await reply;
-    return 'answered';
+    return 'replied';
   } catch (error) {
-    if (isMinerError(error, 'timeout')) return 'silent';
+    if (isMinerError(error, 'timeout')) return 'timeout';
     if (isMinerError(error, 'unreachable')) return 'refused';
-    if (isMinerError(error, 'invalid_reply')) return 'answered';
+    if (isMinerError(error, 'invalid_reply')) return 'replied';
     throw error;
   }
 }
@@ -94,21 +101,21 @@ export async function probeHost(
     );
 
   const [http, tcp] = await Promise.all([
-    target.type === 'cgminer' ? 'silent' : classifyProbe(probeHttp()),
-    target.type && target.type !== 'cgminer' ? 'silent' : classifyProbe(probeTcp()),
+    target.type === 'cgminer' ? 'timeout' : classifyProbe(probeHttp()),
+    target.type && target.type !== 'cgminer' ? 'timeout' : classifyProbe(probeTcp()),
   ] as const);
-  const presence = PRESENCES.find((value) => value === http || value === tcp) ?? 'silent';
+  const result = PROBE_RESULTS.find((value) => value === http || value === tcp) ?? 'timeout';
 
   // A host that refused the TCP port exists, so its HTTP server gets the full timeout.
-  const isHttpSlow = http === 'silent' && tcp === 'refused' && probeTimeoutMs < REQUEST_TIMEOUT_MS;
+  const isHttpSlow = http === 'timeout' && tcp === 'refused' && probeTimeoutMs < REQUEST_TIMEOUT_MS;
   const drivers = DRIVERS.filter((driver) => {
-    if (driver.type === 'cgminer') return tcp === 'answered';
-    return driver.defaultPort === DEFAULT_PORTS[driver.type] || tcp !== 'answered';
+    if (driver.type === 'cgminer') return tcp === 'replied';
+    return driver.defaultPort === DEFAULT_PORTS[driver.type] || tcp !== 'replied';
   });
   return {
-    presence,
+    result,
     identifyDevice: async () =>
-      presence === 'silent'
+      result === 'timeout'
         ? null
         : matchDrivers(isHttpSlow ? shareReplies(sourceNetwork) : network, target, drivers),
   };
@@ -122,11 +129,8 @@ export async function detectDevice(
   const probe = await probeHost(network, target);
   const device = await probe.identifyDevice();
   if (device) return device;
-  const kind = ({ answered: 'invalid_reply', refused: 'unreachable', silent: 'timeout' } as const)[
-    probe.presence
-  ];
   throw new MinerError(
-    kind,
-    `No supported miner at host=${target.host}: presence=${probe.presence}`,
+    ERROR_KINDS[probe.result],
+    `No supported miner at host=${target.host}: probeResult=${probe.result}`,
   );
 }

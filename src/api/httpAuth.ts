@@ -110,9 +110,9 @@ export async function sendWithHttpAuth(
     return connection.sendHttpRequest({ ...request, headers });
   }
 
-  const knownChallenge = lastChallenge.get(connection);
-  const firstReply = await (knownChallenge
-    ? answerChallenge(knownChallenge)
+  const cachedChallenge = lastChallenge.get(connection);
+  const firstReply = await (cachedChallenge
+    ? answerChallenge(cachedChallenge)
     : connection.sendHttpRequest(request));
   const header = firstReply.headers['www-authenticate'];
   if (firstReply.status !== 401 || header === undefined) return firstReply;

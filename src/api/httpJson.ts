@@ -49,7 +49,7 @@ export async function probeJson(
   return parseObjectReply(await connection.sendHttpRequest(request));
 }
 
-export function withJsonBody(request: HttpRequest, body: unknown): HttpRequest {
+export function attachJsonBody(request: HttpRequest, body: unknown): HttpRequest {
   const headers = { ...request.headers, 'Content-Type': 'application/json' };
   return { ...request, headers, body: JSON.stringify(body) };
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../constants/time';
+import { isWithinWindow } from '../domain/timeWindow';
 import type { DriverSession, MinerConnection } from './driver';
 
 /** A value, such as a login token, that a driver keeps per miner until the session is replaced. */
@@ -29,7 +30,9 @@ export function cacheSlowRead<Value>(
   return async (connection, key) => {
     const now = connection.clock.getTimeMs();
     const entry = cache.get(connection);
-    if (entry && entry.key === key && Math.abs(now - entry.readAt) < maxAgeMs) return entry.value;
+    if (entry && entry.key === key && isWithinWindow(entry.readAt, maxAgeMs, now)) {
+      return entry.value;
+    }
     const value = await readValue(connection);
     cache.set(connection, { value, readAt: now, key });
     return value;

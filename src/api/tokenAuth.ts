@@ -34,9 +34,9 @@ export function createTokenSender({
     connection: MinerConnection,
     request: HttpRequest,
   ): Promise<HttpReply> {
-    const knownToken = tokens.get(connection);
-    if (knownToken) {
-      const reply = await sendToken(connection, request, knownToken);
+    const cachedToken = tokens.get(connection);
+    if (cachedToken) {
+      const reply = await sendToken(connection, request, cachedToken);
       if (!isTokenRefused(reply)) return reply;
       tokens.clear(connection);
     }

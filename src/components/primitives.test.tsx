@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { TestWorld } from '../../test/testWorld';
+import { TestApp } from '../../test/testApp';
 import { PlatformContext } from '../hooks/usePlatform';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
@@ -11,7 +11,7 @@ import { SlideToConfirm } from './SlideToConfirm';
 import { SteppedSlider } from './SteppedSlider';
 
 async function renderPrimitive(element: ReactElement) {
-  const { platform, services } = await TestWorld.create();
+  const { platform, services } = await TestApp.create();
   function Providers({ children }: { children: ReactNode }) {
     return (
       <PlatformContext value={platform}>

@@ -6,7 +6,7 @@ import { START_TIME_MS } from '../../test/manualClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../constants/time';
 import { createHistoryWindow, HISTORY_RANGES, RANGE_IDS } from '../domain/history/ranges';
 import { SOURCE, type Rollups } from '../domain/history/rollups';
-import { findMaximum, sumKnown } from '../utils/numbers';
+import { findMaximum, sumNonNull } from '../utils/numbers';
 import {
   readRollups,
   writeLogSamples,
@@ -50,7 +50,7 @@ function aggregateSamples(samples: MinerSample[], bucketMs: number) {
   return buckets.map((bucket) => {
     const members = samples.filter((sample) => getBucket(sample) === bucket);
     const hashrates = members.map(({ hashrateHs }) => hashrateHs).filter((value) => value !== null);
-    const sum = sumKnown(hashrates);
+    const sum = sumNonNull(hashrates);
     return {
       bucket,
       hashrateHs: sum === null ? null : Math.round(sum / hashrates.length),

@@ -20,7 +20,7 @@ export async function readJsonRows<Value>(
 /** A table of `(miner_id PRIMARY KEY, json)` rows: one state document per miner. */
 export function defineMinerStateTable<State>(tableName: string, schema: z.ZodType<State>) {
   return {
-    /** Omits a state that does not parse, so that it starts afresh and the database still opens. */
+    /** Omits a state that does not parse, so that it is reset and the database still opens. */
     async readStates(reader: SqlReader): Promise<Map<string, State>> {
       const sql = `SELECT miner_id, json FROM ${tableName}`;
       const states = new Map<string, State>();

@@ -53,10 +53,10 @@ const statusSchema: z.ZodType<MinerStatus> = z.object({
   failureReason: z.enum(FAILURE_REASONS).nullable(),
   stuckReason: z.enum(STUCK_REASONS).nullable(),
   rebootedAt: optionalNumber,
-  evidence: z.object({
+  tracker: z.object({
     periodId: optionalText,
-    silentSinceAt: optionalNumber,
-    silentRunAt: optionalNumber,
+    unresponsiveSinceAt: optionalNumber,
+    firstFailedRunAt: optionalNumber,
     zeroHashratePollCount: z.number(),
     startingSinceAt: optionalNumber,
     interruptedAt: optionalNumber,

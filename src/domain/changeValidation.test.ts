@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { buildControlState, NEW_POOL } from '../../test/controlWorld';
+import { buildControlState } from '../../test/builders';
+import { NEW_POOL } from '../../test/controlApp';
 import { findChangeProblem } from './changeValidation';
 
 const state = buildControlState();
@@ -38,7 +39,7 @@ it.each([
   [{ pool: { ...NEW_POOL, port: 0 } }, 'invalid_pool'],
   [{ pool: { ...NEW_POOL, host: 'a,b' } }, 'invalid_pool'],
   [{ pool: NEW_POOL, fan: { mode: 'manual', speedPct: 25 } }, null],
-] as const)('judges %j as %s', (change, problem) => {
+] as const)('classifies %j as %s', (change, problem) => {
   expect(findChangeProblem(change, state)).toBe(problem);
 });
 

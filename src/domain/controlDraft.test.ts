@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildControlState } from '../../test/controlWorld';
+import { buildControlState } from '../../test/builders';
 import { findChangeProblem } from './changeValidation';
 import {
   chooseManualFanSpeed,

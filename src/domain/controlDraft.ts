@@ -24,8 +24,11 @@ export function getPresetValues(
     : {};
 }
 
-function keepFields(change: SettingsChange, isKept: (field: keyof SettingsChange) => boolean) {
-  const fields = listChangedFields(change).filter(isKept);
+function filterFields(
+  change: SettingsChange,
+  shouldInclude: (field: keyof SettingsChange) => boolean,
+) {
+  const fields = listChangedFields(change).filter(shouldInclude);
   return Object.fromEntries(fields.map((field) => [field, change[field]])) as SettingsChange;
 }
 
@@ -37,11 +40,11 @@ export function editDraft(draft: TuningDraft, edit: TuningDraft, state: ControlS
   } else if (edit.freqMHz !== undefined || edit.voltageMv !== undefined) {
     next = { ...getPresetValues(draft, state), ...next, workMode: undefined };
   }
-  return keepFields(next, (field) => !hasChangedValue(state.settings, next, field));
+  return filterFields(next, (field) => !hasChangedValue(state.settings, next, field));
 }
 
 export function removeAcceptedFields(draft: TuningDraft, results: FieldResults): TuningDraft {
-  return keepFields(draft, (field) => !isAccepted(results[field]));
+  return filterFields(draft, (field) => !isAccepted(results[field]));
 }
 
 /** Adds the accepted values that a read-back does not show, such as those that await a restart. */
@@ -50,7 +53,7 @@ export function mergeAcceptedValues(
   change: SettingsChange,
   results: FieldResults,
 ): MinerSettings {
-  const { pool, ...values } = keepFields(change, (field) => isAccepted(results[field]));
+  const { pool, ...values } = filterFields(change, (field) => isAccepted(results[field]));
   const address = pool ? { host: pool.host, port: pool.port, worker: pool.worker } : settings.pool;
   return { ...settings, ...values, pool: address };
 }

@@ -41,7 +41,7 @@ export function isDeviceReplaced(previous: Miner, current: Miner): boolean {
 }
 
 /**
- * Whether `miner`, which has no MAC address, would learn that of another miner in `fleet`. One that
+ * Whether `miner`, which has no MAC address, would be assigned that of another miner in `fleet`. One that
  * was added while locked may: it is that miner at a new address, and rediscovery joins the two.
  */
 export function isOtherFleetMember(

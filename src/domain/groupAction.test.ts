@@ -1,5 +1,5 @@
-import { buildMiner, buildReading, buildStatus } from '../../test/builders';
-import { buildControlState, SAVED_POOL_DRAFT } from '../../test/controlWorld';
+import { buildMiner, buildReading, buildStatus, buildControlState } from '../../test/builders';
+import { SAVED_POOL_DRAFT } from '../../test/controlApp';
 import { findSkipReason } from './groupAction';
 import { CAPABILITIES } from './miner';
 
@@ -31,7 +31,7 @@ it.each([
   ['eco', null],
   ['default', 'already_set'],
   ['performance', 'no_such_mode'],
-] as const)('judges level=%s by the control state as %s', (level, reason) => {
+] as const)('classifies level=%s by the control state as %s', (level, reason) => {
   const action = { kind: 'workMode', level } as const;
 
   expect(findSkipReason(action, miner, buildStatus(), buildControlState())).toBe(reason);

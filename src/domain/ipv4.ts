@@ -30,7 +30,7 @@ export function formatSubnet({ networkAddress, prefixLength }: Subnet): string {
   return `${formatIpv4(networkAddress)}/${prefixLength}`;
 }
 
-export function isInSubnet(address: number, { networkAddress, prefixLength }: Subnet): boolean {
+function isInSubnet(address: number, { networkAddress, prefixLength }: Subnet): boolean {
   return createSubnet(address, prefixLength).networkAddress === networkAddress;
 }
 

@@ -27,7 +27,7 @@ describe('findMinerProblem', () => {
     maxTempC: 70,
     highTempAlertedAt: null,
     lowHashrateAlertedAt: null,
-    usualHashrateHs: null,
+    baselineHashrateHs: null,
   };
 
   it('dates a high temperature from its alert', () => {
@@ -43,9 +43,9 @@ describe('findMinerProblem', () => {
     [null, undefined],
     [5, 'low_hashrate'],
   ])(
-    'judges a low hashrate with lowHashrateAlertedAt=%s as %s',
+    'reports a low hashrate with lowHashrateAlertedAt=%s as %s',
     (lowHashrateAlertedAt, expected) => {
-      const context = { ...CONTEXT, lowHashrateAlertedAt, usualHashrateHs: 2e12 };
+      const context = { ...CONTEXT, lowHashrateAlertedAt, baselineHashrateHs: 2e12 };
 
       expect(findMinerProblem('online', buildStatus(), context)?.kind).toBe(expected);
     },
@@ -55,7 +55,7 @@ describe('findMinerProblem', () => {
     [70, undefined],
     [70.5, 'high_temp'],
     [null, undefined],
-  ])('judges tempC=%s against maxTempC=70 as %s', (tempC, expected) => {
+  ])('classifies tempC=%s against maxTempC=70 as %s', (tempC, expected) => {
     const status = buildStatus({ reading: buildReading({ tempC }) });
 
     expect(findMinerProblem('online', status, CONTEXT)?.kind).toBe(expected);

@@ -26,7 +26,7 @@ export interface AlertContext {
   highTempAlertedAt: number | null;
   lowHashrateAlertedAt: number | null;
   /** The 1-hour average before the hashrate fell. */
-  usualHashrateHs: number | null;
+  baselineHashrateHs: number | null;
 }
 
 /** One lost reply is common on Wi-Fi, and must not make a row flicker. */
@@ -50,7 +50,7 @@ export function getDisplayState(miner: Miner, status: MinerStatus, now: number):
 export function findMinerProblem(
   state: DisplayState,
   status: MinerStatus,
-  { maxTempC, highTempAlertedAt, lowHashrateAlertedAt, usualHashrateHs }: AlertContext,
+  { maxTempC, highTempAlertedAt, lowHashrateAlertedAt, baselineHashrateHs }: AlertContext,
 ): MinerProblem | null {
   const { reading, failureReason, stateSinceAt } = status;
   const fault = reading?.fault ?? null;
@@ -60,8 +60,11 @@ export function findMinerProblem(
     case 'unknown':
       return null;
     case 'offline': {
-      const isSilent = failureReason === null || failureReason === 'no_reply';
-      return { kind: isSilent ? (fault ?? 'no_reply') : failureReason, sinceAt: status.lastSeenAt };
+      const isUnresponsive = failureReason === null || failureReason === 'no_reply';
+      return {
+        kind: isUnresponsive ? (fault ?? 'no_reply') : failureReason,
+        sinceAt: status.lastSeenAt,
+      };
     }
     case 'stuck':
       return { kind: fault ?? status.stuckReason ?? 'no_hashrate', sinceAt: stateSinceAt };
@@ -72,7 +75,7 @@ export function findMinerProblem(
       if ((reading?.tempC ?? -Infinity) > maxTempC) {
         return { kind: 'high_temp', sinceAt: highTempAlertedAt };
       }
-      if (state === 'online' && lowHashrateAlertedAt !== null && usualHashrateHs !== null) {
+      if (state === 'online' && lowHashrateAlertedAt !== null && baselineHashrateHs !== null) {
         return { kind: 'low_hashrate', sinceAt: lowHashrateAlertedAt };
       }
       return state === 'pool_down' ? { kind: state, sinceAt: stateSinceAt } : null;

@@ -45,7 +45,7 @@ export interface MinerSettings {
   fan: FanSetting | null;
 }
 
-/** What a device lets the app change, read afresh before every write. */
+/** What a device lets the app change, read uncached before every write. */
 export interface ControlState {
   capabilities: Capability[];
   settings: MinerSettings;

@@ -4,6 +4,7 @@ import type { Miner } from './miner';
 import { getModelProfile } from './modelProfiles';
 import type { MinerReading } from './reading';
 import { isWithinRebootWindow, type MinerStatus } from './status';
+import { isWithinWindow } from './timeWindow';
 
 const MIN_SEARCH_INTERVAL_MS = 10 * MINUTE_MS;
 const MIN_FAILURE_COUNT = 2;
@@ -29,5 +30,5 @@ export function hasSameHardwareId(miner: Miner, reading: MinerReading | null): b
 }
 
 export function isAutomaticSearchDue(lastSearchAt: number | null, now: number): boolean {
-  return lastSearchAt === null || Math.abs(now - lastSearchAt) >= MIN_SEARCH_INTERVAL_MS;
+  return !isWithinWindow(lastSearchAt, MIN_SEARCH_INTERVAL_MS, now);
 }

@@ -13,7 +13,7 @@ it('starts beside the phone', () => {
   expect(hosts.slice(0, 3)).toEqual(['192.168.1.50', '192.168.1.49', '192.168.1.51']);
 });
 
-it('continues beside the known miners after the phone’s 64 neighbours', () => {
+it('continues near the stored miners after the 64 addresses nearest to the phone', () => {
   const hosts = orderScanHosts(HOSTS, '192.168.1.50', ['192.168.1.200']);
 
   expect(hosts.slice(65, 68)).toEqual(['192.168.1.200', '192.168.1.199', '192.168.1.201']);

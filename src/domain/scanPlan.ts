@@ -1,8 +1,8 @@
 import { formatIpv4, getSubnetSize, parseIpv4, type Subnet } from './ipv4';
 import type { Miner } from './miner';
 
-/** DHCP servers hand out neighbouring addresses, so this range around the phone comes first. */
-const PHONE_NEIGHBOUR_DISTANCE = 32;
+/** DHCP servers assign adjacent addresses, so this range around the phone comes first. */
+const MAX_NEARBY_DISTANCE = 32;
 
 /** In ascending order, without the network and broadcast addresses. */
 export function listSubnetHosts({ networkAddress, prefixLength }: Subnet): string[] {
@@ -11,21 +11,21 @@ export function listSubnetHosts({ networkAddress, prefixLength }: Subnet): strin
   return (size > 2 ? addresses.slice(1, -1) : addresses).map(formatIpv4);
 }
 
-/** Orders `hosts` outward from the phone's address, then from the known miners' addresses. */
+/** Orders `hosts` outward from the phone's address, then from the stored miners' addresses. */
 export function orderScanHosts(
   hosts: string[],
   phoneHost: string | null,
-  knownHosts: string[],
+  minerHosts: string[],
 ): string[] {
   const phoneAddress = parseIpv4(phoneHost ?? '') ?? Infinity;
-  const knownAddresses = knownHosts.flatMap((host) => parseIpv4(host) ?? []);
+  const minerAddresses = minerHosts.flatMap((host) => parseIpv4(host) ?? []);
 
   function getRank(host: string): number {
     const address = parseIpv4(host) ?? 0;
     const phoneDistance = Math.abs(address - phoneAddress);
-    if (phoneDistance <= PHONE_NEIGHBOUR_DISTANCE) return phoneDistance;
-    const distances = knownAddresses.map((known) => Math.abs(address - known));
-    return PHONE_NEIGHBOUR_DISTANCE + 1 + Math.min(phoneDistance, ...distances, 2 ** 32);
+    if (phoneDistance <= MAX_NEARBY_DISTANCE) return phoneDistance;
+    const distances = minerAddresses.map((minerAddress) => Math.abs(address - minerAddress));
+    return MAX_NEARBY_DISTANCE + 1 + Math.min(phoneDistance, ...distances, 2 ** 32);
   }
 
   return hosts

@@ -159,7 +159,7 @@ describe('frozen values', () => {
   });
 });
 
-describe('silence', () => {
+describe('failed polls', () => {
   it('keeps the state until offlineAfterS has passed', () => {
     expect(createPolledMiner().fail(5)).toBe('online');
   });
@@ -180,14 +180,14 @@ describe('silence', () => {
     expect(miner.fail(1, { periodId: 'second' })).toBe('offline');
   });
 
-  it('is not offline after one silent background run', () => {
+  it('is not offline after one failed background run', () => {
     const miner = createPolledMiner();
     miner.now += 900_000;
 
     expect(miner.fail(3, { periodId: 'run-1', isBackground: true })).toBe('online');
   });
 
-  it('is offline in the second silent background run', () => {
+  it('is offline in the second failed background run', () => {
     const miner = createPolledMiner();
     miner.fail(3, { periodId: 'run-1', isBackground: true });
     miner.now += 900_000;

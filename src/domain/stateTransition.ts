@@ -6,9 +6,10 @@ import {
   type FailureReason,
   type MinerState,
   type MinerStatus,
-  type StateEvidence,
+  type StateTracker,
   type StuckReason,
 } from './status';
+import { isWithinWindow } from './timeWindow';
 
 /** Consecutive polls that a condition must last before a rule acts on it. */
 export const CONFIRMATION_POLL_COUNT = 3;
@@ -33,7 +34,7 @@ export interface PollContext {
   uptimeResolutionS: number;
 }
 
-type Verdict = { state: MinerState; stuckReason?: StuckReason | null };
+type StateClassification = { state: MinerState; stuckReason?: StuckReason | null };
 
 function getElapsedMs(sinceAt: number | null, now: number): number {
   return sinceAt === null ? 0 : now - sinceAt;
@@ -45,33 +46,31 @@ function limitToNow(timestamp: number | null, now: number): number {
 }
 
 /** A write or a resume can restart the mining process, or the whole miner (Avalon A series). */
-function wasJustInterrupted({ evidence }: MinerStatus, { now, startupS }: PollContext): boolean {
-  return (
-    evidence.interruptedAt !== null && Math.abs(now - evidence.interruptedAt) < startupS * 1000
-  );
+function wasRecentlyInterrupted({ tracker }: MinerStatus, { now, startupS }: PollContext): boolean {
+  return isWithinWindow(tracker.interruptedAt, startupS * 1000, now);
 }
 
 function isWarmingUp(previous: MinerStatus, reading: MinerReading, context: PollContext): boolean {
   const { now, startupS } = context;
-  if (wasJustInterrupted(previous, context)) return true;
+  if (wasRecentlyInterrupted(previous, context)) return true;
   if (reading.uptimeS === null) return isWithinRebootWindow(previous, startupS, now);
   return reading.uptimeS < startupS;
 }
 
-function collectEvidence(
+function updateTracker(
   previous: MinerStatus,
   reading: MinerReading,
   context: PollContext,
-): StateEvidence {
+): StateTracker {
   const { now, startupS } = context;
-  const { evidence, reading: lastReading } = previous;
+  const { tracker, reading: lastReading } = previous;
   const isIdle = !reading.hashrateHs && !reading.isPaused;
   const isStarting = isIdle && isWarmingUp(previous, reading, context);
   const isPoolDown = isIdle && reading.isPoolConnected === false;
-  // After a long silence, a start-up is a new one and not the continuation of a boot loop.
+  // After a long gap in readings, a start-up is a new one and not the continuation of a boot loop.
   const maxGapMs = context.isBackground ? MAX_BACKGROUND_GAP_MS : 2 * startupS * 1000;
   const isContinuous = getElapsedMs(previous.lastSeenAt, now) <= maxGapMs;
-  const lastStartingAt = isIdle && isContinuous ? evidence.startingSinceAt : null;
+  const lastStartingAt = isIdle && isContinuous ? tracker.startingSinceAt : null;
   const isUptimeUnchanged = reading.uptimeS !== null && reading.uptimeS === lastReading?.uptimeS;
   const isReadingUnchanged =
     reading.hashrateHs === lastReading?.hashrateHs &&
@@ -80,28 +79,28 @@ function collectEvidence(
 
   return {
     periodId: context.periodId,
-    silentSinceAt: null,
-    silentRunAt: null,
-    zeroHashratePollCount: isUnexplainedZero ? evidence.zeroHashratePollCount + 1 : 0,
+    unresponsiveSinceAt: null,
+    firstFailedRunAt: null,
+    zeroHashratePollCount: isUnexplainedZero ? tracker.zeroHashratePollCount + 1 : 0,
     startingSinceAt: isStarting ? limitToNow(lastStartingAt, now) : lastStartingAt,
-    interruptedAt: evidence.interruptedAt,
-    unchangedUptimePollCount: isUptimeUnchanged ? evidence.unchangedUptimePollCount + 1 : 0,
-    uptimeChangedAt: isUptimeUnchanged ? limitToNow(evidence.uptimeChangedAt, now) : now,
-    readingChangedAt: isReadingUnchanged ? limitToNow(evidence.readingChangedAt, now) : now,
+    interruptedAt: tracker.interruptedAt,
+    unchangedUptimePollCount: isUptimeUnchanged ? tracker.unchangedUptimePollCount + 1 : 0,
+    uptimeChangedAt: isUptimeUnchanged ? limitToNow(tracker.uptimeChangedAt, now) : now,
+    readingChangedAt: isReadingUnchanged ? limitToNow(tracker.readingChangedAt, now) : now,
   };
 }
 
-function isUptimeFrozen(evidence: StateEvidence, { now, uptimeResolutionS }: PollContext): boolean {
+function isUptimeFrozen(tracker: StateTracker, { now, uptimeResolutionS }: PollContext): boolean {
   return (
-    evidence.unchangedUptimePollCount >= CONFIRMATION_POLL_COUNT &&
-    getElapsedMs(evidence.uptimeChangedAt, now) >= 3 * uptimeResolutionS * 1000
+    tracker.unchangedUptimePollCount >= CONFIRMATION_POLL_COUNT &&
+    getElapsedMs(tracker.uptimeChangedAt, now) >= 3 * uptimeResolutionS * 1000
   );
 }
 
 /** Some firmware keeps reporting its last hashrate after the chips have stopped. */
-function isReadingFrozen(reading: MinerReading, evidence: StateEvidence, now: number): boolean {
+function isReadingFrozen(reading: MinerReading, tracker: StateTracker, now: number): boolean {
   if (!reading.hashrateHs || !reading.sharesAccepted) return false;
-  const frozenMs = getElapsedMs(evidence.readingChangedAt, now);
+  const frozenMs = getElapsedMs(tracker.readingChangedAt, now);
   const meanShareIntervalMs = ((reading.uptimeS ?? 0) * 1000 - frozenMs) / reading.sharesAccepted;
   return (
     frozenMs >= Math.max(MIN_FROZEN_READING_MS, FROZEN_SHARE_INTERVAL_COUNT * meanShareIntervalMs)
@@ -111,28 +110,28 @@ function isReadingFrozen(reading: MinerReading, evidence: StateEvidence, now: nu
 function classifyReading(
   previous: MinerStatus,
   reading: MinerReading,
-  evidence: StateEvidence,
+  tracker: StateTracker,
   context: PollContext,
-): Verdict {
+): StateClassification {
   if (reading.isPaused) return { state: 'paused' };
 
   if (!reading.hashrateHs) {
     const isStarting = isWarmingUp(previous, reading, context);
-    const startingMs = getElapsedMs(evidence.startingSinceAt, context.now);
+    const startingMs = getElapsedMs(tracker.startingSinceAt, context.now);
     if (isStarting && startingMs < 2 * context.startupS * 1000) return { state: 'starting' };
     if (reading.isPoolConnected === false) return { state: 'pool_down' };
     if (isStarting && reading.hashrateHs === 0) return { state: 'stuck', stuckReason: 'boot_loop' };
   }
-  if (evidence.zeroHashratePollCount >= CONFIRMATION_POLL_COUNT) {
+  if (tracker.zeroHashratePollCount >= CONFIRMATION_POLL_COUNT) {
     return { state: 'stuck', stuckReason: 'no_hashrate' };
   }
-  if (isUptimeFrozen(evidence, context)) return { state: 'stuck', stuckReason: 'frozen_uptime' };
+  if (isUptimeFrozen(tracker, context)) return { state: 'stuck', stuckReason: 'frozen_uptime' };
 
   const isUnconfirmedZero = reading.hashrateHs === 0;
   if (isUnconfirmedZero && (previous.state === 'starting' || previous.state === 'stuck')) {
     return previous;
   }
-  if (isReadingFrozen(reading, evidence, context.now)) {
+  if (isReadingFrozen(reading, tracker, context.now)) {
     return { state: 'stuck', stuckReason: 'frozen_reading' };
   }
   return { state: 'online' };
@@ -148,11 +147,11 @@ function applyReading(
   const hasResumed =
     (previous.state === 'paused' && !reading.isPaused) ||
     (previous.state === 'pool_down' && reading.isPoolConnected !== false);
-  const resumedEvidence = { ...previous.evidence, interruptedAt: now, startingSinceAt: null };
-  const base = hasResumed ? { ...previous, evidence: resumedEvidence } : previous;
+  const resumedTracker = { ...previous.tracker, interruptedAt: now, startingSinceAt: null };
+  const base = hasResumed ? { ...previous, tracker: resumedTracker } : previous;
 
-  const evidence = collectEvidence(base, reading, context);
-  const { state, stuckReason = null } = classifyReading(base, reading, evidence, context);
+  const tracker = updateTracker(base, reading, context);
+  const { state, stuckReason = null } = classifyReading(base, reading, tracker, context);
   return {
     ...previous,
     state,
@@ -161,7 +160,7 @@ function applyReading(
     consecutiveFailures: 0,
     failureReason: null,
     stuckReason,
-    evidence,
+    tracker,
   };
 }
 
@@ -171,25 +170,27 @@ function applyFailure(
   context: PollContext,
 ): MinerStatus {
   const { now, periodId } = context;
-  const { evidence } = previous;
+  const { tracker } = previous;
   const offlineAfterMs = context.offlineAfterS * 1000;
-  const isAfterGap = evidence.periodId !== periodId;
+  const isAfterGap = tracker.periodId !== periodId;
   const isNewBackgroundRun = context.isBackground && isAfterGap;
   const consecutiveFailures = previous.consecutiveFailures + 1;
-  const silentSinceAt = isAfterGap
+  const unresponsiveSinceAt = isAfterGap
     ? now
-    : limitToNow(evidence.silentSinceAt ?? previous.lastSeenAt, now);
-  const silentRunAt = isNewBackgroundRun
-    ? limitToNow(evidence.silentRunAt, now)
-    : evidence.silentRunAt;
+    : limitToNow(tracker.unresponsiveSinceAt ?? previous.lastSeenAt, now);
+  const firstFailedRunAt = isNewBackgroundRun
+    ? limitToNow(tracker.firstFailedRunAt, now)
+    : tracker.firstFailedRunAt;
 
-  // A background run is shorter than offlineAfterS, so silence also counts across runs.
-  const silentMs = isNewBackgroundRun ? getElapsedMs(silentRunAt, now) : now - silentSinceAt;
+  // A background run is shorter than offlineAfterS, so downtime also counts across runs.
+  const downtimeMs = isNewBackgroundRun
+    ? getElapsedMs(firstFailedRunAt, now)
+    : now - unresponsiveSinceAt;
   const isOffline =
     consecutiveFailures >= MIN_OFFLINE_FAILURE_COUNT &&
-    silentMs >= offlineAfterMs &&
+    downtimeMs >= offlineAfterMs &&
     !isWithinRebootWindow(previous, context.startupS, now) &&
-    !wasJustInterrupted(previous, context);
+    !wasRecentlyInterrupted(previous, context);
 
   return {
     ...previous,
@@ -197,7 +198,7 @@ function applyFailure(
     stuckReason: isOffline ? null : previous.stuckReason,
     consecutiveFailures,
     failureReason,
-    evidence: { ...evidence, periodId, silentSinceAt, silentRunAt },
+    tracker: { ...tracker, periodId, unresponsiveSinceAt, firstFailedRunAt },
   };
 }
 
@@ -213,7 +214,7 @@ function applyResult(previous: MinerStatus, result: PollResult, context: PollCon
         state: 'unauthorized',
         lastSeenAt: context.now,
         rebootedAt: previous.rebootedAt,
-        evidence: { ...INITIAL_STATUS.evidence, periodId: context.periodId },
+        tracker: { ...INITIAL_STATUS.tracker, periodId: context.periodId },
       };
   }
 }

@@ -1,4 +1,5 @@
 import type { MinerReading } from './reading';
+import { isWithinWindow } from './timeWindow';
 
 export const MINER_STATES = [
   'unknown',
@@ -24,13 +25,13 @@ export const FAILURE_REASONS = ['no_reply', 'invalid_reply', 'other_device'] as 
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
 /** The counters and timestamps from which the next state follows. */
-export interface StateEvidence {
+export interface StateTracker {
   /** The polling period of the last poll. Another id means that there was a gap in polling. */
   periodId: string | null;
   /** The time from which `offlineAfterS` counts. */
-  silentSinceAt: number | null;
+  unresponsiveSinceAt: number | null;
   /** The start of the first background run without a reply. */
-  silentRunAt: number | null;
+  firstFailedRunAt: number | null;
   zeroHashratePollCount: number;
   /** The first `starting` poll since the miner last hashed. */
   startingSinceAt: number | null;
@@ -45,7 +46,7 @@ export interface StateEvidence {
 export interface MinerStatus {
   state: MinerState;
   stateSinceAt: number | null;
-  /** The last reading, which stays while the miner is silent. */
+  /** The last reading, which stays while the miner is unresponsive. */
   reading: MinerReading | null;
   lastSeenAt: number | null;
   consecutiveFailures: number;
@@ -53,7 +54,7 @@ export interface MinerStatus {
   stuckReason: StuckReason | null;
   /** When this app last rebooted the miner. */
   rebootedAt: number | null;
-  evidence: StateEvidence;
+  tracker: StateTracker;
 }
 
 export const INITIAL_STATUS: MinerStatus = {
@@ -65,10 +66,10 @@ export const INITIAL_STATUS: MinerStatus = {
   failureReason: null,
   stuckReason: null,
   rebootedAt: null,
-  evidence: {
+  tracker: {
     periodId: null,
-    silentSinceAt: null,
-    silentRunAt: null,
+    unresponsiveSinceAt: null,
+    firstFailedRunAt: null,
     zeroHashratePollCount: 0,
     startingSinceAt: null,
     interruptedAt: null,
@@ -103,24 +104,22 @@ export function getRebootWindowMs(startupS: number): number {
 
 /** Whether a reboot by this app still explains a missing reply. */
 export function isWithinRebootWindow(status: MinerStatus, startupS: number, now: number): boolean {
-  return (
-    status.rebootedAt !== null && Math.abs(now - status.rebootedAt) < getRebootWindowMs(startupS)
-  );
+  return isWithinWindow(status.rebootedAt, getRebootWindowMs(startupS), now);
 }
 
 /** Whether the miner has not answered since this app rebooted it, and still has time to. */
 export function isReconnecting(status: MinerStatus, startupS: number, now: number): boolean {
-  const hasAnswered = (status.lastSeenAt ?? 0) > (status.rebootedAt ?? 0);
+  const hasResponded = (status.lastSeenAt ?? 0) > (status.rebootedAt ?? 0);
   return (
-    isWithinRebootWindow(status, startupS, now) && (!hasAnswered || status.consecutiveFailures > 0)
+    isWithinRebootWindow(status, startupS, now) && (!hasResponded || status.consecutiveFailures > 0)
   );
 }
 
 export function recordReboot(status: MinerStatus, now: number): MinerStatus {
-  return { ...status, rebootedAt: now, evidence: { ...status.evidence, startingSinceAt: null } };
+  return { ...status, rebootedAt: now, tracker: { ...status.tracker, startingSinceAt: null } };
 }
 
 /** New settings can stop hashing for as long as a start-up does. */
 export function recordSettingsWrite(status: MinerStatus, now: number): MinerStatus {
-  return { ...status, evidence: { ...status.evidence, interruptedAt: now } };
+  return { ...status, tracker: { ...status.tracker, interruptedAt: now } };
 }

@@ -57,7 +57,7 @@ export function useMinerView(minerId: string): MinerView | null {
       return {
         highTempAlertedAt: alertState?.highTemp?.alertedAt ?? null,
         lowHashrateAlertedAt: alertState?.lowHashrate?.alertedAt ?? null,
-        usualHashrateHs: alertState?.frozenAverageHs ?? null,
+        baselineHashrateHs: alertState?.frozenAverageHs ?? null,
       };
     }),
   );

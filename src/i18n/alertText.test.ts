@@ -12,9 +12,9 @@ const DOWNCLOCK = { kind: 'recovery', event: 'downclocked', fromMHz: 525, toMHz:
 
 it.each<[AlertDetails, string]>([
   [{ kind: 'high_temp', tempC: 70.3, maxTempC: 70 }, '70.3°C, above your 70°C limit.'],
-  [{ kind: 'offline', silentS: 60, failureReason: 'no_reply' }, 'No answer for 1 min.'],
+  [{ kind: 'offline', downtimeS: 60, failureReason: 'no_reply' }, 'No answer for 1 min.'],
   [
-    { kind: 'offline', silentS: 60, failureReason: 'other_device' },
+    { kind: 'offline', downtimeS: 60, failureReason: 'other_device' },
     'Another device answers at its address.',
   ],
   [

@@ -26,8 +26,8 @@ export function formatPoolEndpoint({ url }: PoolIdentity): string {
   return url.replace(STRATUM_SCHEME, '');
 }
 
-const describeOffline: Describe<'offline'> = ({ silentS, failureReason }, name, locale) => {
-  const duration = locale.formatter.formatSpan(silentS * SECOND_MS);
+const describeOffline: Describe<'offline'> = ({ downtimeS, failureReason }, name, locale) => {
+  const duration = locale.formatter.formatSpan(downtimeS * SECOND_MS);
   return {
     title: locale.t('alerts.offline.title', { name }),
     body: locale.t(`alerts.offline.${failureReason}`, { duration }),

@@ -1,50 +1,50 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceApp, createAppWorld, pressControl, renderApp } from '../../test/renderApp';
+import { advanceApp, createLoopbackApp, pressControl, renderApp } from '../../test/renderApp';
 import * as minerView from '../hooks/useMinerView';
 
 async function renderFleet() {
-  const world = await createAppWorld();
-  const desk = await world.addMiner('bitaxe', { fields: { name: 'Desk' } });
-  const shelf = await world.addMiner('bitaxe', { fields: { name: 'Shelf' } });
-  await renderApp(world);
-  return { world, desk, shelf };
+  const app = await createLoopbackApp();
+  const desk = await app.addMiner('bitaxe', { fields: { name: 'Desk' } });
+  const shelf = await app.addMiner('bitaxe', { fields: { name: 'Shelf' } });
+  await renderApp(app);
+  return { app, desk, shelf };
 }
 
-async function tapNotification(world, minerId) {
-  act(() => world.phone.tapNotification({ minerId }));
-  await advanceApp(world);
+async function tapNotification(app, minerId) {
+  act(() => app.phone.tapNotification({ minerId }));
+  await advanceApp(app);
 }
 
 describe('a notification tap', () => {
   it("closes another miner's reboot confirmation", async () => {
-    const { world, shelf } = await renderFleet();
-    await pressControl(world, /^Desk/);
-    await pressControl(world, 'Reboot');
+    const { app, shelf } = await renderFleet();
+    await pressControl(app, /^Desk/);
+    await pressControl(app, 'Reboot');
     expect(await screen.findByText('Reboot Desk?')).toBeOnTheScreen();
 
-    await tapNotification(world, shelf.id);
+    await tapNotification(app, shelf.id);
 
     expect(screen.queryByText('Reboot Desk?', { includeHiddenElements: true })).toBeNull();
   });
 
   it('keeps the text of an unsaved form', async () => {
-    const { world, shelf } = await renderFleet();
-    await pressControl(world, /^Desk/);
-    await pressControl(world, /^Edit/);
+    const { app, shelf } = await renderFleet();
+    await pressControl(app, /^Desk/);
+    await pressControl(app, /^Edit/);
     fireEvent.changeText(screen.getByLabelText('Name'), 'Office');
 
-    await tapNotification(world, shelf.id);
-    await pressControl(world, 'Back');
+    await tapNotification(app, shelf.id);
+    await pressControl(app, 'Back');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Office');
   });
 
   it('does not open a second copy of the current screen', async () => {
-    const { world, desk } = await renderFleet();
-    await pressControl(world, /^Desk/);
+    const { app, desk } = await renderFleet();
+    await pressControl(app, /^Desk/);
 
-    await tapNotification(world, desk.id);
+    await tapNotification(app, desk.id);
 
     expect(screen.getAllByTestId('miner-detail', { includeHiddenElements: true })).toHaveLength(1);
   });
@@ -52,12 +52,12 @@ describe('a notification tap', () => {
 
 describe('a covered screen', () => {
   async function pollBehindSettings() {
-    const { world, desk } = await renderFleet();
-    await pressControl(world, 'Settings');
+    const { app, desk } = await renderFleet();
+    await pressControl(app, 'Settings');
     const itemRenders = jest.spyOn(minerView, 'useMinerView').mockClear();
     desk.device.faults.tempC = 66;
-    await act(() => world.clock.runUntilSettled(world.services.polling.runPollCycle()));
-    return { world, itemRenders };
+    await act(() => app.clock.runUntilSettled(app.services.polling.runPollCycle()));
+    return { app, itemRenders };
   }
 
   it('does not render for a poll', async () => {
@@ -67,9 +67,9 @@ describe('a covered screen', () => {
   });
 
   it('shows the latest reading when it regains focus', async () => {
-    const { world } = await pollBehindSettings();
+    const { app } = await pollBehindSettings();
 
-    await pressControl(world, 'Back');
+    await pressControl(app, 'Back');
 
     expect(screen.getByText(/^66°C\s·/)).toBeOnTheScreen();
   });

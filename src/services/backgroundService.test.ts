@@ -1,32 +1,32 @@
-import { type TestMiner, TestWorld } from '../../test/testWorld';
+import { type TestMiner, TestApp } from '../../test/testApp';
 import { SECOND_MS } from '../constants/time';
 import { CHECK_DEADLINE_MS } from './backgroundService';
 import { createServices } from './createServices';
 
-let world: TestWorld;
+let app: TestApp;
 let bitaxe: TestMiner;
 let batchCount: number;
 
-const runCheck = () => world.clock.runUntilSettled(world.services.background.runBackgroundCheck());
-const getLastCheck = () => world.services.background.store.getState().lastCheck;
-const waitForever = () => new Promise<never>(() => undefined);
+const runCheck = () => app.clock.runUntilSettled(app.services.background.runBackgroundCheck());
+const getLastCheck = () => app.services.background.store.getState().lastCheck;
+const createPendingPromise = () => new Promise<never>(() => undefined);
 
 beforeEach(async () => {
-  world = await TestWorld.launch();
-  bitaxe = await world.addMiner('bitaxe');
-  world.phone.setConditions({ isInForeground: false });
-  await world.clock.advanceTime(60 * SECOND_MS);
-  world.phone.widgetSnapshots.length = 0;
+  app = await TestApp.launch();
+  bitaxe = await app.addMiner('bitaxe');
+  app.phone.setConditions({ isInForeground: false });
+  await app.clock.advanceTime(60 * SECOND_MS);
+  app.phone.widgetSnapshots.length = 0;
   bitaxe.device.requests.length = 0;
   batchCount = 0;
-  world.services.polling.addBatchListener(async () => void (batchCount += 1));
+  app.services.polling.addBatchListener(async () => void (batchCount += 1));
 });
 
 describe('runBackgroundCheck', () => {
   it('takes three polls 5 s apart', async () => {
-    const startedAt = world.clock.getTimeMs();
+    const startedAt = app.clock.getTimeMs();
     const pollOffsetsMs: number[] = [];
-    world.services.polling.addBatchListener(async ({ outcomes }) => {
+    app.services.polling.addBatchListener(async ({ outcomes }) => {
       pollOffsetsMs.push(...outcomes.map(({ polledAt }) => polledAt - startedAt));
     });
 
@@ -40,11 +40,11 @@ describe('runBackgroundCheck', () => {
 
     await runCheck();
 
-    expect(world.phone.widgetSnapshots).toMatchObject([{ onlineValue: '0/1', hasFault: true }]);
+    expect(app.phone.widgetSnapshots).toMatchObject([{ onlineValue: '0/1', hasFault: true }]);
   });
 
-  it('takes all three polls when another miner is silent', async () => {
-    (await world.addMiner('bitaxe')).device.faults.isOffline = true;
+  it('takes all three polls when another miner is unresponsive', async () => {
+    (await app.addMiner('bitaxe')).device.faults.isOffline = true;
 
     await runCheck();
 
@@ -54,9 +54,9 @@ describe('runBackgroundCheck', () => {
   it('stores the time of the check', async () => {
     await runCheck();
 
-    const { background } = await createServices(world.platform);
+    const { background } = await createServices(app.platform);
     expect(background.store.getState().lastCheck).toEqual({
-      checkedAt: world.clock.getTimeMs(),
+      checkedAt: app.clock.getTimeMs(),
       networkProblem: null,
     });
   });
@@ -65,7 +65,7 @@ describe('runBackgroundCheck', () => {
     ['no_wifi', { isOnWifi: false }],
     ['permission_denied', { localNetworkPermission: 'denied' }],
   ])('sends no request and stores the reason %s', async (networkProblem, conditions) => {
-    Object.assign(world.phone.conditions, conditions);
+    Object.assign(app.phone.conditions, conditions);
 
     await runCheck();
 
@@ -76,21 +76,21 @@ describe('runBackgroundCheck', () => {
   it('leaves no polling period open', async () => {
     await runCheck();
 
-    await world.clock.runUntilSettled(world.services.polling.runPollCycle());
+    await app.clock.runUntilSettled(app.services.polling.runPollCycle());
 
     expect(batchCount).toBe(3);
   });
 
   it('joins a check that is running', async () => {
-    void world.services.background.runBackgroundCheck();
+    void app.services.background.runBackgroundCheck();
 
     await runCheck();
 
-    expect(world.phone.widgetSnapshots).toHaveLength(1);
+    expect(app.phone.widgetSnapshots).toHaveLength(1);
   });
 
   it('does nothing in the foreground', async () => {
-    world.phone.setConditions({ isInForeground: true });
+    app.phone.setConditions({ isInForeground: true });
 
     await runCheck();
 
@@ -98,45 +98,45 @@ describe('runBackgroundCheck', () => {
   });
 
   it('leaves foreground polling running when the app opens during the check', async () => {
-    const check = world.services.background.runBackgroundCheck();
-    await world.clock.advanceTime(SECOND_MS);
-    world.phone.setConditions({ isInForeground: true });
-    await world.clock.runUntilSettled(check);
+    const check = app.services.background.runBackgroundCheck();
+    await app.clock.advanceTime(SECOND_MS);
+    app.phone.setConditions({ isInForeground: true });
+    await app.clock.runUntilSettled(check);
     batchCount = 0;
 
-    await world.advancePolls(4);
+    await app.advancePolls(4);
 
     expect(batchCount).toBe(4);
   });
 
   it('stores the check and updates the widgets before the deadline when a listener hangs', async () => {
-    world.services.polling.addBatchListener(waitForever);
-    const startedAt = world.clock.getTimeMs();
+    app.services.polling.addBatchListener(createPendingPromise);
+    const startedAt = app.clock.getTimeMs();
 
     await runCheck();
 
-    expect(world.clock.getTimeMs() - startedAt).toBeLessThan(CHECK_DEADLINE_MS);
+    expect(app.clock.getTimeMs() - startedAt).toBeLessThan(CHECK_DEADLINE_MS);
     expect(getLastCheck()).not.toBeNull();
-    expect(world.phone.widgetSnapshots).toHaveLength(1);
+    expect(app.phone.widgetSnapshots).toHaveLength(1);
   });
 
   it('ends at the deadline when the widget update hangs', async () => {
-    world.platform.widgets.publishSnapshot = waitForever;
-    const startedAt = world.clock.getTimeMs();
+    app.platform.widgets.publishSnapshot = createPendingPromise;
+    const startedAt = app.clock.getTimeMs();
 
     await runCheck();
 
-    expect(world.clock.getTimeMs() - startedAt).toBe(CHECK_DEADLINE_MS);
+    expect(app.clock.getTimeMs() - startedAt).toBe(CHECK_DEADLINE_MS);
   });
 });
 
 describe('task registration', () => {
   it('reports a system restriction on return to the foreground', async () => {
-    world.platform.background.registerTask = () => Promise.resolve(false);
+    app.platform.background.registerTask = () => Promise.resolve(false);
 
-    world.phone.setConditions({ isInForeground: true });
-    await world.clock.advanceTime(0);
+    app.phone.setConditions({ isInForeground: true });
+    await app.clock.advanceTime(0);
 
-    expect(world.services.background.store.getState().isRestricted).toBe(true);
+    expect(app.services.background.store.getState().isRestricted).toBe(true);
   });
 });

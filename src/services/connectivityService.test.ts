@@ -1,15 +1,15 @@
-import { TestWorld } from '../../test/testWorld';
+import { TestApp } from '../../test/testApp';
 
 it.each([
   ['network', 'readNetworkState'],
   ['localNetwork', 'checkAccess'],
 ] as const)('polls although %s.%s fails at start-up', async (adapter, method) => {
-  const world = await TestWorld.launch();
-  const { id } = await world.addMiner('bitaxe');
+  const app = await TestApp.launch();
+  const { id } = await app.addMiner('bitaxe');
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  Object.assign(world.platform[adapter], { [method]: () => Promise.reject(new Error(method)) });
+  Object.assign(app.platform[adapter], { [method]: () => Promise.reject(new Error(method)) });
 
-  await world.restart(60_000);
+  await app.restart(60_000);
 
-  expect(world.getStatus(id).lastSeenAt).toBe(world.clock.getTimeMs());
+  expect(app.getStatus(id).lastSeenAt).toBe(app.clock.getTimeMs());
 });

@@ -14,7 +14,7 @@ export interface ConnectivityState extends NetworkState {
 /** Polling goes on while the network is unknown: the polls show whether miners answer. */
 const UNKNOWN_NETWORK: NetworkState = { isOnLocalNetwork: true, ipAddress: null };
 
-function fallBackTo<const Value>(value: Value) {
+function createErrorFallback<const Value>(value: Value) {
   return (error: unknown): Value => {
     logError(error);
     return value;
@@ -45,14 +45,14 @@ export function createConnectivityService({
     return enqueue(async () => {
       const networkState = await platform.network
         .readNetworkState()
-        .catch(fallBackTo(UNKNOWN_NETWORK));
+        .catch(createErrorFallback(UNKNOWN_NETWORK));
       // The first check shows the system prompt, which must not precede its explanation.
       const mayPrompt = hasRequestedAccess || miners.store.getState().miners.size > 0;
       const localNetworkPermission =
         mayPrompt && networkState.isOnLocalNetwork
           ? await platform.localNetwork
               .checkAccess(networkState.ipAddress)
-              .catch(fallBackTo('unknown'))
+              .catch(createErrorFallback('unknown'))
           : store.getState().localNetworkPermission;
       store.setState({ ...networkState, localNetworkPermission });
     });

@@ -1,16 +1,16 @@
 import type { SimulatedMiner } from '../../dev/simulators/simulatedMiner';
 import { readAlertKinds } from '../../test/alertHarness';
-import { TestWorld } from '../../test/testWorld';
+import { TestApp } from '../../test/testApp';
 import { testConnection } from './connectionTest';
 import { createMinerDraft } from './minerDraft';
 
 /** Points the entry at `device`, as the Edit Miner form does after the user's confirmation. */
-async function replaceDevice(world: TestWorld, minerId: string, device: SimulatedMiner) {
-  const result = await world.clock.runUntilSettled(
-    testConnection(world.services, { host: device.address }, () => Promise.resolve(null)),
+async function replaceDevice(app: TestApp, minerId: string, device: SimulatedMiner) {
+  const result = await app.clock.runUntilSettled(
+    testConnection(app.services, { host: device.address }, () => Promise.resolve(null)),
   );
   if (!('device' in result)) throw new Error(`No device at host=${device.address}`);
-  await world.services.miners.updateMiner(minerId, createMinerDraft(result.device));
+  await app.services.miners.updateMiner(minerId, createMinerDraft(result.device));
 }
 
 describe('when another device takes over an entry', () => {
@@ -19,75 +19,75 @@ describe('when another device takes over an entry', () => {
     ['bitaxe', 'antminer'],
     ['antminer-s9', 'antminer'],
   ])('compares no share or pool of a %s with those of a %s', async (oldProfileId, profileId) => {
-    const world = await TestWorld.launch();
-    const { id } = await world.addMiner(oldProfileId);
+    const app = await TestApp.launch();
+    const { id } = await app.addMiner(oldProfileId);
 
-    await replaceDevice(world, id, world.addDevice(profileId));
-    await world.advancePolls(5);
+    await replaceDevice(app, id, app.addDevice(profileId));
+    await app.advancePolls(5);
 
-    expect(await readAlertKinds(world)).toEqual([]);
+    expect(await readAlertKinds(app)).toEqual([]);
   });
 
   it('takes its block counter as a baseline', async () => {
-    const world = await TestWorld.launch();
-    const { id } = await world.addMiner('bitaxe');
+    const app = await TestApp.launch();
+    const { id } = await app.addMiner('bitaxe');
 
-    await replaceDevice(world, id, Object.assign(world.addDevice('bitaxe'), { blockCount: 3 }));
-    await world.advancePolls(2);
+    await replaceDevice(app, id, Object.assign(app.addDevice('bitaxe'), { blockCount: 3 }));
+    await app.advancePolls(2);
 
-    expect(await readAlertKinds(world)).toEqual([]);
+    expect(await readAlertKinds(app)).toEqual([]);
   });
 
   it('shows no reading of the old device', async () => {
-    const world = await TestWorld.launch();
-    const { id } = await world.addMiner('bitaxe');
-    const device = world.addDevice('antminer-l7');
-    world.stop();
+    const app = await TestApp.launch();
+    const { id } = await app.addMiner('bitaxe');
+    const device = app.addDevice('antminer-l7');
+    app.stop();
 
-    await replaceDevice(world, id, device);
+    await replaceDevice(app, id, device);
     device.faults.isOffline = true;
-    await world.restart();
+    await app.restart();
 
-    expect(world.getStatus(id).reading).toBeNull();
+    expect(app.getStatus(id).reading).toBeNull();
   });
 
   it('does not offer to restore the tuning of the old device', async () => {
-    const world = await TestWorld.launch();
-    const { settings, rules, recovery } = world.services;
-    const { id, device } = await world.addMiner('bitaxe');
+    const app = await TestApp.launch();
+    const { settings, rules, recovery } = app.services;
+    const { id, device } = await app.addMiner('bitaxe');
     await settings.updateSettings({ isAutoRecoveryEnabled: true });
     await rules.updatePolicy('axeos', { rebootEnabled: true, undervoltEnabled: true });
     for (const tempC of [80, null, 80, null]) {
       device.faults.tempC = tempC;
-      await world.advancePolls(tempC ? 4 : 15);
+      await app.advancePolls(tempC ? 4 : 15);
     }
     const getTuning = () => recovery.store.getState().states.get(id)?.tuning ?? null;
     expect(getTuning()).not.toBeNull();
 
-    await replaceDevice(world, id, world.addDevice('bitaxe-2.12', { settings: { freqMHz: 425 } }));
-    await world.advancePolls(1);
+    await replaceDevice(app, id, app.addDevice('bitaxe-2.12', { settings: { freqMHz: 425 } }));
+    await app.advancePolls(1);
 
     expect(getTuning()).toBeNull();
   });
 
   it('drops the temperature limit that was prefilled for the old model', async () => {
-    const world = await TestWorld.launch();
-    const { id } = await world.addMiner('avalon-nano3s');
+    const app = await TestApp.launch();
+    const { id } = await app.addMiner('avalon-nano3s');
 
-    await replaceDevice(world, id, world.addDevice('bitaxe'));
+    await replaceDevice(app, id, app.addDevice('bitaxe'));
 
-    expect(world.services.rules.getThreshold({ id, type: 'axeos' }).maxTempC).toBe(70);
+    expect(app.services.rules.getThreshold({ id, type: 'axeos' }).maxTempC).toBe(70);
   });
 });
 
 it('keeps the accepted pool when only the address changes', async () => {
-  const world = await TestWorld.launch();
-  const { id, device } = await world.addMiner('antminer');
-  world.lan.moveMiner(device, '192.168.1.222');
-  device.settings.pools.forEach((pool) => (pool.worker = 'stranger.1'));
+  const app = await TestApp.launch();
+  const { id, device } = await app.addMiner('antminer');
+  app.lan.moveMiner(device, '192.168.1.222');
+  device.settings.pools.forEach((pool) => (pool.worker = 'other.1'));
 
-  await world.services.miners.updateMiner(id, { host: device.address });
-  await world.advancePolls(1);
+  await app.services.miners.updateMiner(id, { host: device.address });
+  await app.advancePolls(1);
 
-  expect(await readAlertKinds(world)).toEqual(['pool_changed']);
+  expect(await readAlertKinds(app)).toEqual(['pool_changed']);
 });

@@ -1,21 +1,21 @@
-import { TestWorld } from '../../test/testWorld';
+import { TestApp } from '../../test/testApp';
 import { MINUTE_MS } from '../constants/time';
 
 const TIME_MS = new Date(2027, 2, 6, 21, 41).getTime();
 
-let world: TestWorld;
-const getLocale = () => world.services.locale.store.getState();
+let app: TestApp;
+const getLocale = () => app.services.locale.store.getState();
 
 /** The user leaves the app, changes the system's language list and returns. */
 async function setDeviceLocales(locales: string[]) {
-  world.phone.setConditions({ isInForeground: false });
-  await world.clock.advanceTime(0);
-  world.phone.setConditions({ locales, isInForeground: true });
-  await world.clock.advanceTime(0);
+  app.phone.setConditions({ isInForeground: false });
+  await app.clock.advanceTime(0);
+  app.phone.setConditions({ locales, isInForeground: true });
+  await app.clock.advanceTime(0);
 }
 
 beforeEach(async () => {
-  world = await TestWorld.launch();
+  app = await TestApp.launch();
 });
 
 describe('language selection', () => {
@@ -33,19 +33,19 @@ describe('language selection', () => {
 
   it('prefers the chosen language to the device, also after a restart', async () => {
     await setDeviceLocales(['de-DE']);
-    await world.services.settings.updateSettings({ language: 'pt' });
+    await app.services.settings.updateSettings({ language: 'pt' });
     expect(getLocale().t('common.save')).toBe('Salvar');
 
-    await world.restart();
+    await app.restart();
 
     expect(getLocale().t('common.save')).toBe('Salvar');
   });
 
   it('follows the device again when the choice is cleared', async () => {
     await setDeviceLocales(['de-DE']);
-    await world.services.settings.updateSettings({ language: 'pt' });
+    await app.services.settings.updateSettings({ language: 'pt' });
 
-    await world.services.settings.updateSettings({ language: null });
+    await app.services.settings.updateSettings({ language: null });
 
     expect(getLocale().t('common.save')).toBe('Speichern');
   });
@@ -53,7 +53,7 @@ describe('language selection', () => {
 
 describe('a language that differs from the device locale', () => {
   it('writes months and relative times in the language', async () => {
-    await world.services.settings.updateSettings({ language: 'de' });
+    await app.services.settings.updateSettings({ language: 'de' });
     const { formatter } = getLocale();
 
     expect(formatter.formatDate(TIME_MS)).toBe('6. März');
@@ -63,7 +63,7 @@ describe('a language that differs from the device locale', () => {
 
   it('keeps the clock format and the decimal mark of the device', async () => {
     await setDeviceLocales(['de-DE']);
-    await world.services.settings.updateSettings({ language: 'en' });
+    await app.services.settings.updateSettings({ language: 'en' });
     const { formatter } = getLocale();
 
     expect(formatter.formatDateTime(TIME_MS)).toBe('Mar 6, 21:41');
@@ -79,24 +79,24 @@ describe('a language that differs from the device locale', () => {
 
 describe('text outside the screens', () => {
   it('sends a notification in the chosen language', async () => {
-    const { device } = await world.addMiner('bitaxe', { fields: { name: 'Garage' } });
-    await world.services.settings.updateSettings({ language: 'fr' });
+    const { device } = await app.addMiner('bitaxe', { fields: { name: 'Garage' } });
+    await app.services.settings.updateSettings({ language: 'fr' });
 
     device.faults.tempC = 90;
-    await world.advancePolls(4);
+    await app.advancePolls(4);
 
-    expect(world.phone.notifications).toMatchObject([
+    expect(app.phone.notifications).toMatchObject([
       { title: 'Garage chauffe', body: expect.stringContaining('au-dessus de votre seuil') },
     ]);
   });
 
   it('publishes the widget snapshot in the chosen language', async () => {
-    await world.addMiner('bitaxe');
+    await app.addMiner('bitaxe');
 
-    await world.services.settings.updateSettings({ language: 'es' });
-    await world.clock.advanceTime(MINUTE_MS);
+    await app.services.settings.updateSettings({ language: 'es' });
+    await app.clock.advanceTime(MINUTE_MS);
 
-    expect(world.phone.widgetSnapshots.at(-1)).toMatchObject({
+    expect(app.phone.widgetSnapshots.at(-1)).toMatchObject({
       onlineLabel: 'En línea',
       updatedText: expect.stringMatching(/^Actualizado /),
     });

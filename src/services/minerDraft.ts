@@ -5,7 +5,7 @@ import { getModelProfile } from '../domain/modelProfiles';
 import { isSoloPool } from '../domain/poolUrl';
 import type { NewMiner } from './minerService';
 
-function guessMiningMode({ driver, reading }: InspectedDevice): MiningMode {
+function inferMiningMode({ driver, reading }: InspectedDevice): MiningMode {
   return driver.type === 'axeos' || isSoloPool(reading?.poolUrl ?? null) ? 'solo' : 'pool';
 }
 
@@ -22,7 +22,7 @@ export function createMinerDraft(device: InspectedDevice): NewMiner {
     port,
     hardwareId: reading?.hardwareId ?? null,
     coin: reading?.coin ?? null,
-    mode: guessMiningMode(device),
+    mode: inferMiningMode(device),
     capabilities: reading?.capabilities ?? [],
     estimatedPowerW: needsEstimate ? getModelProfile(identity).nameplatePowerW : null,
   };

@@ -9,6 +9,7 @@ import { MINUTE_MS } from '../constants/time';
 import { isOtherFleetMember, isSameDevice } from '../domain/deviceMatch';
 import { DEFAULT_PORTS, type Credential, type Miner } from '../domain/miner';
 import type { MinerReading } from '../domain/reading';
+import { isWithinWindow } from '../domain/timeWindow';
 import type { CredentialService } from './credentialService';
 import type { MinerService } from './minerService';
 import type { ServiceContext } from './serviceContext';
@@ -25,7 +26,7 @@ export interface DeviceReply {
 
 type PollOptions = Pick<ConnectionOptions, 'priority' | 'signal'>;
 
-/** What the gateway remembers about one miner between polls. */
+/** What the gateway caches for one miner between polls. */
 interface PollState {
   endpoint: string;
   session: DriverSession;
@@ -48,8 +49,8 @@ export function createMinerGateway({
 
   function getPollState({ id, host, port, driverId }: Miner): PollState {
     const endpoint = `${host}:${port} ${driverId ?? ''}`;
-    const known = pollStates.get(id);
-    if (known?.endpoint === endpoint) return known;
+    const cachedState = pollStates.get(id);
+    if (cachedState?.endpoint === endpoint) return cachedState;
     const state = {
       endpoint,
       session: {},
@@ -148,7 +149,7 @@ export function createMinerGateway({
     }
   }
 
-  async function detectAgain(miner: Miner, options: PollOptions): Promise<DeviceReply> {
+  async function redetectDevice(miner: Miner, options: PollOptions): Promise<DeviceReply> {
     const defaultPort = findDriver(miner.driverId)?.defaultPort ?? DEFAULT_PORTS[miner.type];
     const port = miner.port === defaultPort ? undefined : miner.port;
     const target = { ...options, host: miner.host, port };
@@ -157,17 +158,17 @@ export function createMinerGateway({
 
   async function readDevice(miner: Miner, options: PollOptions): Promise<DeviceReply> {
     const driver = findDriver(miner.driverId);
-    if (!driver) return detectAgain(miner, options);
+    if (!driver) return redetectDevice(miner, options);
     try {
       return { driver, port: miner.port, reading: await readWithDriver(miner, driver, options) };
     } catch (error) {
       // A firmware update can change the protocol, and a refusal can mean another kind of device.
       const state = getPollState(miner);
       const now = network.clock.getTimeMs();
-      const isDue = Math.abs(now - (state.detectedAt ?? 0)) >= MIN_DETECTION_INTERVAL_MS;
+      const isDue = !isWithinWindow(state.detectedAt, MIN_DETECTION_INTERVAL_MS, now);
       if (!isDue || !isMinerError(error, 'invalid_reply', 'unreachable')) throw error;
       state.detectedAt = now;
-      const reply = await detectAgain(miner, options).catch(() => null);
+      const reply = await redetectDevice(miner, options).catch(() => null);
       if (!reply || (reply.driver === driver && !reply.reading)) throw error;
       return reply;
     }

@@ -22,7 +22,7 @@ import type { PollBatch, PollOutcome } from './polling/pollOutcome';
 const storedLastSearchAt = defineStoredValue('lastAutomaticSearchAt', z.number());
 
 /** The hosts of the /24 around each of `addresses`. */
-function listNeighbourHosts(addresses: (string | null)[]): string[] {
+function listSameSubnetHosts(addresses: (string | null)[]): string[] {
   const networkAddresses = addresses
     .flatMap((host) => parseIpv4(host ?? '') ?? [])
     .map((address) => createSubnet(address, DEFAULT_PREFIX_LENGTH).networkAddress);
@@ -58,12 +58,12 @@ export async function createRediscoveryService(services: CoreServices) {
     }
 
     const fleet = listMiners();
-    const answeringMiners = fleet.filter(
+    const respondingMiners = fleet.filter(
       ({ id }) => polling.getStatus(id).consecutiveFailures === 0,
     );
-    const answeringHosts = new Set(answeringMiners.map(({ host }) => host));
+    const respondingHosts = new Set(respondingMiners.map(({ host }) => host));
     const orderedHosts = orderScanHosts(
-      hosts.filter((host) => !answeringHosts.has(host)),
+      hosts.filter((host) => !respondingHosts.has(host)),
       connectivity.store.getState().ipAddress,
       fleet.map(({ host }) => host),
     );
@@ -97,7 +97,7 @@ export async function createRediscoveryService(services: CoreServices) {
 
     lastSearchAt = now;
     await database.runTransaction((transaction) => storedLastSearchAt.writeValue(transaction, now));
-    const hosts = listNeighbourHosts(targets.map(({ host }) => host));
+    const hosts = listSameSubnetHosts(targets.map(({ host }) => host));
     await enqueueSearch(() => searchHosts(hosts, listMiners().filter(isMissing)));
   }
 
@@ -136,7 +136,7 @@ export async function createRediscoveryService(services: CoreServices) {
         const miner = miners.getMiner(minerId);
         if (!miner || !connectivity.canReachMiners()) return false;
         if (polling.getStatus(minerId).consecutiveFailures === 0) return true;
-        const hosts = listNeighbourHosts([connectivity.store.getState().ipAddress, miner.host]);
+        const hosts = listSameSubnetHosts([connectivity.store.getState().ipAddress, miner.host]);
         return (await searchHosts(hosts, [miner])).has(minerId);
       }),
   };

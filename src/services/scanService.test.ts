@@ -1,46 +1,46 @@
 import { getProfile } from '../../dev/simulators/profiles';
 import type { SimulatedHttpReply } from '../../dev/simulators/simulatorProfile';
-import { TestWorld } from '../../test/testWorld';
+import { TestApp } from '../../test/testApp';
 import { matchDeviceToFleet } from './scanService';
 
 const SUBNET = { networkAddress: 0xc0a80100, prefixLength: 24 };
 
-function listFoundHosts(world: TestWorld): string[] {
-  return world.services.scan.store.getState().devices.map(({ host }) => host);
+function listFoundHosts(app: TestApp): string[] {
+  return app.services.scan.store.getState().devices.map(({ host }) => host);
 }
 
-async function runScan(world: TestWorld) {
-  await world.clock.runUntilSettled(world.services.scan.startScan(SUBNET));
-  return world.services.scan.store.getState().devices;
+async function runScan(app: TestApp) {
+  await app.clock.runUntilSettled(app.services.scan.startScan(SUBNET));
+  return app.services.scan.store.getState().devices;
 }
 
 it('finds miners of all three families, and lists one with two protocols once', async () => {
-  const world = await TestWorld.launch();
-  for (const profileId of ['bitaxe', 'goldshell', 'apollo', 'antminer']) world.addDevice(profileId);
+  const app = await TestApp.launch();
+  for (const profileId of ['bitaxe', 'goldshell', 'apollo', 'antminer']) app.addDevice(profileId);
 
-  const devices = await runScan(world);
+  const devices = await runScan(app);
 
   const driverIds = devices.map(({ driver }) => driver.id).sort();
   expect(driverIds).toEqual(['antminer', 'apollo', 'bitaxe', 'goldshell']);
 });
 
-it('covers a silent /24 in 8 rounds of 800 ms', async () => {
-  const world = await TestWorld.launch();
-  const startedAt = world.clock.getTimeMs();
+it('covers an unresponsive /24 in 8 rounds of 800 ms', async () => {
+  const app = await TestApp.launch();
+  const startedAt = app.clock.getTimeMs();
 
-  await runScan(world);
+  await runScan(app);
 
-  expect(world.clock.getTimeMs() - startedAt).toBe(6400);
+  expect(app.clock.getTimeMs() - startedAt).toBe(6400);
 });
 
 it('lists a miner near the phone before the scan ends', async () => {
-  const world = await TestWorld.launch();
-  world.addDevice('bitaxe', { address: '192.168.1.80' });
+  const app = await TestApp.launch();
+  app.addDevice('bitaxe', { address: '192.168.1.80' });
 
-  void world.services.scan.startScan(SUBNET);
-  await world.clock.advanceTime(800);
+  void app.services.scan.startScan(SUBNET);
+  await app.clock.advanceTime(800);
 
-  expect(listFoundHosts(world)).toEqual(['192.168.1.80']);
+  expect(listFoundHosts(app)).toEqual(['192.168.1.80']);
 });
 
 it.each<[string, SimulatedHttpReply]>([
@@ -52,71 +52,71 @@ it.each<[string, SimulatedHttpReply]>([
   ['another JSON API', { status: 200, body: '{"ok":true,"model":"NAS","firmware":"1.0"}' }],
   ['a redirect', { status: 302, headers: { location: '/login' }, body: '' }],
 ])('does not list a host that answers every request with %s', async (_name, reply) => {
-  const world = await TestWorld.launch();
+  const app = await TestApp.launch();
   const profile = { ...getProfile('bitaxe'), createServers: () => ({ http: { 80: () => reply } }) };
-  world.lan.addMiner(profile, { address: '192.168.1.1' });
+  app.lan.addMiner(profile, { address: '192.168.1.1' });
 
-  expect(await runScan(world)).toEqual([]);
+  expect(await runScan(app)).toEqual([]);
 });
 
 it('lists a locked miner without a reading', async () => {
-  const world = await TestWorld.launch();
-  world.addDevice('kbox');
+  const app = await TestApp.launch();
+  app.addDevice('kbox');
 
-  expect(await runScan(world)).toMatchObject([{ driver: { id: 'kbox' }, reading: null }]);
+  expect(await runScan(app)).toMatchObject([{ driver: { id: 'kbox' }, reading: null }]);
 });
 
-it('tries only ports 80 and 4028 on a silent host', async () => {
-  const world = await TestWorld.launch();
-  const spies = [jest.spyOn(world.platform.http, 'send'), jest.spyOn(world.platform.tcp, 'send')];
+it('tries only ports 80 and 4028 on an unresponsive host', async () => {
+  const app = await TestApp.launch();
+  const spies = [jest.spyOn(app.platform.http, 'send'), jest.spyOn(app.platform.tcp, 'send')];
 
-  await runScan(world);
+  await runScan(app);
 
   const ports = spies.flatMap((spy) => spy.mock.calls.map(([request]) => request.port));
   expect(new Set(ports)).toEqual(new Set([80, 4028]));
 });
 
 it('waits for a slow miner whose other port refused at once', async () => {
-  const world = await TestWorld.launch();
-  world.addDevice('bitaxe', { faults: { replyDelayMs: 1500 } });
+  const app = await TestApp.launch();
+  app.addDevice('bitaxe', { faults: { replyDelayMs: 1500 } });
 
-  expect(await runScan(world)).toHaveLength(1);
+  expect(await runScan(app)).toHaveLength(1);
 });
 
 it('adds to the results with the slower second scan', async () => {
-  const world = await TestWorld.launch();
-  const first = world.addDevice('bitaxe');
-  const second = world.addDevice('bitaxe', { faults: { isOffline: true } });
-  await runScan(world);
+  const app = await TestApp.launch();
+  const first = app.addDevice('bitaxe');
+  const second = app.addDevice('bitaxe', { faults: { isOffline: true } });
+  await runScan(app);
   second.faults.isOffline = false;
 
-  await world.clock.runUntilSettled(world.services.scan.startSlowScan());
+  await app.clock.runUntilSettled(app.services.scan.startSlowScan());
 
-  expect(listFoundHosts(world)).toEqual([first.address, second.address]);
+  expect(listFoundHosts(app)).toEqual([first.address, second.address]);
 });
 
 it('sends nothing more after it is stopped', async () => {
-  const world = await TestWorld.launch();
-  const device = world.addDevice('bitaxe', { address: '192.168.1.250' });
-  void world.services.scan.startScan(SUBNET);
-  await world.clock.advanceTime(1000);
+  const app = await TestApp.launch();
+  const device = app.addDevice('bitaxe', { address: '192.168.1.250' });
+  void app.services.scan.startScan(SUBNET);
+  await app.clock.advanceTime(1000);
 
-  world.services.scan.stopScan();
-  await world.clock.advanceTime(10_000);
+  app.services.scan.stopScan();
+  await app.clock.advanceTime(10_000);
 
   expect(device.requests).toEqual([]);
 });
 
 it('shows a known miner at a new address as moved, and saving it keeps its id', async () => {
-  const world = await TestWorld.launch();
-  const { id, miner, device } = await world.addMiner('bitaxe');
-  world.lan.moveMiner(device, '192.168.1.60');
-  const devices = await runScan(world);
+  const app = await TestApp.launch();
+  const { id, miner, device } = await app.addMiner('bitaxe');
+  app.lan.moveMiner(device, '192.168.1.60');
+  const devices = await runScan(app);
 
-  await world.services.scan.saveDevices(devices);
+  await app.services.scan.saveDevices(devices);
 
   expect(devices.map((found) => matchDeviceToFleet(found, [miner]).relation)).toEqual(['moved']);
-  expect([...world.services.miners.store.getState().miners.values()]).toMatchObject([
+  expect([...app.services.miners.store.getState().miners.values()]).toMatchObject([
     { id, host: '192.168.1.60' },
   ]);
 });
@@ -126,9 +126,9 @@ it.each([
   ['antminer', 'pool.example', 'pool'],
   ['antminer', 'solo.example', 'solo'],
 ])('gives a %s on %s the mode %s', async (profileId, poolHost, mode) => {
-  const world = await TestWorld.launch();
+  const app = await TestApp.launch();
   const pools = [{ url: `stratum+tcp://${poolHost}:3333`, worker: 'worker', password: 'x' }];
-  world.addDevice(profileId, { settings: { pools } });
+  app.addDevice(profileId, { settings: { pools } });
 
-  expect(await world.services.scan.saveDevices(await runScan(world))).toMatchObject([{ mode }]);
+  expect(await app.services.scan.saveDevices(await runScan(app))).toMatchObject([{ mode }]);
 });

@@ -1,45 +1,45 @@
-import { TestWorld } from '../../test/testWorld';
+import { TestApp } from '../../test/testApp';
 import { HOUR_MS, MINUTE_MS } from '../constants/time';
 import { STALE_AFTER_MS } from '../widgets/summarizeFleet';
 import { createServices } from './createServices';
 
-let world: TestWorld;
-const getLastSnapshot = () => world.phone.widgetSnapshots.at(-1);
+let app: TestApp;
+const getLastSnapshot = () => app.phone.widgetSnapshots.at(-1);
 
 async function setForeground(isInForeground: boolean) {
-  world.phone.setConditions({ isInForeground });
-  await world.clock.advanceTime(0);
+  app.phone.setConditions({ isInForeground });
+  await app.clock.advanceTime(0);
 }
 
 beforeEach(async () => {
-  world = await TestWorld.launch();
+  app = await TestApp.launch();
 });
 
 describe('widget publication', () => {
   it('publishes the empty state at the first launch', () => {
-    expect(world.phone.widgetSnapshots).toMatchObject([{ isEmpty: true }]);
+    expect(app.phone.widgetSnapshots).toMatchObject([{ isEmpty: true }]);
   });
 
   it('publishes at once when the fleet gets its first miner or loses its last', async () => {
-    const { id } = await world.addMiner('bitaxe');
-    await world.services.miners.deleteMiner(id);
-    await world.clock.advanceTime(0);
+    const { id } = await app.addMiner('bitaxe');
+    await app.services.miners.deleteMiner(id);
+    await app.clock.advanceTime(0);
 
-    expect(world.phone.widgetSnapshots.map(({ isEmpty }) => isEmpty)).toEqual([true, false, true]);
+    expect(app.phone.widgetSnapshots.map(({ isEmpty }) => isEmpty)).toEqual([true, false, true]);
   });
 
   it('publishes once a minute while polling every 10 s', async () => {
-    await world.addMiner('bitaxe');
-    world.phone.widgetSnapshots.length = 0;
+    await app.addMiner('bitaxe');
+    app.phone.widgetSnapshots.length = 0;
 
-    await world.clock.advanceTime(5 * MINUTE_MS);
+    await app.clock.advanceTime(5 * MINUTE_MS);
 
-    expect(world.phone.widgetSnapshots).toHaveLength(5);
+    expect(app.phone.widgetSnapshots).toHaveLength(5);
   });
 
   it('publishes the latest values in the chosen unit on leaving the foreground', async () => {
-    await world.addMiner('bitaxe', { faults: { tempC: 60 } });
-    await world.services.settings.updateSettings({ temperatureUnit: 'F' });
+    await app.addMiner('bitaxe', { faults: { tempC: 60 } });
+    await app.services.settings.updateSettings({ temperatureUnit: 'F' });
 
     await setForeground(false);
 
@@ -47,56 +47,54 @@ describe('widget publication', () => {
   });
 
   it('contains no name, address, worker or password', async () => {
-    await world.addMiner('bitaxe', { hostname: 'attic', fields: { name: 'Attic Gamma' } });
+    await app.addMiner('bitaxe', { hostname: 'attic', fields: { name: 'Attic Gamma' } });
 
-    await world.clock.advanceTime(MINUTE_MS);
+    await app.clock.advanceTime(MINUTE_MS);
 
     expect(getLastSnapshot()?.onlineValue).toBe('1/1');
-    expect(JSON.stringify(world.phone.widgetSnapshots)).not.toMatch(/attic|192\.168|bc1q|secret/i);
+    expect(JSON.stringify(app.phone.widgetSnapshots)).not.toMatch(/attic|192\.168|bc1q|secret/i);
   });
 });
 
 describe('widget freshness', () => {
   it('does not advance while polling is paused without Wi-Fi', async () => {
-    const { id } = await world.addMiner('bitaxe');
-    world.phone.setConditions({ isOnWifi: false });
-    await world.clock.advanceTime(HOUR_MS);
+    const { id } = await app.addMiner('bitaxe');
+    app.phone.setConditions({ isOnWifi: false });
+    await app.clock.advanceTime(HOUR_MS);
 
     await setForeground(false);
 
-    expect(getLastSnapshot()?.staleAt).toBe(
-      Number(world.getStatus(id).lastSeenAt) + STALE_AFTER_MS,
-    );
+    expect(getLastSnapshot()?.staleAt).toBe(Number(app.getStatus(id).lastSeenAt) + STALE_AFTER_MS);
   });
 
   it('advances with each poll of a fleet that is all offline, also after a restart', async () => {
-    const { device } = await world.addMiner('bitaxe');
+    const { device } = await app.addMiner('bitaxe');
     device.faults.isOffline = true;
-    await world.clock.advanceTime(STALE_AFTER_MS + MINUTE_MS);
-    world.stop();
+    await app.clock.advanceTime(STALE_AFTER_MS + MINUTE_MS);
+    app.stop();
 
-    const snapshot = (await createServices(world.platform)).widgets.buildSnapshot();
+    const snapshot = (await createServices(app.platform)).widgets.buildSnapshot();
 
     expect(snapshot).toMatchObject({ onlineValue: '0/1', hasFault: true });
-    expect(snapshot.staleAt).toBeGreaterThan(world.clock.getTimeMs() + STALE_AFTER_MS - MINUTE_MS);
+    expect(snapshot.staleAt).toBeGreaterThan(app.clock.getTimeMs() + STALE_AFTER_MS - MINUTE_MS);
   });
 });
 
 describe('live summary', () => {
-  const isSwitchOn = () => world.services.widgets.store.getState().isLiveSummaryActive;
+  const isSwitchOn = () => app.services.widgets.store.getState().isLiveSummaryActive;
 
   it('is still on after a restart', async () => {
-    await world.services.widgets.setLiveSummaryActive(true);
+    await app.services.widgets.setLiveSummaryActive(true);
 
-    await world.restart();
+    await app.restart();
 
     expect(isSwitchOn()).toBe(true);
   });
 
   it('is off on return when it ended outside the app', async () => {
-    await world.services.widgets.setLiveSummaryActive(true);
+    await app.services.widgets.setLiveSummaryActive(true);
     await setForeground(false);
-    world.phone.isLiveSummaryActive = false;
+    app.phone.isLiveSummaryActive = false;
 
     await setForeground(true);
 
@@ -104,9 +102,9 @@ describe('live summary', () => {
   });
 
   it('stays off when the system refuses it', async () => {
-    world.platform.widgets.startLiveSummary = () => Promise.reject(new Error('Disabled'));
+    app.platform.widgets.startLiveSummary = () => Promise.reject(new Error('Disabled'));
 
-    await expect(world.services.widgets.setLiveSummaryActive(true)).rejects.toThrow('Disabled');
+    await expect(app.services.widgets.setLiveSummaryActive(true)).rejects.toThrow('Disabled');
     expect(isSwitchOn()).toBe(false);
   });
 });

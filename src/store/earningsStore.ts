@@ -4,7 +4,7 @@ import type { NetworkFigures } from '../domain/earnings/networkFigures';
 import { calculateFleetTotals, type FleetTotals } from '../domain/fleetTotals';
 import { COINS, MINING_MODES, type Coin, type MiningMode } from '../domain/miner';
 import { getLiveReading } from '../domain/status';
-import { sumKnown } from '../utils/numbers';
+import { sumNonNull } from '../utils/numbers';
 import { selectStatus, type FleetState } from './fleetStore';
 
 /** The miners that mine one coin in one mode. */
@@ -46,7 +46,7 @@ export function sumPayoutUsd(
       const payout = calculatePoolPayout(coin, hashrateHs, figures[coin]);
       return convertToUsd(payout, getCurrentPriceUsd(figures[coin], now));
     });
-  return payouts.includes(null) ? null : sumKnown(payouts);
+  return payouts.includes(null) ? null : sumNonNull(payouts);
 }
 
 /** The network hashrate that the reachable miners of `coin` imply; null when none reports one. */

@@ -37,3 +37,11 @@ export function listReplacedIds({ miners }: FleetState, previous: FleetState): s
     .filter((miner) => isDeviceReplaced(previous.miners.get(miner.id) ?? miner, miner))
     .map(({ id }) => id);
 }
+
+/** Calls `listener` when an id leaves the fleet: by a deletion, or when sync renames a miner. */
+export function onMinerIdRemoved(fleetStore: FleetStore, listener: () => void): void {
+  fleetStore.subscribe(({ miners }, previous) => {
+    if (miners === previous.miners) return;
+    if ([...previous.miners.keys()].some((minerId) => !miners.has(minerId))) listener();
+  });
+}

@@ -1,6 +1,6 @@
 type OptionalNumber = number | null | undefined;
 
-function reduceKnown(
+function reduceNonNull(
   values: readonly OptionalNumber[],
   combine: (result: number, value: number) => number,
 ): number | null {
@@ -13,15 +13,15 @@ function reduceKnown(
 
 /** Null when no value is known. */
 export function findMaximum(values: readonly OptionalNumber[]): number | null {
-  return reduceKnown(values, Math.max);
+  return reduceNonNull(values, Math.max);
 }
 
 /** Null when no value is known. */
-export function sumKnown(values: readonly OptionalNumber[]): number | null {
-  return reduceKnown(values, (sum, value) => sum + value);
+export function sumNonNull(values: readonly OptionalNumber[]): number | null {
+  return reduceNonNull(values, (sum, value) => sum + value);
 }
 
-export function scaleKnown(value: OptionalNumber, factor: number): number | null {
+export function scaleNullable(value: OptionalNumber, factor: number): number | null {
   return typeof value === 'number' ? value * factor : null;
 }
 

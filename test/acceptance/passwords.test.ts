@@ -1,4 +1,4 @@
-import { createHousehold, createInstallation, exportFleetText } from '../syncHarness';
+import { createSyncEnvironment, createInstallation, exportFleetText } from '../syncHarness';
 
 const DEVICE_PASSWORD = 'device-pw-7Qx';
 const POOL_PASSWORD = 'pool-pw-3Zk';
@@ -10,13 +10,13 @@ const PASSWORDS = [DEVICE_PASSWORD, POOL_PASSWORD, NEW_POOL_PASSWORD, SAVED_POOL
 const PROFILE_IDS = ['bitaxe', 'nmaxe', 'goldshell', 'kbox', 'antminer-z15', 'avalon-q'];
 
 it('keeps every password out of the database, sync, exports, widgets and alerts', async () => {
-  const world = await createInstallation(createHousehold());
-  await world.start();
-  const { services, phone, clock } = world;
+  const app = await createInstallation(createSyncEnvironment());
+  await app.start();
+  const { services, phone, clock } = app;
   const pool = { url: 'stratum+tcp://pool.example:3333', worker: 'owner', password: POOL_PASSWORD };
   const options = { secret: DEVICE_PASSWORD, settings: { pools: [pool] }, faults: { tempC: 110 } };
-  const fleet = await world.addMiners(PROFILE_IDS.map((profileId) => [profileId, options]));
-  await world.advancePolls(4);
+  const fleet = await app.addMiners(PROFILE_IDS.map((profileId) => [profileId, options]));
+  await app.advancePolls(4);
   const address = { host: 'solo.example', port: 3333, worker: 'owner' };
   const savedPool = { ...address, name: 'Solo', coin: 'BTC', mode: 'solo' } as const;
   await services.savedPools.savePool({ ...savedPool, password: SAVED_POOL_PASSWORD });
@@ -24,14 +24,14 @@ it('keeps every password out of the database, sync, exports, widgets and alerts'
   for (const { id } of fleet) {
     await clock.runUntilSettled(services.control.applySettings(id, change));
   }
-  await world.advancePolls(4);
+  await app.advancePolls(4);
   await services.alerts.exportHistory();
 
   const outputs = {
     alertsCsv: phone.sharedFiles[0]?.text,
-    fleetFile: await exportFleetText(world),
+    fleetFile: await exportFleetText(app),
     syncDocument: phone.cloud.documents.get(services.installationId),
-    database: Buffer.from(world.database.exportFile()).toString('latin1'),
+    database: Buffer.from(app.database.exportFile()).toString('latin1'),
     notifications: JSON.stringify(phone.notifications),
     widgets: JSON.stringify(phone.widgetSnapshots),
   };

@@ -6,20 +6,20 @@ import { requestWidgetUpdate, type WidgetInfo } from 'react-native-android-widge
 import { MINUTE_MS } from '../../src/constants/time';
 import { systemClock } from '../../src/platform/clock';
 import { readAndroidWidget } from '../androidWidgetTree';
-import { TestWorld } from '../testWorld';
+import { TestApp } from '../testApp';
 
 // index.ts runs with its real adapters and services. The device libraries are mocks, and the
-// database, clock and miner are those of `mockWorld`.
-let mockWorld: TestWorld;
+// database, clock and miner are those of `mockApp`.
+let mockApp: TestApp;
 const mockUpdateTimeline = jest.fn();
 
 jest.mock('../../global.css', () => ({}));
 jest.mock('../../App', () => ({}));
 jest.mock('../../src/platform/native/httpTransport', () => ({
-  createHttpTransport: () => mockWorld.platform.http,
+  createHttpTransport: () => mockApp.platform.http,
 }));
 jest.mock('../../src/widgets/iosLayout', () => ({}));
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockWorld.database }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockApp.database }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
@@ -57,19 +57,19 @@ async function readWidgetTexts(): Promise<unknown[]> {
 }
 
 it('notifies and updates the widget when the registered task runs from a cold start', async () => {
-  mockWorld = await TestWorld.launch();
-  const { id, device } = await mockWorld.addMiner('bitaxe', { fields: { name: 'Desk Gamma' } });
-  mockWorld.stop();
+  mockApp = await TestApp.launch();
+  const { id, device } = await mockApp.addMiner('bitaxe', { fields: { name: 'Desk Gamma' } });
+  mockApp.stop();
   device.faults.tempC = 84;
-  await mockWorld.clock.advanceTime(15 * MINUTE_MS);
-  jest.spyOn(systemClock, 'getTimeMs').mockImplementation(mockWorld.clock.getTimeMs);
-  jest.spyOn(systemClock, 'startTimer').mockImplementation(mockWorld.clock.startTimer);
+  await mockApp.clock.advanceTime(15 * MINUTE_MS);
+  jest.spyOn(systemClock, 'getTimeMs').mockImplementation(mockApp.clock.getTimeMs);
+  jest.spyOn(systemClock, 'startTimer').mockImplementation(mockApp.clock.startTimer);
   AppState.currentState = 'background';
 
   jest.requireActual('../../index');
   const [taskName = '', executeTask] = jest.mocked(defineTask).mock.lastCall ?? [];
   const body = { data: undefined, error: null, executionInfo: { eventId: '1', taskName } };
-  await mockWorld.clock.runUntilSettled(Promise.resolve(executeTask?.(body)));
+  await mockApp.clock.runUntilSettled(Promise.resolve(executeTask?.(body)));
 
   expect(await readWidgetTexts()).toEqual(expect.arrayContaining(['1/1', '84°C']));
   expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.calls).toMatchObject([

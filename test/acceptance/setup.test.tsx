@@ -2,173 +2,173 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { createServiceLoader } from '../../src/services/createServices';
-import { advanceApp, createAppWorld, pressControl, renderApp } from '../renderApp';
-import type { TestWorld } from '../testWorld';
+import { advanceApp, createLoopbackApp, pressControl, renderApp } from '../renderApp';
+import type { TestApp } from '../testApp';
 
 const SCAN_DURATION_MS = 6400;
 
-async function openFromOnboarding(world: TestWorld, buttonName: string) {
-  await renderApp(world);
-  await pressControl(world, buttonName);
+async function openFromOnboarding(app: TestApp, buttonName: string) {
+  await renderApp(app);
+  await pressControl(app, buttonName);
 }
 
 function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-function listMiners(world: TestWorld) {
-  return [...world.services.miners.store.getState().miners.values()];
+function listMiners(app: TestApp) {
+  return [...app.services.miners.store.getState().miners.values()];
 }
 
 it('check 1: a fresh install opens Onboarding', async () => {
-  await renderApp(await createAppWorld());
+  await renderApp(await createLoopbackApp());
 
   expect(screen.getByText('No account, no tracking')).toBeOnTheScreen();
 });
 
 it('check 2: Scan lists an AxeOS device, and Add selected shows it under its group', async () => {
-  const world = await createAppWorld();
-  world.addDevice('bitaxe', { address: '192.168.1.41', hostname: 'desk-gamma' });
-  await openFromOnboarding(world, 'Scan network');
+  const app = await createLoopbackApp();
+  app.addDevice('bitaxe', { address: '192.168.1.41', hostname: 'desk-gamma' });
+  await openFromOnboarding(app, 'Scan network');
 
-  await advanceApp(world, SCAN_DURATION_MS);
+  await advanceApp(app, SCAN_DURATION_MS);
   expect(screen.getByText('AxeOS · Bitaxe Gamma · 192.168.1.41')).toBeOnTheScreen();
-  await pressControl(world, 'Add selected (1)');
+  await pressControl(app, 'Add selected (1)');
 
   expect(await screen.findByText('AxeOS · 1')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^desk-gamma/ })).toBeOnTheScreen();
 });
 
 it('says "No miners found" after a scan of an empty network', async () => {
-  const world = await createAppWorld();
-  await openFromOnboarding(world, 'Scan network');
+  const app = await createLoopbackApp();
+  await openFromOnboarding(app, 'Scan network');
 
-  await advanceApp(world, SCAN_DURATION_MS);
+  await advanceApp(app, SCAN_DURATION_MS);
 
   expect(screen.getByText('No miners found')).toBeOnTheScreen();
 });
 
 it('leads to the system settings when local network access is denied', async () => {
-  const world = await createAppWorld();
-  world.phone.conditions.localNetworkPermission = 'denied';
-  await openFromOnboarding(world, 'Scan network');
+  const app = await createLoopbackApp();
+  app.phone.conditions.localNetworkPermission = 'denied';
+  await openFromOnboarding(app, 'Scan network');
 
-  await pressControl(world, /settings/i);
+  await pressControl(app, /settings/i);
 
-  expect(world.phone.systemSettingsOpenCount).toBe(1);
+  expect(app.phone.systemSettingsOpenCount).toBe(1);
 });
 
 it('asks for notification permission in Onboarding', async () => {
-  const world = await createAppWorld();
-  world.phone.conditions.notificationPermission = 'unknown';
+  const app = await createLoopbackApp();
+  app.phone.conditions.notificationPermission = 'unknown';
 
-  await openFromOnboarding(world, 'Add manually');
+  await openFromOnboarding(app, 'Add manually');
 
-  expect(world.phone.conditions.notificationPermission).toBe('granted');
+  expect(app.phone.conditions.notificationPermission).toBe('granted');
 });
 
 describe('Add miner', () => {
   it('takes the name and the coin from the miner at a pasted address', async () => {
-    const world = await createAppWorld();
-    world.addDevice('antminer-l7', { address: '192.168.1.41' });
-    await openFromOnboarding(world, 'Add manually');
+    const app = await createLoopbackApp();
+    app.addDevice('antminer-l7', { address: '192.168.1.41' });
+    await openFromOnboarding(app, 'Add manually');
 
     typeText('IP address or host', ' http://192.168.1.41/#/ ');
-    await pressControl(world, 'Add miner');
+    await pressControl(app, 'Add miner');
 
-    expect(listMiners(world)).toMatchObject([
+    expect(listMiners(app)).toMatchObject([
       { name: 'Antminer L7', host: '192.168.1.41', port: 4028, coin: 'LTC', estimatedPowerW: 3425 },
     ]);
   });
 
   it('refuses a public address with the reason', async () => {
-    const world = await createAppWorld();
-    await openFromOnboarding(world, 'Add manually');
+    const app = await createLoopbackApp();
+    await openFromOnboarding(app, 'Add manually');
 
     typeText('IP address or host', '203.0.113.9');
-    await pressControl(world, 'Add miner');
+    await pressControl(app, 'Add miner');
 
     expect(screen.getByText(/That address is on the internet/)).toBeOnTheScreen();
   });
 
-  it('saves a silent address only after "Save anyway"', async () => {
-    const world = await createAppWorld();
-    await openFromOnboarding(world, 'Add manually');
+  it('saves an unresponsive address only after "Save anyway"', async () => {
+    const app = await createLoopbackApp();
+    await openFromOnboarding(app, 'Add manually');
     typeText('IP address or host', '192.168.1.9');
     typeText('Name', 'Cellar');
-    await pressControl(world, 'Add miner');
-    await advanceApp(world, 4000);
-    expect(listMiners(world)).toEqual([]);
+    await pressControl(app, 'Add miner');
+    await advanceApp(app, 4000);
+    expect(listMiners(app)).toEqual([]);
 
-    await pressControl(world, 'Save anyway');
+    await pressControl(app, 'Save anyway');
 
-    expect(listMiners(world)).toMatchObject([{ name: 'Cellar', host: '192.168.1.9' }]);
+    expect(listMiners(app)).toMatchObject([{ name: 'Cellar', host: '192.168.1.9' }]);
   });
 
   it('asks for a locked miner’s key, and reads the miner with it', async () => {
-    const world = await createAppWorld();
-    const device = world.addDevice('kbox');
-    await openFromOnboarding(world, 'Add manually');
+    const app = await createLoopbackApp();
+    const device = app.addDevice('kbox');
+    await openFromOnboarding(app, 'Add manually');
     typeText('IP address or host', device.address);
-    await pressControl(world, 'Add miner');
+    await pressControl(app, 'Add miner');
 
     typeText('GekkoScience KBox API key', ` ${device.secret}\n`);
-    await pressControl(world, 'Add miner');
+    await pressControl(app, 'Add miner');
 
-    expect(listMiners(world).map(({ id }) => world.getStatus(id).state)).toEqual(['online']);
+    expect(listMiners(app).map(({ id }) => app.getStatus(id).state)).toEqual(['online']);
   });
 });
 
 describe('Edit miner', () => {
   async function openEditForm() {
-    const world = await createAppWorld();
-    const testMiner = await world.addMiner('bitaxe', { fields: { name: 'Desk' } });
-    const other = await world.addMiner('bitaxe', { fields: { name: 'Shelf' } });
-    await renderApp(world);
-    await pressControl(world, /^Desk/);
-    await pressControl(world, /^Edit/);
-    return { world, other, ...testMiner };
+    const app = await createLoopbackApp();
+    const testMiner = await app.addMiner('bitaxe', { fields: { name: 'Desk' } });
+    const other = await app.addMiner('bitaxe', { fields: { name: 'Shelf' } });
+    await renderApp(app);
+    await pressControl(app, /^Desk/);
+    await pressControl(app, /^Edit/);
+    return { app, other, ...testMiner };
   }
 
   it('renames a miner that is switched off without a connection test', async () => {
-    const { world, id, device } = await openEditForm();
+    const { app, id, device } = await openEditForm();
     device.faults.isOffline = true;
 
     typeText('Name', 'Office');
-    await pressControl(world, 'Save');
+    await pressControl(app, 'Save');
 
-    expect(world.services.miners.getMiner(id)?.name).toBe('Office');
+    expect(app.services.miners.getMiner(id)?.name).toBe('Office');
   });
 
   it('refuses the address of another miner in the fleet', async () => {
-    const { world, other } = await openEditForm();
+    const { app, other } = await openEditForm();
 
     typeText('IP address or host', other.device.address);
-    await pressControl(world, 'Save');
+    await pressControl(app, 'Save');
 
     expect(screen.getByText('This miner is already in your fleet as Shelf.')).toBeOnTheScreen();
   });
 
   it('asks before another device takes over the miner', async () => {
-    const { world, id, miner } = await openEditForm();
+    const { app, id, miner } = await openEditForm();
 
-    typeText('IP address or host', world.addDevice('bitaxe').address);
-    await pressControl(world, 'Save');
+    typeText('IP address or host', app.addDevice('bitaxe').address);
+    await pressControl(app, 'Save');
 
     expect(await screen.findByText('A different miner answered')).toBeOnTheScreen();
-    expect(world.services.miners.getMiner(id)?.hardwareId).toBe(miner.hardwareId);
+    expect(app.services.miners.getMiner(id)?.hardwareId).toBe(miner.hardwareId);
   });
 });
 
 describe('Settings', () => {
   async function commitSetting(label: string, text: string) {
-    const world = await createAppWorld();
-    await openFromOnboarding(world, 'Not now');
-    await pressControl(world, 'Settings');
+    const app = await createLoopbackApp();
+    await openFromOnboarding(app, 'Not now');
+    await pressControl(app, 'Settings');
     typeText(label, text);
     fireEvent(screen.getByLabelText(label), 'submitEditing');
-    await advanceApp(world);
-    return world.services.settings.store.getState();
+    await advanceApp(app);
+    return app.services.settings.store.getState();
   }
 
   it('reads a rate with a decimal comma', async () => {
@@ -184,17 +184,17 @@ describe('Settings', () => {
 });
 
 it('shows an error when the database fails to open, and all data after a retry', async () => {
-  const world = await createAppWorld();
-  await world.addMiner('bitaxe', { fields: { name: 'Desk' } });
-  world.database.beforeStatement = () => {
+  const app = await createLoopbackApp();
+  await app.addMiner('bitaxe', { fields: { name: 'Desk' } });
+  app.database.beforeStatement = () => {
     throw new Error('disk I/O error');
   };
-  render(<App platform={world.platform} loadServices={createServiceLoader(world.platform)} />);
+  render(<App platform={app.platform} loadServices={createServiceLoader(app.platform)} />);
   expect(await screen.findByText('Can’t open your data')).toBeOnTheScreen();
 
-  world.database.beforeStatement = () => undefined;
-  await pressControl(world, /again|retry/i);
-  await advanceApp(world);
+  app.database.beforeStatement = () => undefined;
+  await pressControl(app, /again|retry/i);
+  await advanceApp(app);
 
   expect(await screen.findByRole('button', { name: /^Desk/ })).toBeOnTheScreen();
 });

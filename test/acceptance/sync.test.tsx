@@ -1,15 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceApp, createAppWorld, pressControl, renderApp } from '../renderApp';
-import { createHousehold, createInstallation, getMinerId, listMinerNames } from '../syncHarness';
+import { advanceApp, createLoopbackApp, pressControl, renderApp } from '../renderApp';
+import {
+  createSyncEnvironment,
+  createInstallation,
+  getMinerId,
+  listMinerNames,
+} from '../syncHarness';
 
 const SETTLE_MS = 5000;
 
 /** The phone is rendered, and the tablet runs the same services without a screen. */
 async function renderSyncedPhone() {
-  const household = createHousehold();
-  const phone = await createAppWorld(household);
-  const tablet = await createInstallation(household);
+  const environment = createSyncEnvironment();
+  const phone = await createLoopbackApp(environment);
+  const tablet = await createInstallation(environment);
   await phone.addMiners([
     ['bitaxe', { fields: { name: 'Desk Gamma' } }],
     ['bitaxe', { fields: { name: 'Porch Ultra' } }],
@@ -57,39 +62,39 @@ it('says why a sync is incomplete', async () => {
 });
 
 it('refuses a damaged file, and restores a deleted miner from an export', async () => {
-  const world = await createAppWorld();
-  const { id } = await world.addMiner('bitaxe', { fields: { name: 'Desk Gamma' } });
-  await renderApp(world);
-  await pressControl(world, 'Settings');
-  await pressControl(world, 'Export fleet file');
-  const [{ text }] = world.phone.sharedFiles;
-  await act(() => world.services.miners.deleteMiner(id));
+  const app = await createLoopbackApp();
+  const { id } = await app.addMiner('bitaxe', { fields: { name: 'Desk Gamma' } });
+  await renderApp(app);
+  await pressControl(app, 'Settings');
+  await pressControl(app, 'Export fleet file');
+  const [{ text }] = app.phone.sharedFiles;
+  await act(() => app.services.miners.deleteMiner(id));
 
-  world.phone.pickedFileText = text.slice(0, -1);
-  await pressControl(world, 'Import fleet file');
+  app.phone.pickedFileText = text.slice(0, -1);
+  await pressControl(app, 'Import fleet file');
   expect(screen.getByText(/^That file is damaged/)).toBeOnTheScreen();
 
-  world.phone.pickedFileText = text;
-  await pressControl(world, 'Import fleet file');
+  app.phone.pickedFileText = text;
+  await pressControl(app, 'Import fleet file');
   expect(await screen.findByRole('switch', { name: 'Bring back 1 deleted miner' })).toBeChecked();
-  await pressControl(world, 'Import');
+  await pressControl(app, 'Import');
 
   expect(screen.getByText('Fleet file imported')).toBeOnTheScreen();
-  expect(listMinerNames(world)).toEqual(['Desk Gamma']);
+  expect(listMinerNames(app)).toEqual(['Desk Gamma']);
 });
 
 it('lets the user choose another directory when the provider is one', async () => {
-  const world = await createAppWorld();
-  const { syncStore } = world.platform;
+  const app = await createLoopbackApp();
+  const { syncStore } = app.platform;
   syncStore.provider = 'directory';
   syncStore.chooseLocation = jest.fn().mockResolvedValueOnce('first').mockResolvedValue('second');
   const writeSpy = jest.spyOn(syncStore, 'writeDocument').mockResolvedValue();
-  await world.addMiner('bitaxe');
-  await renderApp(world);
-  await pressControl(world, 'Settings');
+  await app.addMiner('bitaxe');
+  await renderApp(app);
+  await pressControl(app, 'Settings');
 
-  await pressControl(world, 'Sync through a folder', 'switch');
-  await pressControl(world, 'Choose another folder');
+  await pressControl(app, 'Sync through a folder', 'switch');
+  await pressControl(app, 'Choose another folder');
 
   expect(writeSpy.mock.calls.map(([location]) => location)).toEqual(['first', 'second']);
 });

@@ -41,12 +41,13 @@ export class MemoryDatabase implements SqlDatabase {
   }
 
   /** Fails every statement after the next `statementCount`, as if the process had ended there. */
-  killAfterStatements(statementCount: number): { hasHappened: boolean } {
-    const kill = { hasHappened: false };
+  killAfterStatements(statementCount: number): { isTriggered: boolean } {
+    const kill = { isTriggered: false };
     const lastStatement = this.statementCount + statementCount;
     this.beforeStatement = () => {
-      kill.hasHappened ||= this.statementCount >= lastStatement;
-      if (kill.hasHappened) throw new Error('The process was killed');
+      kill.isTriggered ||= this.statementCount >= lastStatement;
+      if (kill.isTriggered)
+        throw new Error(`Simulated process kill: statementCount=${statementCount}`);
     };
     return kill;
   }

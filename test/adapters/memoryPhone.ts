@@ -69,12 +69,12 @@ export class MemoryPhone {
 
   createAdapters(): PhoneAdapters {
     const { conditions } = this;
-    const perform = (action: () => unknown) => Promise.resolve(void action());
+    const runAsAsync = (action: () => unknown) => Promise.resolve(void action());
     const accessSecrets = <Result>(operation: () => Result) =>
       conditions.isSecretStoreLocked
         ? Promise.reject(new Error('The secure store is locked'))
         : Promise.resolve(operation());
-    const holdFlag = (flag: 'isKeptAwake' | 'isLandscapeAllowed') => {
+    const acquireFlag = (flag: 'isKeptAwake' | 'isLandscapeAllowed') => {
       this[flag] = true;
       return () => void (this[flag] = false);
     };
@@ -108,7 +108,7 @@ export class MemoryPhone {
           return Promise.resolve(conditions.notificationPermission);
         },
         showNotification: (notification) =>
-          perform(() => {
+          runAsAsync(() => {
             if (conditions.notificationPermission === 'granted') {
               this.notifications.push(notification);
             }
@@ -117,7 +117,7 @@ export class MemoryPhone {
       },
       syncStore: createMemorySyncStore(this.cloud, () => conditions.isCloudReachable),
       files: {
-        shareFile: (file) => perform(() => this.sharedFiles.push(file)),
+        shareFile: (file) => runAsAsync(() => this.sharedFiles.push(file)),
         pickFile: () => {
           const text = this.pickedFileText;
           if (text === null) return Promise.resolve(null);
@@ -127,17 +127,17 @@ export class MemoryPhone {
       },
       widgets: {
         liveSummaryKind: 'live_activity',
-        publishSnapshot: (snapshot) => perform(() => this.widgetSnapshots.push(snapshot)),
+        publishSnapshot: (snapshot) => runAsAsync(() => this.widgetSnapshots.push(snapshot)),
         isLiveSummaryActive: () => Promise.resolve(this.isLiveSummaryActive),
-        startLiveSummary: () => perform(() => (this.isLiveSummaryActive = true)),
-        stopLiveSummary: () => perform(() => (this.isLiveSummaryActive = false)),
+        startLiveSummary: () => runAsAsync(() => (this.isLiveSummaryActive = true)),
+        stopLiveSummary: () => runAsAsync(() => (this.isLiveSummaryActive = false)),
       },
       background: { registerTask: () => Promise.resolve(true) },
-      sound: { playCelebration: () => perform(() => (this.celebrationSoundCount += 1)) },
+      sound: { playCelebration: () => runAsAsync(() => (this.celebrationSoundCount += 1)) },
       haptics: { playHaptic: (pattern) => void this.haptics.push(pattern) },
       display: {
-        keepAwake: () => holdFlag('isKeptAwake'),
-        allowLandscape: () => holdFlag('isLandscapeAllowed'),
+        keepAwake: () => acquireFlag('isKeptAwake'),
+        allowLandscape: () => acquireFlag('isLandscapeAllowed'),
       },
       device: {
         appVersion: '1.0.0',

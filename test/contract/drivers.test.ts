@@ -1,6 +1,6 @@
 import { SimulatedMiner } from '../../dev/simulators/simulatedMiner';
 import { connectControl } from '../controlHarness';
-import { TestWorld } from '../testWorld';
+import { TestApp } from '../testApp';
 
 it.each([
   'antminer',
@@ -41,18 +41,18 @@ it.each([
 ])(
   'the first poll notices another %s at the address, despite the cached MAC',
   async (profileId) => {
-    const world = await TestWorld.launch();
-    const { id, device } = await world.addMiner(profileId);
-    await world.advancePolls(1);
-    const otherDevice = new SimulatedMiner(device.profile, world.clock, {
+    const app = await TestApp.launch();
+    const { id, device } = await app.addMiner(profileId);
+    await app.advancePolls(1);
+    const otherDevice = new SimulatedMiner(device.profile, app.clock, {
       address: '192.168.1.42',
     });
 
     Object.assign(device.servers, otherDevice.servers);
-    await world.advancePolls(1);
+    await app.advancePolls(1);
 
-    expect(world.getStatus(id).failureReason).toBe('other_device');
-    world.stop();
+    expect(app.getStatus(id).failureReason).toBe('other_device');
+    app.stop();
   },
 );
 
@@ -67,26 +67,26 @@ it.each([
   'elphapex',
   'apollo',
 ])('the reading before a reboot shows a pause of %s that no poll has seen', async (profileId) => {
-  const world = await TestWorld.launch();
-  const { id, device } = await world.addMiner(profileId);
+  const app = await TestApp.launch();
+  const { id, device } = await app.addMiner(profileId);
   device.settings.isPaused = true;
 
-  await world.clock.runUntilSettled(
-    world.services.control.rebootMiner(id, { shouldReboot: ({ reading }) => !reading.isPaused }),
+  await app.clock.runUntilSettled(
+    app.services.control.rebootMiner(id, { shouldReboot: ({ reading }) => !reading.isPaused }),
   );
 
   expect(device.rebootTimes).toEqual([]);
-  world.stop();
+  app.stop();
 });
 
 it('resumes a paused Braiins OS, which reports no model', async () => {
-  const world = await TestWorld.launch();
-  const { id, device } = await world.addMiner('braiins');
-  await world.advancePolls(1);
+  const app = await TestApp.launch();
+  const { id, device } = await app.addMiner('braiins');
+  await app.advancePolls(1);
   device.settings.isPaused = true;
 
-  const result = await world.clock.runUntilSettled(world.services.control.setPaused(id, false));
+  const result = await app.clock.runUntilSettled(app.services.control.setPaused(id, false));
 
   expect(result).toEqual({ outcome: 'applied' });
-  world.stop();
+  app.stop();
 });

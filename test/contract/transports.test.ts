@@ -162,7 +162,7 @@ describe('TCP', () => {
   });
 });
 
-it('hands no request for a public host to a transport', async () => {
+it('passes no request for a public host to a transport', async () => {
   const send = jest.fn();
   const network = createMinerNetwork({ ...createNodeAdapters(), http: { send }, tcp: { send } });
 

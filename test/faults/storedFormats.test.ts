@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Services } from '../../src/services/createServices';
 import { ManualClock } from '../manualClock';
-import { TestWorld } from '../testWorld';
+import { TestApp } from '../testApp';
 
 // A fixture is never regenerated. Each released schema version adds one, with its own tests.
 
@@ -16,7 +16,7 @@ describe('a database of schema version 1', () => {
 
   beforeAll(async () => {
     const databaseFile = readFileSync(path.join(__dirname, '../fixtures/database-v1.sqlite'));
-    ({ services } = await TestWorld.create({ databaseFile, clock: new ManualClock(WRITTEN_AT) }));
+    ({ services } = await TestApp.create({ databaseFile, clock: new ManualClock(WRITTEN_AT) }));
   });
 
   it('has its miners', () => {

@@ -3,7 +3,7 @@ import { NO_FAULTS, type SimulatedFaults } from '../../dev/simulators/simulatedM
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
 import { addMixedFleet } from '../mixedFleet';
 import { recordTraffic } from '../recordTraffic';
-import { TestWorld, type TestMiner } from '../testWorld';
+import { TestApp, type TestMiner } from '../testApp';
 import { readAlertRows } from './storedRows';
 
 const FAULTS: Partial<SimulatedFaults>[] = [
@@ -18,8 +18,8 @@ const FAULTS: Partial<SimulatedFaults>[] = [
 ];
 
 /** Each hour has a few minutes in the foreground with a Wi-Fi loss, and then a background run. */
-async function simulateDay(world: TestWorld, fleet: TestMiner[]) {
-  const { clock, phone, services } = world;
+async function simulateDay(app: TestApp, fleet: TestMiner[]) {
+  const { clock, phone, services } = app;
   const getRandom = createSeededRandom(9);
 
   function changeFaults() {
@@ -50,19 +50,19 @@ async function simulateDay(world: TestWorld, fleet: TestMiner[]) {
 }
 
 describe('100 unreliable miners for 24 hours', () => {
-  let world: TestWorld;
+  let app: TestApp;
   let traffic: ReturnType<typeof recordTraffic>;
   const loggedErrors: unknown[] = [];
 
   beforeAll(async () => {
     // Detached work logs its rejections, and Jest fails the run on any that is unhandled.
     jest.spyOn(console, 'error').mockImplementation((error) => loggedErrors.push(error));
-    world = await TestWorld.launch();
-    traffic = recordTraffic(world.platform);
-    await world.services.settings.updateSettings({ pollS: 30, isAutoRecoveryEnabled: true });
-    await simulateDay(world, await addMixedFleet(world, 100));
-    world.stop();
-    await world.clock.advanceTime(MINUTE_MS);
+    app = await TestApp.launch();
+    traffic = recordTraffic(app.platform);
+    await app.services.settings.updateSettings({ pollS: 30, isAutoRecoveryEnabled: true });
+    await simulateDay(app, await addMixedFleet(app, 100));
+    app.stop();
+    await app.clock.advanceTime(MINUTE_MS);
   }, 300_000);
 
   it('logs no error', () => {
@@ -74,7 +74,7 @@ describe('100 unreliable miners for 24 hours', () => {
   });
 
   it('leaves no timer running', () => {
-    expect(world.clock.pendingTimerCount).toBe(0);
+    expect(app.clock.pendingTimerCount).toBe(0);
   });
 
   it('never sends two requests to one port of a miner at once', () => {
@@ -82,7 +82,7 @@ describe('100 unreliable miners for 24 hours', () => {
   });
 
   it('repeats no alert of one miner within 15 minutes', async () => {
-    const alerts = (await readAlertRows(world)).filter(({ kind }) => kind !== 'recovery');
+    const alerts = (await readAlertRows(app)).filter(({ kind }) => kind !== 'recovery');
 
     const duplicates = alerts.filter((alert, index) =>
       alerts
@@ -100,7 +100,7 @@ describe('100 unreliable miners for 24 hours', () => {
   });
 
   it('reports no block and no pool change, since none happened', async () => {
-    const kinds = new Set((await readAlertRows(world)).map(({ kind }) => kind));
+    const kinds = new Set((await readAlertRows(app)).map(({ kind }) => kind));
 
     expect([...kinds].sort()).toEqual(['high_temp', 'low_hash', 'offline', 'recovery']);
   });

@@ -86,7 +86,7 @@ it('treats a height and difficulty of 0 as unknown', async () => {
   expect(reading).toMatchObject({ blockHeight: null, networkDifficulty: null });
 });
 
-it('does not mistake a pause for a pool outage', async () => {
+it('does not classify a pause as a pool outage', async () => {
   const { readMiner } = connectControl('bitaxe', { settings: { isPaused: true } });
 
   expect(await readMiner()).toMatchObject({ isPaused: true, isPoolConnected: null, tempC: null });
@@ -98,7 +98,7 @@ it('detects a pool outage although poolConnectionInfo is stale', async () => {
   expect(await readMiner()).toMatchObject({ hashrateHs: 0, isPoolConnected: false, fault: null });
 });
 
-it('does not mistake a stall for a pool outage', async () => {
+it('does not classify a stall as a pool outage', async () => {
   const { readMiner } = connectControl('bitaxe', { faults: { isStuck: true } });
 
   expect(await readMiner()).toMatchObject({ hashrateHs: 0, isPoolConnected: true });

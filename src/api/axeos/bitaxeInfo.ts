@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { Capability } from '../../domain/miner';
 import type { DeviceFault, MinerReading } from '../../domain/reading';
-import { scaleKnown } from '../../utils/numbers';
+import { scaleNullable } from '../../utils/numbers';
 import {
   defineField,
   flagField,
@@ -97,7 +97,7 @@ export function buildBitaxeReading(infoJson: JsonObject): MinerReading {
     capabilities: [...listBaseCapabilities(infoJson), ...(canTune ? TUNING_CAPABILITIES : [])],
     // The reported value is 0 while the ASIC is off.
     expectedHashrateHs: info.expectedHashrate
-      ? scaleKnown(info.expectedHashrate, HS_PER_GHS)
+      ? scaleNullable(info.expectedHashrate, HS_PER_GHS)
       : calculateExpectedHashrateHs(info.frequency, info.smallCoreCount, asicCount),
     isPoolConnected: checkPoolConnected(info, fault),
     isPaused: info.miningPaused === true,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { normalizePoolUrl } from '../../domain/poolUrl';
 import { EMPTY_READING, type MinerReading } from '../../domain/reading';
-import { findMaximum, scaleKnown } from '../../utils/numbers';
+import { findMaximum, scaleNullable } from '../../utils/numbers';
 import {
   flagField,
   getBestShareFields,
@@ -77,7 +77,7 @@ export function buildFlatReading(
     hostname: info.hostname,
     firmware: info.version,
     coin: 'BTC',
-    hashrateHs: scaleKnown(info.hashRate, HS_PER_GHS),
+    hashrateHs: scaleNullable(info.hashRate, HS_PER_GHS),
     expectedHashrateHs: calculateExpectedHashrateHs(
       info.frequency,
       info.smallCoreCount,

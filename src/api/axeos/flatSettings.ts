@@ -7,7 +7,7 @@ import type {
 } from '../../domain/minerSettings';
 import { hasSameEndpoint, parsePoolAddress } from '../../domain/poolUrl';
 import type { HttpRequest } from '../driver';
-import { withJsonBody } from '../httpJson';
+import { attachJsonBody } from '../httpJson';
 import type { FlatInfo } from './flatInfo';
 import type { JsonObject } from './systemInfo';
 import { resolveTuning } from './tuning';
@@ -73,5 +73,5 @@ export function buildFanKeys(fan: FanSetting, infoJson: JsonObject, autoMode: nu
 }
 
 export function createPatchRequest(body: JsonObject): HttpRequest {
-  return withJsonBody({ method: 'PATCH', path: '/api/system' }, body);
+  return attachJsonBody({ method: 'PATCH', path: '/api/system' }, body);
 }

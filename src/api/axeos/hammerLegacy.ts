@@ -1,7 +1,7 @@
 import type { Capability } from '../../domain/miner';
 import type { WorkModeOption } from '../../domain/minerSettings';
 import type { MinerReading } from '../../domain/reading';
-import { scaleKnown } from '../../utils/numbers';
+import { scaleNullable } from '../../utils/numbers';
 import { createControlState } from '../controlState';
 import type { DriverControl, MinerDriver } from '../driver';
 import { flagField, nonNegativeField, textField } from '../replyFields';
@@ -36,7 +36,7 @@ function buildHammerReading(infoJson: JsonObject): MinerReading {
     capabilities: info.boot_mode === null ? capabilities : [...capabilities, 'workMode'],
     fault: info.power_fault ? 'regulator' : overheatFault,
     workMode: WORK_MODES[info.boot_mode ?? -1]?.id ?? null,
-    voltageMv: info.asicCount === 1 ? scaleKnown(info.coreVoltage, MV_PER_VOLTAGE_UNIT) : null,
+    voltageMv: info.asicCount === 1 ? scaleNullable(info.coreVoltage, MV_PER_VOLTAGE_UNIT) : null,
   };
 }
 

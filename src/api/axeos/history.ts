@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import type { Sample } from '../../domain/reading';
-import { findMaximum, scaleKnown } from '../../utils/numbers';
+import { findMaximum, scaleNullable } from '../../utils/numbers';
 import type { HttpRequest, MinerConnection } from '../driver';
 import { parseObjectReply } from '../httpJson';
 import {
@@ -85,7 +85,7 @@ function parseTable(json: JsonObject | null, sinceAt: number, now: number): Samp
     if (deviceNow === null || deviceTime === null) return [];
     return {
       sampledAt: Math.round(now - (deviceNow - deviceTime)),
-      hashrateHs: scaleKnown(parseNonNegative(row[hashrateIndex]), HS_PER_GHS),
+      hashrateHs: scaleNullable(parseNonNegative(row[hashrateIndex]), HS_PER_GHS),
       tempC: findMaximum(tempIndexes.map((index) => parseTemperatureC(row[index]))),
       powerW: parseNonNegative(row[powerIndex]),
     };
@@ -124,8 +124,8 @@ async function readNerdWindow(connection: MinerConnection, startAt: number, endA
     if (offsetMs === null) return [];
     return {
       sampledAt: Math.round(startAt + offsetMs),
-      hashrateHs: scaleKnown(history.hashrate_1m[index], NERD_VALUE_SCALE * HS_PER_GHS),
-      tempC: parseTemperatureC(scaleKnown(history.asicTemp[index], NERD_VALUE_SCALE)),
+      hashrateHs: scaleNullable(history.hashrate_1m[index], NERD_VALUE_SCALE * HS_PER_GHS),
+      tempC: parseTemperatureC(scaleNullable(history.asicTemp[index], NERD_VALUE_SCALE)),
       powerW: null,
     };
   });

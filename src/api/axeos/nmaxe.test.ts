@@ -87,7 +87,7 @@ describe('control', () => {
     expect(results).toEqual({ pool: ACCEPTED, workMode: ACCEPTED, fan: ACCEPTED });
   });
 
-  it('leaves the mining route alone for a fan change', async () => {
+  it('does not write the mining route for a fan change', async () => {
     const { writeSettings, miner } = connectControl('nmaxe');
 
     await writeSettings({ fan: { mode: 'auto' } });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ControlState, FanSetting, SettingsChange } from '../../domain/minerSettings';
 import { parsePoolAddress, resolvePoolUrl } from '../../domain/poolUrl';
 import type { DriverControl, MinerConnection, WriteResults } from '../driver';
-import { probeJson, withJsonBody } from '../httpJson';
+import { probeJson, attachJsonBody } from '../httpJson';
 import {
   flagField,
   listField,
@@ -60,7 +60,7 @@ export async function readMiningSettings(connection: MinerConnection) {
 }
 
 function createPatch(path: string, body: JsonObject) {
-  return withJsonBody({ method: 'PATCH', path }, body);
+  return attachJsonBody({ method: 'PATCH', path }, body);
 }
 
 function buildMiningBody(
@@ -132,7 +132,7 @@ export const nmaxeControl: DriverControl = {
 
   async identify(connection) {
     // The display flashes until someone touches the device; the API cannot stop it.
-    await sendAction(connection, withJsonBody({ method: 'POST', path: '/api/swarm/find' }, {}));
+    await sendAction(connection, attachJsonBody({ method: 'POST', path: '/api/swarm/find' }, {}));
     return null;
   },
 

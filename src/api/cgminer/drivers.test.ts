@@ -62,7 +62,7 @@ describe.each(PROFILE_IDS)('%s', (profileId) => {
     });
   });
 
-  it('fails the poll of a silent miner after one timeout', async () => {
+  it('fails the poll of an unresponsive miner after one timeout', async () => {
     const { clock, driver, connection } = connectSimulator(profileId, {
       faults: { isOffline: true },
     });

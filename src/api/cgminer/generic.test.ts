@@ -1,13 +1,13 @@
 import { denyAccess } from '../../../dev/simulators/profiles/cgminer/envelope';
 import { connectControl, NEW_POOL } from '../../../test/controlHarness';
-import { buildAnswer, overrideCommands } from '../../../test/profileOverrides';
+import { buildRpcReply, overrideCommands } from '../../../test/profileOverrides';
 import { listCommands } from '../../../test/requestLog';
 
 const POOL_WRITE_PATTERN = /^\w+pool\|/;
 
 describe('reading', () => {
   it('keeps a hashrate of 0 although the lifetime mean is high', async () => {
-    const summary = buildAnswer('summary', { 'MHS av': 900, 'MHS 5s': 0, 'MHS 1m': 400 });
+    const summary = buildRpcReply('summary', { 'MHS av': 900, 'MHS 5s': 0, 'MHS 1m': 400 });
     const { driver, connection } = connectControl(overrideCommands('cgminer', { summary }));
 
     expect((await driver.readMiner(connection)).hashrateHs).toBe(0);
@@ -16,7 +16,7 @@ describe('reading', () => {
   it('sums the boards when summary is denied', async () => {
     const profile = overrideCommands('cgminer', {
       summary: denyAccess('summary'),
-      devs: buildAnswer('devs', { 'MHS 5s': 2 }, { 'MHS 5s': '3' }),
+      devs: buildRpcReply('devs', { 'MHS 5s': 2 }, { 'MHS 5s': '3' }),
     });
     const { driver, connection } = connectControl(profile);
 
@@ -33,14 +33,14 @@ describe('reading', () => {
   });
 
   it('has no coin for another hash method', async () => {
-    const coin = buildAnswer('coin', { 'Hash Method': 'x11' });
+    const coin = buildRpcReply('coin', { 'Hash Method': 'x11' });
     const { driver, connection } = connectControl(overrideCommands('cgminer', { coin }));
 
     expect((await driver.readMiner(connection)).coin).toBeNull();
   });
 
   it('offers no write to a client with read access', async () => {
-    const check = buildAnswer('check', { Exists: 'Y', Access: 'N' });
+    const check = buildRpcReply('check', { Exists: 'Y', Access: 'N' });
     const { driver, connection } = connectControl(overrideCommands('cgminer', { check }));
 
     expect((await driver.readMiner(connection)).capabilities).toEqual([]);

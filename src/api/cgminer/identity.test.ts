@@ -1,6 +1,6 @@
 import { denyAccess, INVALID_COMMAND } from '../../../dev/simulators/profiles/cgminer/envelope';
 import { connectSimulator } from '../../../test/driverHarness';
-import { buildAnswer, overrideCommands } from '../../../test/profileOverrides';
+import { buildRpcReply, overrideCommands } from '../../../test/profileOverrides';
 import { CGMINER_DRIVERS } from '.';
 import { identifyFirmware } from './identity';
 
@@ -26,7 +26,7 @@ it.each([
     { firmwareId: 'cgminer', model: 'Other T1' },
   ],
 ])('identifies the version row %j', async (row, expected) => {
-  const profile = overrideCommands('cgminer', { version: buildAnswer('version', row) });
+  const profile = overrideCommands('cgminer', { version: buildRpcReply('version', row) });
 
   expect(await identifyFirmware(connectSimulator(profile).connection)).toMatchObject(expected);
 });
@@ -54,7 +54,7 @@ it('fails the poll within a minute after stock firmware became Braiins OS', asyn
   const { clock, driver, connection } = connectSimulator(overrideCommands('antminer', answers));
   await driver.readMiner(connection);
 
-  Object.assign(answers, { version: buildAnswer('version', { BOSer: '0.1.0' }) });
+  Object.assign(answers, { version: buildRpcReply('version', { BOSer: '0.1.0' }) });
   await clock.advanceTime(60_000);
 
   await expect(driver.readMiner(connection)).rejects.toMatchObject({ kind: 'invalid_reply' });

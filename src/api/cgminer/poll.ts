@@ -1,5 +1,5 @@
 import { EMPTY_READING, type MinerReading } from '../../domain/reading';
-import { sumKnown } from '../../utils/numbers';
+import { sumNonNull } from '../../utils/numbers';
 import type { MinerConnection } from '../driver';
 import { MinerError } from '../minerError';
 import { cacheSlowRead, cacheWhileHashing } from '../session';
@@ -54,5 +54,5 @@ export async function readBoardRows(connection: MinerConnection): Promise<RpcRow
 }
 
 export function sumBoardHashrates(boardRows: RpcRow[]): number | null {
-  return sumKnown(boardRows.map((row) => parseHashrateHs(row)));
+  return sumNonNull(boardRows.map((row) => parseHashrateHs(row)));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { findMaximum, scaleKnown } from '../../utils/numbers';
+import { findMaximum, scaleNullable } from '../../utils/numbers';
 import {
   macAddressField,
   nonNegativeField,
@@ -61,7 +61,8 @@ export const whatsminerDriver = defineDriver({
 
   async readFields(poll) {
     const summary = summarySchema.parse(poll.summaryRow);
-    const summaryHashrateHs = scaleKnown(summary['HS RT'], HS_PER_MHS) ?? poll.summary.hashrateHs;
+    const summaryHashrateHs =
+      scaleNullable(summary['HS RT'], HS_PER_MHS) ?? poll.summary.hashrateHs;
     const needsBoards = summaryHashrateHs === null || summary['Chip Temp Max'] === null;
     const boardRows = needsBoards ? await readBoardRows(poll.connection) : [];
     const hashrateHs = summaryHashrateHs ?? sumBoardHashrates(boardRows);
@@ -76,8 +77,8 @@ export const whatsminerDriver = defineDriver({
       coin: 'BTC',
       hashrateHs,
       expectedHashrateHs:
-        scaleKnown(summary['Target MHS'], HS_PER_MHS) ??
-        scaleKnown(summary['Factory GHS'], HS_PER_GHS),
+        scaleNullable(summary['Target MHS'], HS_PER_MHS) ??
+        scaleNullable(summary['Factory GHS'], HS_PER_GHS),
       tempC:
         summary['Chip Temp Max'] ??
         findBoardTempC('Chip Temp Max') ??

@@ -38,7 +38,7 @@ describe.each(PROFILE_IDS)('%s', (profileId) => {
     expect((await driver.readMiner(connection)).hashrateHs).toBe(0);
   });
 
-  it.each([0, 1])('times out once when it goes silent after %i polls', async (pollCount) => {
+  it.each([0, 1])('times out once when it stops responding after %i polls', async (pollCount) => {
     const { miner, driver, connection, clock } = connectSimulator(profileId);
     if (pollCount > 0) await driver.readMiner(connection);
     await clock.advanceTime(10_000);

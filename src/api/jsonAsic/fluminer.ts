@@ -1,6 +1,6 @@
 import { normalizePoolUrl } from '../../domain/poolUrl';
 import { EMPTY_READING } from '../../domain/reading';
-import { scaleKnown } from '../../utils/numbers';
+import { scaleNullable } from '../../utils/numbers';
 import type { MinerDriver } from '../driver';
 import { probeJson, requestJson } from '../httpJson';
 import { createInvalidReplyError } from '../invalidReply';
@@ -86,7 +86,7 @@ export const fluminerDriver: MinerDriver = {
       firmware: info.minerVersion,
       // The unit of `hrt` is confirmed only for the T series, so other models stay out of totals.
       coin: /\bT\d/i.test(model ?? '') ? 'BTC' : null,
-      hashrateHs: scaleKnown(summary.hrt, HS_PER_GHS),
+      hashrateHs: scaleNullable(summary.hrt, HS_PER_GHS),
       tempC: summary.temp,
       powerW: summary.power,
       uptimeS: summary.uptime,

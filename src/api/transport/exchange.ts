@@ -41,8 +41,9 @@ export async function runExchange<Result>(
 
   try {
     return await new Promise<Result>((resolve, reject) => {
-      const fail = (kind: MinerErrorKind, message: string) => reject(new MinerError(kind, message));
-      handleAbort = () => fail('aborted', `Request to host=${host} was cancelled`);
+      const rejectWithError = (kind: MinerErrorKind, message: string) =>
+        reject(new MinerError(kind, message));
+      handleAbort = () => rejectWithError('aborted', `Request to host=${host} was cancelled`);
       signal?.addEventListener('abort', handleAbort);
 
       const exchange: Exchange = {
@@ -51,13 +52,16 @@ export async function runExchange<Result>(
           byteCount += chunk.length;
           if (byteCount <= MAX_REPLY_BYTES) chunks.push(chunk);
           else
-            fail('invalid_reply', `Reply from host=${host} exceeded maxBytes=${MAX_REPLY_BYTES}`);
+            rejectWithError(
+              'invalid_reply',
+              `Reply from host=${host} exceeded maxBytes=${MAX_REPLY_BYTES}`,
+            );
         },
         restartTimer(delayMs) {
           cancelTimer?.();
           if (controller.signal.aborted) return;
           cancelTimer = clock.startTimer(delayMs, () =>
-            fail('timeout', `No reply from host=${host} within timeoutMs=${delayMs}`),
+            rejectWithError('timeout', `No reply from host=${host} within timeoutMs=${delayMs}`),
           );
         },
         decodeReply: () => decoder.decode(concatBytes(...chunks)),
@@ -65,7 +69,9 @@ export async function runExchange<Result>(
 
       exchange.restartTimer(timeoutMs);
       // The library's error is dropped, because its text can contain a URL with a password.
-      send(exchange).then(resolve, () => fail('unreachable', `Connection to host=${host} failed`));
+      send(exchange).then(resolve, () =>
+        rejectWithError('unreachable', `Connection to host=${host} failed`),
+      );
     });
   } finally {
     cancelTimer?.();

@@ -47,6 +47,6 @@ export function describeProblem(
     temp: formatter.formatTemp(reading?.tempC),
     limit: formatter.formatTemp(alertContext.maxTempC),
     hashrate: formatter.formatRate(reading?.hashrateHs, miner.coin),
-    usual: formatter.formatRate(alertContext.usualHashrateHs, miner.coin),
+    usual: formatter.formatRate(alertContext.baselineHashrateHs, miner.coin),
   });
 }

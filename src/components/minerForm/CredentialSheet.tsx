@@ -41,8 +41,8 @@ function CredentialForm({
     const savedStatus = polling.getStatus(minerId);
     await polling.pollMiners([minerId]);
     const status = polling.getStatus(minerId);
-    const hasAnswered = status !== savedStatus && status.consecutiveFailures === 0;
-    return hasAnswered && status.state === 'unauthorized'
+    const hasResponded = status !== savedStatus && status.consecutiveFailures === 0;
+    return hasResponded && status.state === 'unauthorized'
       ? t('minerForm.credential.refused')
       : null;
   }

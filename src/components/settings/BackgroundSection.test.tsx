@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
 import { advanceApp, pressControl } from '../../../test/renderApp';
-import { TestWorld } from '../../../test/testWorld';
+import { TestApp } from '../../../test/testApp';
 import { MINUTE_MS } from '../../constants/time';
 import { FormatterContext } from '../../hooks/useFormatter';
 import { PlatformContext } from '../../hooks/usePlatform';
@@ -11,13 +11,13 @@ import { BackgroundSection } from './BackgroundSection';
 
 jest.mock('../../../App', () => ({}));
 
-let world: TestWorld;
+let app: TestApp;
 
 async function renderSection() {
-  const { i18n, formatter } = world.services.locale.store.getState();
+  const { i18n, formatter } = app.services.locale.store.getState();
   render(
-    <PlatformContext value={world.platform}>
-      <ServicesContext value={world.services}>
+    <PlatformContext value={app.platform}>
+      <ServicesContext value={app.services}>
         <I18nextProvider i18n={i18n}>
           <FormatterContext value={formatter}>
             <BackgroundSection />
@@ -26,11 +26,11 @@ async function renderSection() {
       </ServicesContext>
     </PlatformContext>,
   );
-  await advanceApp(world);
+  await advanceApp(app);
 }
 
 beforeEach(async () => {
-  world = await TestWorld.launch();
+  app = await TestApp.launch();
 });
 
 describe('BackgroundSection', () => {
@@ -42,10 +42,10 @@ describe('BackgroundSection', () => {
   });
 
   it('shows the age of the last check and why it was skipped', async () => {
-    await world.addMiner('bitaxe');
-    world.phone.setConditions({ isInForeground: false, isOnWifi: false });
-    await world.clock.runUntilSettled(world.services.background.runBackgroundCheck());
-    await world.clock.advanceTime(12 * MINUTE_MS);
+    await app.addMiner('bitaxe');
+    app.phone.setConditions({ isInForeground: false, isOnWifi: false });
+    await app.clock.runUntilSettled(app.services.background.runBackgroundCheck());
+    await app.clock.advanceTime(12 * MINUTE_MS);
 
     await renderSection();
 
@@ -56,20 +56,20 @@ describe('BackgroundSection', () => {
   it('starts and stops the Live Activity', async () => {
     await renderSection();
 
-    await pressControl(world, 'Live Activity', 'switch');
-    expect(world.phone.isLiveSummaryActive).toBe(true);
-    await pressControl(world, 'Live Activity', 'switch');
-    expect(world.phone.isLiveSummaryActive).toBe(false);
+    await pressControl(app, 'Live Activity', 'switch');
+    expect(app.phone.isLiveSummaryActive).toBe(true);
+    await pressControl(app, 'Live Activity', 'switch');
+    expect(app.phone.isLiveSummaryActive).toBe(false);
   });
 
   it('leads to the system settings when the Live Activity is refused', async () => {
-    world.platform.widgets.startLiveSummary = () => Promise.reject(new Error('Disabled'));
+    app.platform.widgets.startLiveSummary = () => Promise.reject(new Error('Disabled'));
     await renderSection();
 
-    await pressControl(world, 'Live Activity', 'switch');
-    await pressControl(world, 'Open system settings');
+    await pressControl(app, 'Live Activity', 'switch');
+    await pressControl(app, 'Open system settings');
 
     expect(screen.getByRole('switch', { name: 'Live Activity' })).not.toBeChecked();
-    expect(world.phone.systemSettingsOpenCount).toBe(1);
+    expect(app.phone.systemSettingsOpenCount).toBe(1);
   });
 });

@@ -83,7 +83,7 @@ const recoverySchema = z.discriminatedUnion('event', [
 export const alertDetailsSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('offline'),
-    silentS: z.number(),
+    downtimeS: z.number(),
     failureReason: z.enum(FAILURE_REASONS),
   }),
   z.object({ kind: z.literal('high_temp'), tempC: z.number(), maxTempC: z.number() }),

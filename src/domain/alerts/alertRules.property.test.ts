@@ -52,7 +52,7 @@ describe('any sequence of polls', () => {
     );
   });
 
-  it('produces a state and alerts that survive storage', () => {
+  it('produces a state and alerts that round-trip through storage', () => {
     const copyAsJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
     fc.assert(
       fc.property(rulesArbitrary, ({ state, recorded }) => {

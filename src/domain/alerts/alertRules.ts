@@ -96,7 +96,7 @@ function addEvent(
   addEffect(evaluation, { details, createdAt: now, shouldRecord: true, shouldNotify });
 }
 
-function getWithheldUntilAt(observation: Observation, name: IncidentName): number | null {
+function getSuppressedUntilAt(observation: Observation, name: IncidentName): number | null {
   const isReplaced = name === 'offline' && observation.isFleetUnreachable;
   if (isReplaced) return observation.now + OUTAGE_GRACE_MS;
   // The end of a mute needs no delay.
@@ -114,7 +114,7 @@ function applyFinding(
     now: observation.now,
     lastAlertAt:
       typeof finding === 'string' ? undefined : state.lastAlertTimes[finding.details.kind],
-    withheldUntilAt: getWithheldUntilAt(observation, name),
+    suppressedUntilAt: getSuppressedUntilAt(observation, name),
   });
   state[name] = incident;
   if (effect) addEffect(evaluation, effect);
@@ -124,7 +124,7 @@ function evaluateHashrate(evaluation: Evaluation, observation: Observation, read
   const { state } = evaluation;
   const { now, status } = observation;
   const { hashrateHs } = reading;
-  // A hashrate of 0 is for the stoppage rule to judge.
+  // A hashrate of 0 is for the stoppage rule to evaluate.
   if (!hashrateHs || !isHashing(status) || isRampingUp(observation)) {
     // The polls that confirm an incident must be consecutive.
     if (state.lowHashrate?.alertedAt === null) {
@@ -154,13 +154,13 @@ function evaluateShares(evaluation: Evaluation, observation: Observation, readin
   state.block = block;
   state.bestShare = trackBestShare(state.bestShare, reading);
 
-  const { highest, beatenShare } = state.bestShare;
+  const { highest, previousBest } = state.bestShare;
   const isDue =
     isOperating(observation) && !isWithinRepeatWindow(state.lastAlertTimes.best_share, now);
-  if (highest && beatenShare !== null && (isDue || !threshold.bestShareAlert)) {
-    state.bestShare = { highest, beatenShare: null };
-    const values = { bestShare: highest.value, previousShare: beatenShare };
-    // The notification of a block stands for its share too.
+  if (highest && previousBest !== null && (isDue || !threshold.bestShareAlert)) {
+    state.bestShare = { highest, previousBest: null };
+    const values = { bestShare: highest.value, previousShare: previousBest };
+    // The block_found notification replaces the best_share notification of the same poll.
     if (threshold.bestShareAlert) {
       addEvent(evaluation, observation, { kind: 'best_share', ...values }, find === null);
     }

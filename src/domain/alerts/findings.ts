@@ -4,6 +4,7 @@ import type { MinerReading } from '../reading';
 import { CONFIRMATION_POLL_COUNT } from '../stateTransition';
 import { isHashing, type MinerStatus } from '../status';
 import type { Threshold } from '../thresholds';
+import { isWithinWindow } from '../timeWindow';
 import type { PoolDeviation } from './alert';
 import type { Finding } from './incident';
 
@@ -29,10 +30,10 @@ export function isOperating({ reading, status }: Observation): boolean {
 /** The reported hashrate climbs for a while after the miner has begun to hash. */
 export function isRampingUp({ reading, status, startupS, now }: Observation): boolean {
   const rampS = 2 * startupS;
-  const isRecent = (at: number | null) => at !== null && Math.abs(now - at) < rampS * SECOND_MS;
+  const isRecent = (at: number | null) => isWithinWindow(at, rampS * SECOND_MS, now);
   return (
     (reading?.uptimeS ?? Infinity) < rampS ||
-    isRecent(status.evidence.interruptedAt) ||
+    isRecent(status.tracker.interruptedAt) ||
     isRecent(status.rebootedAt)
   );
 }
@@ -40,11 +41,15 @@ export function isRampingUp({ reading, status, startupS, now }: Observation): bo
 export function checkOffline({ miner, status, now }: Observation): Finding {
   if (status.state !== 'offline') return 'in_range';
   if (miner.isMonitoringSuspended) return 'inconclusive';
-  const { silentSinceAt, silentRunAt } = status.evidence;
-  const sinceAt = Math.min(silentSinceAt ?? now, silentRunAt ?? now, status.stateSinceAt ?? now);
-  const silentS = Math.round((now - sinceAt) / SECOND_MS);
+  const { unresponsiveSinceAt, firstFailedRunAt } = status.tracker;
+  const sinceAt = Math.min(
+    unresponsiveSinceAt ?? now,
+    firstFailedRunAt ?? now,
+    status.stateSinceAt ?? now,
+  );
+  const downtimeS = Math.round((now - sinceAt) / SECOND_MS);
   const failureReason = status.failureReason ?? 'no_reply';
-  return { details: { kind: 'offline', silentS, failureReason }, requiredPollCount: 1 };
+  return { details: { kind: 'offline', downtimeS, failureReason }, requiredPollCount: 1 };
 }
 
 export function checkTemperature({ reading, status, threshold }: Observation): Finding {

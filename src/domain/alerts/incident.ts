@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MINUTE_MS } from '../../constants/time';
+import { isWithinWindow } from '../timeWindow';
 import type { AlertDetails } from './alert';
 
 /** A miner gets at most one alert of a kind in this time. Blocks and recovery are exempt. */
@@ -11,7 +12,7 @@ export const incidentSchema = z.object({
   pollCount: z.number(),
   /** The time of the incident's one alert. */
   alertedAt: z.number().nullable(),
-  /** Set while the alert's notification is withheld: the earliest time at which it may follow. */
+  /** Set while the alert's notification is suppressed: the earliest time at which it may follow. */
   notifyAfterAt: z.number().nullable(),
 });
 export type Incident = z.infer<typeof incidentSchema>;
@@ -26,7 +27,7 @@ export interface Violation {
 
 export interface AlertEffect {
   details: AlertDetails;
-  /** The time of the history entry, which is in the past for a withheld notification. */
+  /** The time of the history entry, which is in the past for a suppressed notification. */
   createdAt: number;
   shouldRecord: boolean;
   shouldNotify: boolean;
@@ -36,18 +37,18 @@ export interface IncidentContext {
   now: number;
   /** The time of the miner's last alert of this kind. */
   lastAlertAt: number | undefined;
-  /** Null unless notifications are withheld at this poll. */
-  withheldUntilAt: number | null;
+  /** Null unless notifications are suppressed at this poll. */
+  suppressedUntilAt: number | null;
 }
 
 export function isWithinRepeatWindow(lastAlertAt: number | undefined, now: number): boolean {
-  return lastAlertAt !== undefined && Math.abs(now - lastAlertAt) < REPEAT_WINDOW_MS;
+  return isWithinWindow(lastAlertAt, REPEAT_WINDOW_MS, now);
 }
 
 export function advanceIncident(
   incident: Incident | null,
   finding: Finding,
-  { now, lastAlertAt, withheldUntilAt }: IncidentContext,
+  { now, lastAlertAt, suppressedUntilAt }: IncidentContext,
 ): { incident: Incident | null; effect?: AlertEffect } {
   if (finding === 'in_range') return { incident: null };
   if (finding === 'inconclusive') return { incident };
@@ -59,16 +60,16 @@ export function advanceIncident(
     if (pollCount < requiredPollCount || isWithinRepeatWindow(lastAlertAt, now)) {
       return { incident: { pollCount, alertedAt: null, notifyAfterAt: null } };
     }
-    const shouldNotify = withheldUntilAt === null;
+    const shouldNotify = suppressedUntilAt === null;
     return {
-      incident: { pollCount, alertedAt: now, notifyAfterAt: withheldUntilAt },
+      incident: { pollCount, alertedAt: now, notifyAfterAt: suppressedUntilAt },
       effect: { details, createdAt: now, shouldRecord: true, shouldNotify },
     };
   }
 
   if (incident.notifyAfterAt === null) return { incident };
-  if (withheldUntilAt !== null)
-    return { incident: { ...incident, notifyAfterAt: withheldUntilAt } };
+  if (suppressedUntilAt !== null)
+    return { incident: { ...incident, notifyAfterAt: suppressedUntilAt } };
   if (now < incident.notifyAfterAt) return { incident };
   return {
     incident: { ...incident, notifyAfterAt: null },

@@ -18,7 +18,7 @@ const MAX_EXPECTED_POOL_COUNT = 5;
 
 export const poolWatchSchema = z.object({
   primary: poolIdentitySchema.nullable(),
-  /** The fallback pool that the miner used at first sight, or that the user accepted. */
+  /** The fallback pool that the miner used at the first poll, or that the user accepted. */
   fallback: poolIdentitySchema.nullable(),
   /** The primary pool before the app's last write. */
   replaced: poolIdentitySchema.nullable(),
@@ -58,8 +58,12 @@ function hasSameWorker(first: PoolIdentity, second: PoolIdentity): boolean {
   return first.worker === null || second.worker === null || first.worker === second.worker;
 }
 
-function isSamePool(known: PoolIdentity | null, observed: PoolIdentity): boolean {
-  return known !== null && hasSameUrl(known, observed) && hasSameWorker(known, observed);
+function isSamePool(acceptedPool: PoolIdentity | null, observed: PoolIdentity): boolean {
+  return (
+    acceptedPool !== null &&
+    hasSameUrl(acceptedPool, observed) &&
+    hasSameWorker(acceptedPool, observed)
+  );
 }
 
 /** Keeps the identity of a deviation that continues, since a new one starts a new incident. */
@@ -88,26 +92,26 @@ function observeFallback(watch: PoolWatch, pool: PoolIdentity): PoolWatch {
   if (watch.fallbackPollCount + 1 >= CONFIRMATION_POLL_COUNT) {
     return setDeviation(watch, 'fallback', pool);
   }
-  const isFirstSight = !watch.primary && !watch.fallback;
-  const fallback = isFirstSight ? pool : watch.fallback;
+  const isFirstObservation = !watch.primary && !watch.fallback;
+  const fallback = isFirstObservation ? pool : watch.fallback;
   return { ...watch, fallback, fallbackPollCount: watch.fallbackPollCount + 1 };
 }
 
 function observePrimary(watch: PoolWatch, pool: PoolIdentity): PoolWatch {
   const { primary, fallback, expected } = watch;
   if (!primary) {
-    const isFirstSight = !fallback || hasSameWorker(fallback, pool);
-    if (isFirstSight) return { ...clearDeviation(watch), primary: pool };
+    const isFirstObservation = !fallback || hasSameWorker(fallback, pool);
+    if (isFirstObservation) return { ...clearDeviation(watch), primary: pool };
   } else if (isSamePool(primary, pool)) {
-    const isWorkerLearned = primary.worker === null && pool.worker !== null;
-    return clearDeviation(isWorkerLearned ? { ...watch, primary: pool } : watch);
+    const isWorkerFirstReported = primary.worker === null && pool.worker !== null;
+    return clearDeviation(isWorkerFirstReported ? { ...watch, primary: pool } : watch);
   }
 
   // A write of several fields can be seen half applied.
-  const ownPools = primary ? [primary, ...expected] : expected;
+  const acceptedPools = primary ? [primary, ...expected] : expected;
   const isOwnWrite =
-    ownPools.some((known) => hasSameUrl(known, pool)) &&
-    ownPools.some((known) => hasSameWorker(known, pool));
+    acceptedPools.some((acceptedPool) => hasSameUrl(acceptedPool, pool)) &&
+    acceptedPools.some((acceptedPool) => hasSameWorker(acceptedPool, pool));
   return isOwnWrite ? clearDeviation(watch) : setDeviation(watch, 'changed', pool);
 }
 

@@ -1,13 +1,17 @@
 import fc from 'fast-check';
 
 import { buildReading } from '../../../test/builders';
+import { HOUR_MS } from '../../constants/time';
 import type { MinerReading } from '../reading';
 import { detectBlock, INITIAL_BLOCK_STATE } from './shares';
 
-function detectBlocks(readings: Partial<MinerReading>[]) {
+function detectBlocks(readings: Partial<MinerReading>[], intervalMs = 10_000) {
   let state = INITIAL_BLOCK_STATE;
   return readings.flatMap((values, index) => {
-    const result = detectBlock(state, buildReading(values), { coin: 'BTC', now: index * 10_000 });
+    const result = detectBlock(state, buildReading(values), {
+      coin: 'BTC',
+      now: index * intervalMs,
+    });
     state = result.state;
     return result.find ?? [];
   });
@@ -52,9 +56,26 @@ it.each([
 });
 
 it.each([
+  [HOUR_MS - 1, 1],
+  [HOUR_MS, 2],
+])(
+  'counts a counter signal and a share signal %i ms apart as %i blocks',
+  (intervalMs, findCount) => {
+    const afterCounter = { ...BEFORE, blockCount: 1 };
+
+    const finds = detectBlocks(
+      [BEFORE, afterCounter, { ...afterCounter, bestShare: 2e14 }],
+      intervalMs,
+    );
+
+    expect(finds).toHaveLength(findCount);
+  },
+);
+
+it.each([
   [65_535, 0],
   [65_536, 1],
-])('takes a Scrypt share of %i times the difficulty for %i blocks', (factor, findCount) => {
+])('counts a Scrypt share of %i times the difficulty as %i blocks', (factor, findCount) => {
   const scrypt = { coin: 'LTC', networkDifficulty: 1e8 } as const;
 
   const finds = detectBlocks([1e6, factor * 1e8].map((bestShare) => ({ ...scrypt, bestShare })));
@@ -63,7 +84,7 @@ it.each([
 });
 
 it.each([
-  ['a counter that is nonzero on first sight', [{ blockCount: 3 }, { blockCount: 3 }]],
+  ['a counter that is nonzero at the first poll', [{ blockCount: 3 }, { blockCount: 3 }]],
   ['a counter reset', [{ blockCount: 3 }, { blockCount: 0 }]],
   ['a counter that was missing once', [{ blockCount: 3 }, {}, { blockCount: 3 }]],
   ["an old share above a small coin's difficulty", [BEFORE, { ...BEFORE, networkDifficulty: 1e6 }]],

@@ -17,11 +17,11 @@ type RoundedShare = z.infer<typeof roundedShareSchema>;
 
 export const bestShareStateSchema = z.object({
   highest: roundedShareSchema.nullable(),
-  /** The record that `highest` beat, while its alert waits for the repeat window. */
-  beatenShare: z.number().nullable(),
+  /** The record that `highest` exceeded, while its alert waits for the repeat window. */
+  previousBest: z.number().nullable(),
 });
 export type BestShareState = z.infer<typeof bestShareStateSchema>;
-export const INITIAL_BEST_SHARE_STATE: BestShareState = { highest: null, beatenShare: null };
+export const INITIAL_BEST_SHARE_STATE: BestShareState = { highest: null, previousBest: null };
 
 /** The last value that the miner reported for each field. */
 export const blockStateSchema = z.object({
@@ -31,7 +31,9 @@ export const blockStateSchema = z.object({
   height: z.number().nullable(),
   difficulty: z.number().nullable(),
   /** The one signal that reported the last find, until the other has followed. */
-  loneSignal: z.object({ source: z.enum(['counter', 'share']), seenAt: z.number() }).nullable(),
+  unmatchedSignal: z
+    .object({ source: z.enum(['counter', 'share']), seenAt: z.number() })
+    .nullable(),
 });
 export type BlockState = z.infer<typeof blockStateSchema>;
 export const INITIAL_BLOCK_STATE: BlockState = {
@@ -40,7 +42,7 @@ export const INITIAL_BLOCK_STATE: BlockState = {
   sessionBestShare: null,
   height: null,
   difficulty: null,
-  loneSignal: null,
+  unmatchedSignal: null,
 };
 
 function getValidShare(share: number | null): number | null {
@@ -58,15 +60,18 @@ function exceedsRounding(previous: RoundedShare, current: RoundedShare): boolean
 }
 
 export function trackBestShare(state: BestShareState, reading: MinerReading): BestShareState {
-  const { highest, beatenShare } = state;
+  const { highest, previousBest } = state;
   const share = getBestShare(reading);
   if (!share || share.value <= (highest?.value ?? 0)) return state;
   const isRecord = highest !== null && exceedsRounding(highest, share);
-  return { highest: share, beatenShare: isRecord ? (beatenShare ?? highest.value) : beatenShare };
+  return {
+    highest: share,
+    previousBest: isRecord ? (previousBest ?? highest.value) : previousBest,
+  };
 }
 
 /** The highest share that rose since the last reading, or 0. */
-function findRisenShare(previous: BlockState, current: BlockState): number {
+function findIncreasedShare(previous: BlockState, current: BlockState): number {
   const allTimeShare =
     previous.bestShare &&
     current.bestShare &&
@@ -74,16 +79,20 @@ function findRisenShare(previous: BlockState, current: BlockState): number {
       ? current.bestShare.value
       : 0;
   const sessionShare = current.sessionBestShare ?? 0;
-  const hasSessionShareRisen = sessionShare > (previous.sessionBestShare ?? Infinity);
-  return Math.max(allTimeShare, hasSessionShareRisen ? sessionShare : 0);
+  const hasSessionShareIncreased = sessionShare > (previous.sessionBestShare ?? Infinity);
+  return Math.max(allTimeShare, hasSessionShareIncreased ? sessionShare : 0);
 }
 
-function hasWinningShare(previous: BlockState, current: BlockState, coin: Coin | null): boolean {
+function meetsNetworkDifficulty(
+  previous: BlockState,
+  current: BlockState,
+  coin: Coin | null,
+): boolean {
   if (current.difficulty === null) return false;
   // After a switch to a smaller coin, the share may have been found before the switch.
   const difficulty = Math.max(current.difficulty, previous.difficulty ?? 0);
   const shareScale = coin === 'LTC' ? SCRYPT_SHARE_SCALE : 1;
-  return findRisenShare(previous, current) / shareScale >= difficulty;
+  return findIncreasedShare(previous, current) / shareScale >= difficulty;
 }
 
 export function detectBlock(
@@ -91,26 +100,26 @@ export function detectBlock(
   reading: MinerReading,
   { coin, now }: { coin: Coin | null; now: number },
 ): { state: BlockState; find: BlockFind | null } {
-  const { loneSignal } = previous;
+  const { unmatchedSignal } = previous;
   const state: BlockState = {
     blockCount: reading.blockCount ?? previous.blockCount,
     bestShare: getBestShare(reading) ?? previous.bestShare,
     sessionBestShare: getValidShare(reading.sessionBestShare) ?? previous.sessionBestShare,
     height: reading.blockHeight || previous.height,
     difficulty: reading.networkDifficulty || previous.difficulty,
-    loneSignal,
+    unmatchedSignal,
   };
   const counterIncrease = Math.max(0, (state.blockCount ?? 0) - (previous.blockCount ?? Infinity));
-  const hasShareSignal = hasWinningShare(previous, state, reading.coin ?? coin);
+  const hasShareSignal = meetsNetworkDifficulty(previous, state, reading.coin ?? coin);
   if (counterIncrease === 0 && !hasShareSignal) return { state, find: null };
 
   const hasBothSignals = counterIncrease > 0 && hasShareSignal;
   const source = hasShareSignal ? 'share' : 'counter';
   const isSameFind =
     !hasBothSignals &&
-    loneSignal !== null &&
-    loneSignal.source !== source &&
-    now - loneSignal.seenAt < SIGNAL_MATCH_WINDOW_MS;
+    unmatchedSignal !== null &&
+    unmatchedSignal.source !== source &&
+    now - unmatchedSignal.seenAt < SIGNAL_MATCH_WINDOW_MS;
   const blockCount = Math.max(counterIncrease, 1) - (isSameFind ? 1 : 0);
   // After a find, the miner already works on the next height.
   const find = {
@@ -119,7 +128,10 @@ export function detectBlock(
     blockCount,
   };
   return {
-    state: { ...state, loneSignal: hasBothSignals || isSameFind ? null : { source, seenAt: now } },
+    state: {
+      ...state,
+      unmatchedSignal: hasBothSignals || isSameFind ? null : { source, seenAt: now },
+    },
     find: blockCount > 0 ? find : null,
   };
 }

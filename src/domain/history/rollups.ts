@@ -4,7 +4,7 @@ import type { HistoryWindow } from './ranges';
 export const SOURCE = { none: 0, log: 1, poll: 2 } as const;
 
 /**
- * One miner's buckets within a window, indexed from its `firstBucket`; NaN stands for no value.
+ * One miner's buckets within a window, indexed from its `firstBucket`; NaN means no value.
  * Columns, because an object per bucket doubles the time of a large fleet's graph.
  */
 export interface Rollups {

@@ -1,6 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
 import type { Series } from './series';
-import { appendSparklinePoint, MAX_SPARKLINE_POINT_COUNT, thinToSparkline } from './sparkline';
+import {
+  appendSparklinePoint,
+  MAX_SPARKLINE_POINT_COUNT,
+  downsampleToSparkline,
+} from './sparkline';
 
 function buildSeries(pointCount: number, intervalMs: number, fromAt = 0): Series {
   return Array.from({ length: pointCount }, (_, index) => ({
@@ -27,11 +31,11 @@ it('drops the points that lie in the future after the clock was set back', () =>
   expect(appendSparklinePoint(buildSeries(3, MINUTE_MS, HOUR_MS), point)).toEqual([point]);
 });
 
-it('thins a dense session and keeps the background samples before it', () => {
+it('downsamples a dense session and keeps the background samples before it', () => {
   const background = buildSeries(2, 15 * MINUTE_MS);
   const session = buildSeries(60, 30 * SECOND_MS, 30 * MINUTE_MS);
 
-  const sparkline = thinToSparkline([...background, ...session]);
+  const sparkline = downsampleToSparkline([...background, ...session]);
 
   expect(sparkline.length).toBeLessThanOrEqual(MAX_SPARKLINE_POINT_COUNT);
   expect(sparkline.slice(0, 2)).toEqual(background);

@@ -4,7 +4,7 @@ import type { Series, SeriesPoint } from './series';
 export const SPARKLINE_RANGE_ID = '1h';
 export const MAX_SPARKLINE_POINT_COUNT = 20;
 
-/** The index of the inner point whose neighbours are closest in time. */
+/** The index of the inner point whose adjacent points are closest in time. */
 function findDensestIndex(points: Series): number {
   let densestIndex = 1;
   let minSpanMs = Infinity;
@@ -27,12 +27,12 @@ export function appendSparklinePoint(sparkline: Series, point: SeriesPoint): Ser
 }
 
 /** Keeps the first point of each equal part of the series' span, and so every isolated point. */
-export function thinToSparkline(series: Series): Series {
+export function downsampleToSparkline(series: Series): Series {
   const fromAt = series[0]?.at ?? 0;
-  const partMs = ((series.at(-1)?.at ?? 0) - fromAt) / (MAX_SPARKLINE_POINT_COUNT - 1);
-  const getPart = ({ at }: SeriesPoint) => Math.round((at - fromAt) / partMs);
+  const slotMs = ((series.at(-1)?.at ?? 0) - fromAt) / (MAX_SPARKLINE_POINT_COUNT - 1);
+  const getSlotIndex = ({ at }: SeriesPoint) => Math.round((at - fromAt) / slotMs);
   return series.filter((point, index) => {
     const previous = series[index - 1];
-    return !previous || getPart(previous) !== getPart(point);
+    return !previous || getSlotIndex(previous) !== getSlotIndex(point);
   });
 }

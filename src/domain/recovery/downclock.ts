@@ -74,8 +74,8 @@ export function reconcileTuning(
   const { original, unconfirmed } = tuning;
   if (freqMHz === unconfirmed?.toMHz) return confirmDownclock(state);
 
-  const hasRisen = previousFreqMHz !== null && freqMHz > previousFreqMHz;
-  if (freqMHz >= original.freqMHz && (unconfirmed || hasRisen)) {
+  const hasIncreased = previousFreqMHz !== null && freqMHz > previousFreqMHz;
+  if (freqMHz >= original.freqMHz && (unconfirmed || hasIncreased)) {
     return { state: { ...state, tuning: null }, alerts: [] };
   }
   if (!unconfirmed) return { state, alerts: [] };

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../../constants/time';
 import type { MinerReading } from '../reading';
 import { isHashing, isWithinRebootWindow, type MinerStatus } from '../status';
+import { isWithinWindow } from '../timeWindow';
 import {
   ATTEMPT_SPACING_MS,
   isRunActive,
@@ -10,7 +11,7 @@ import {
   type RecoveryState,
 } from './recoveryState';
 
-/** One reading of one miner, and what the rules need to judge it. */
+/** One reading of one miner, and what the rules need to evaluate it. */
 export interface RecoveryInput {
   now: number;
   /** Null when the poll brought no reading. */
@@ -26,7 +27,7 @@ export interface RecoveryInput {
   isFleetOutage: () => boolean;
 }
 
-export function isTooHot({
+export function exceedsMaxTemp({
   reading,
   maxTempC,
 }: Pick<RecoveryInput, 'reading' | 'maxTempC'>): boolean {
@@ -34,18 +35,18 @@ export function isTooHot({
 }
 
 export function isHealthy(input: RecoveryInput): boolean {
-  return input.reading !== null && isHashing(input.status) && !isTooHot(input);
+  return input.reading !== null && isHashing(input.status) && !exceedsMaxTemp(input);
 }
 
-/** What a reboot could fix, judged on this one reading. */
+/** What a reboot could fix, based on this one reading. */
 export function findProblem(input: RecoveryInput): RecoveryReason | null {
   const { state } = input.status;
   if (!input.reading || (state !== 'online' && state !== 'stuck')) return null;
-  if (isTooHot(input)) return 'overheat';
+  if (exceedsMaxTemp(input)) return 'overheat';
   return state === 'stuck' ? 'stuck' : null;
 }
 
-/** Why the miner's condition cannot be judged yet, or null. */
+/** Why the miner's condition cannot be evaluated yet, or null. */
 export function findRecheckHold({ now, reading, status, startupS }: RecoveryInput) {
   const isBooting = !reading || (reading.uptimeS ?? Infinity) < startupS;
   if (isBooting && isWithinRebootWindow(status, startupS, now)) return 'booting';
@@ -59,10 +60,9 @@ export function findActionHold(input: RecoveryInput): RecoveryHold | null {
   const { now, reading, status } = input;
   if (reading?.fault === 'overheat_protection') return 'overheat_protection';
   if (status.state === 'stuck' && input.isFleetOutage()) return 'fleet_outage';
-  // `rebootedAt` also covers a reboot by the user.
-  const sinceRebootMs = Math.abs(now - (status.rebootedAt ?? -Infinity));
   const minIntervalMs = Math.max(ATTEMPT_SPACING_MS, input.minRestartIntervalS * SECOND_MS);
-  return sinceRebootMs < minIntervalMs ? 'restart_interval' : null;
+  // `rebootedAt` also covers a reboot by the user.
+  return isWithinWindow(status.rebootedAt, minIntervalMs, now) ? 'restart_interval' : null;
 }
 
 /** Every guard of an automatic write. It runs again on the reading taken just before the write. */

@@ -1,7 +1,7 @@
 import { buildStatus } from '../../../test/builders';
 import { MINUTE_MS } from '../../constants/time';
 import { INITIAL_STATUS } from '../status';
-import { isHashingOutage, trackHashing } from './hashingOutage';
+import { isHashingOutage, trackHashingStop } from './hashingOutage';
 import { INITIAL_RECOVERY_STATE } from './recoveryState';
 
 it.each([
@@ -17,18 +17,18 @@ it.each([
   expect(isHashingOutage(0, stopTimes)).toBe(expected);
 });
 
-describe('trackHashing', () => {
-  const evidence = { ...INITIAL_STATUS.evidence, readingChangedAt: 1000 };
+describe('trackHashingStop', () => {
+  const tracker = { ...INITIAL_STATUS.tracker, readingChangedAt: 1000 };
 
   it('dates a frozen reading from its last change, before the miner is stuck', () => {
-    const status = buildStatus({ evidence, lastSeenAt: 3 * MINUTE_MS });
+    const status = buildStatus({ tracker, lastSeenAt: 3 * MINUTE_MS });
 
-    expect(trackHashing(INITIAL_RECOVERY_STATE, status).stoppedHashingAt).toBe(1000);
+    expect(trackHashingStop(INITIAL_RECOVERY_STATE, status).stoppedHashingAt).toBe(1000);
   });
 
   it('keeps the first stop time through a reboot', () => {
     const state = { ...INITIAL_RECOVERY_STATE, stoppedHashingAt: 500 };
 
-    expect(trackHashing(state, buildStatus({ state: 'starting', evidence }))).toBe(state);
+    expect(trackHashingStop(state, buildStatus({ state: 'starting', tracker }))).toBe(state);
   });
 });

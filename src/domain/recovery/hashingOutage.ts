@@ -7,21 +7,21 @@ const MIN_OUTAGE_MINER_COUNT = 2;
 
 /** Whether the miner's hashing says anything about the internet connection. */
 export function isExpectedToHash(miner: { isMonitoringSuspended: boolean }, status: MinerStatus) {
-  const isExcused = ['paused', 'unauthorized', 'unknown'].includes(status.state);
-  return !miner.isMonitoringSuspended && !isExcused;
+  const isExempt = ['paused', 'unauthorized', 'unknown'].includes(status.state);
+  return !miner.isMonitoringSuspended && !isExempt;
 }
 
 function findStopTime(status: MinerStatus): number | null {
-  const { state, lastSeenAt, evidence } = status;
+  const { state, lastSeenAt, tracker } = status;
   if (state === 'paused') return null;
   if (state === 'offline') return lastSeenAt;
   // A frozen reading becomes `stuck` after a delay that differs from miner to miner.
-  const frozenMs = (lastSeenAt ?? 0) - (evidence.readingChangedAt ?? Infinity);
-  return isHashing(status) && frozenMs < OUTAGE_WINDOW_MS ? null : evidence.readingChangedAt;
+  const frozenMs = (lastSeenAt ?? 0) - (tracker.readingChangedAt ?? Infinity);
+  return isHashing(status) && frozenMs < OUTAGE_WINDOW_MS ? null : tracker.readingChangedAt;
 }
 
 /** Keeps the first stop time until the miner hashes again, also across its reboots. */
-export function trackHashing(state: RecoveryState, status: MinerStatus): RecoveryState {
+export function trackHashingStop(state: RecoveryState, status: MinerStatus): RecoveryState {
   const stoppedHashingAt = findStopTime(status);
   const isUnchanged = (stoppedHashingAt === null) === (state.stoppedHashingAt === null);
   return isUnchanged ? state : { ...state, stoppedHashingAt };

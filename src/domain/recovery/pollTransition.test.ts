@@ -50,7 +50,7 @@ describe('without a run', () => {
     expect(applyRecoveryPoll(INITIAL_RECOVERY_STATE, buildPoll()).isActionDue).toBe(true);
   });
 
-  it('does not trust a stuck state from before a gap in polling', () => {
+  it('ignores a stuck state from before a gap in polling', () => {
     const poll = buildPoll({}, {}, { streak: FIRST_POLL });
 
     expect(applyRecoveryPoll(INITIAL_RECOVERY_STATE, poll).state.run).toBeNull();
@@ -76,7 +76,7 @@ describe('without a run', () => {
 describe('the recheck', () => {
   const frozenReading = { uptimeS: 5000, hashrateHs: 1e12 };
 
-  it('judges one poll', () => {
+  it('evaluates one poll', () => {
     const poll = buildPoll({}, {}, { streak: FIRST_POLL });
 
     expect(applyRecoveryPoll(buildWaitingState(), poll).isActionDue).toBe(true);
@@ -144,6 +144,14 @@ describe('the cooldown', () => {
 });
 
 describe('beginAttempt', () => {
+  it('allows the next attempt on a stuck miner', () => {
+    expect(beginAttempt(buildWaitingState(), buildPoll())).not.toBeNull();
+  });
+
+  it('vetoes when recovery was disabled after the run began', () => {
+    expect(beginAttempt(buildWaitingState(), buildPoll({}, {}, { isEnabled: false }))).toBeNull();
+  });
+
   it('vetoes a fourth attempt', () => {
     expect(beginAttempt(buildWaitingState({ attempts: 3 }), buildPoll())).toBeNull();
   });

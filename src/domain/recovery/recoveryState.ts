@@ -60,7 +60,7 @@ export const recoveryStateSchema = z.object({
   /** The current run, or the last one that recovered or gave up. */
   run: runSchema.nullable(),
   /**
-   * Set with each attempt, and cleared only on evidence other than the wall clock that
+   * Set with each attempt, and cleared only on a signal other than the wall clock that
    * `ATTEMPT_SPACING_MS` has passed. `uptimeS` is the miner's at the attempt.
    */
   cooldown: z.object({ uptimeS: optionalNumber }).nullable(),

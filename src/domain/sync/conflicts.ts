@@ -14,7 +14,7 @@ export function selectNewerRecord<Item extends SyncMetadata>(first: Item, second
   return compareVersions(second, first) > 0 ? second : first;
 }
 
-function countLearnedFields({ driverId, model, hardwareId }: Miner): number {
+function countReportedFields({ driverId, model, hardwareId }: Miner): number {
   return [driverId, model, hardwareId].filter((field) => field !== null).length;
 }
 
@@ -27,14 +27,14 @@ function countLearnedFields({ driverId, model, hardwareId }: Miner): number {
  */
 export function combineMiners(first: Miner, second: Miner): Miner {
   const fieldOrder =
-    compareVersions(second, first) || countLearnedFields(second) - countLearnedFields(first);
+    compareVersions(second, first) || countReportedFields(second) - countReportedFields(first);
   const additionOrder = second.createdAt - first.createdAt || compareText(second.id, first.id);
   const { id, createdAt } = additionOrder > 0 ? second : first;
   return { ...(fieldOrder > 0 ? second : first), id, createdAt };
 }
 
 /**
- * Of two deletions of one id, the earlier stands, so that the later cannot delete a device that was
+ * Of two deletions of one id, the earlier is kept, so that the later cannot delete a device that was
  * added again in between. A tombstone with a `hardwareId` precedes one without.
  */
 export function selectTombstone(first: MinerTombstone, second: MinerTombstone): MinerTombstone {

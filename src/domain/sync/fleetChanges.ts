@@ -24,11 +24,11 @@ export interface FleetChanges {
 
 /** Compares as JSON. Every record has its fields in the order of its schema. */
 function listChanged<Item>(before: Item[], after: Item[]): Item[] {
-  const knownTexts = new Set(before.map((item) => JSON.stringify(item)));
-  return after.filter((item) => !knownTexts.has(JSON.stringify(item)));
+  const previousJsonTexts = new Set(before.map((item) => JSON.stringify(item)));
+  return after.filter((item) => !previousJsonTexts.has(JSON.stringify(item)));
 }
 
-function isSameForUser(first: Miner, second: Miner): boolean {
+function hasSameUserFields(first: Miner, second: Miner): boolean {
   const { id, createdAt, syncVersion, updatedAt, updatedBy } = second;
   const aligned = { ...first, id, createdAt, syncVersion, updatedAt, updatedBy };
   return JSON.stringify(aligned) === JSON.stringify(second);
@@ -38,15 +38,15 @@ function isSameForUser(first: Miner, second: Miner): boolean {
 export function listFleetChanges(local: FleetRecords, merged: FleetRecords): FleetChanges {
   const { resolveId } = createAliasTable(merged.aliases);
   const mergedIds = new Set(merged.miners.map(({ id }) => id));
-  const survivors = local.miners.filter(({ id }) => mergedIds.has(resolveId(id)));
+  const remainingMiners = local.miners.filter(({ id }) => mergedIds.has(resolveId(id)));
   // Of two local rows of one device, the older has the longer history.
-  const keptMiners = reduceByKey(
-    survivors,
+  const retainedMiners = reduceByKey(
+    remainingMiners,
     ({ id }) => resolveId(id),
     (older) => older,
   );
-  const moves = survivors.map(({ id }) => ({ id, targetId: resolveId(id) }));
-  const isKept = ({ id, targetId }: MinerAlias) => keptMiners.get(targetId)?.id === id;
+  const moves = remainingMiners.map(({ id }) => ({ id, targetId: resolveId(id) }));
+  const isRetained = ({ id, targetId }: MinerAlias) => retainedMiners.get(targetId)?.id === id;
 
   const describeRule = (rule: FleetRecords['rules'][number]) => [
     getRuleId(rule.kind === 'override' ? { ...rule, key: resolveId(rule.key) } : rule),
@@ -55,21 +55,21 @@ export function listFleetChanges(local: FleetRecords, merged: FleetRecords): Fle
 
   return {
     records: {
-      miners: listChanged([...keptMiners.values()], merged.miners),
+      miners: listChanged([...retainedMiners.values()], merged.miners),
       tombstones: listChanged(local.tombstones, merged.tombstones),
       aliases: listChanged(local.aliases, merged.aliases),
       rules: listChanged(local.rules, merged.rules),
     },
-    renames: moves.filter((move) => isKept(move) && move.id !== move.targetId),
-    duplicates: moves.filter((move) => !isKept(move)),
+    renames: moves.filter((move) => isRetained(move) && move.id !== move.targetId),
+    duplicates: moves.filter((move) => !isRetained(move)),
     obsoleteIds: local.miners.map(({ id }) => id).filter((id) => !mergedIds.has(id)),
     summary: {
-      addedCount: merged.miners.length - keptMiners.size,
+      addedCount: merged.miners.length - retainedMiners.size,
       updatedCount: merged.miners.filter((miner) => {
-        const previous = keptMiners.get(miner.id);
-        return previous && !isSameForUser(previous, miner);
+        const previous = retainedMiners.get(miner.id);
+        return previous && !hasSameUserFields(previous, miner);
       }).length,
-      deletedCount: local.miners.length - survivors.length,
+      deletedCount: local.miners.length - remainingMiners.length,
       ruleCount: listChanged(local.rules.map(describeRule), merged.rules.map(describeRule)).length,
     },
   };

@@ -38,17 +38,17 @@ describe('two copies of a record', () => {
       { updatedAt: 1, updatedBy: 'b' },
     ],
     ['then the higher installation id', { updatedBy: 'b' }, { updatedBy: 'a' }],
-    ['then the copy with more learned fields', {}, { hardwareId: null, model: null }],
-  ])('keeps %s', (_title, winner, loser) => {
+    ['then the copy with more reported fields', {}, { hardwareId: null, model: null }],
+  ])('keeps %s', (_title, newerFields, olderFields) => {
     const { miners } = mergeBothWays(
-      buildFleet({ ...winner, name: 'Winner' }),
-      buildFleet({ ...loser, name: 'Loser' }),
+      buildFleet({ ...newerFields, name: 'Newer' }),
+      buildFleet({ ...olderFields, name: 'Older' }),
     );
 
-    expect(miners).toMatchObject([{ name: 'Winner' }]);
+    expect(miners).toMatchObject([{ name: 'Newer' }]);
   });
 
-  it('keeps the local copy when only a learned field differs', () => {
+  it('keeps the local copy when only a reported field differs', () => {
     const { miners } = mergeRecords(buildFleet({ model: 'Local' }), buildFleet({ model: 'Other' }));
 
     expect(miners).toMatchObject([{ model: 'Local' }]);
@@ -85,19 +85,19 @@ describe('a tombstone', () => {
     expect(miners).toEqual([]);
   });
 
-  it('spares the same hardware that was added after the deletion', () => {
+  it('does not delete the same hardware that was added after the deletion', () => {
     const { miners } = mergeBothWays(buildFleet({ id: 'other', createdAt: 600 }), deletion);
 
     expect(miners).toMatchObject([{ id: 'other' }]);
   });
 
-  it('spares hardware that was added again under a clock that is behind', () => {
+  it('does not delete hardware that was added again under a clock that is behind', () => {
     const local = mergeRecords({ ...deletion, ...buildFleet({ id: 'again', createdAt: 400 }) });
 
     expect(mergeRecords(deletion, local).miners).toMatchObject([{ id: 'new-id', createdAt: 501 }]);
   });
 
-  it('spares a miner added again when its old record is deleted a second time elsewhere', () => {
+  it('does not delete a miner added again when its old record is deleted a second time elsewhere', () => {
     const local = { ...deletion, ...buildFleet({ id: 'again', createdAt: 600 }) };
 
     const { miners } = mergeBothWays(local, { tombstones: [buildTombstone({ deletedAt: 700 })] });
@@ -156,7 +156,7 @@ describe('two records of one device', () => {
     expect(mergeRecords(local).miners).toHaveLength(2);
   });
 
-  it('survive aliases that form a cycle', () => {
+  it('accept aliases that form a cycle', () => {
     const aliases = [
       { id: 'older', targetId: 'newer' },
       { id: 'newer', targetId: 'older' },

@@ -17,7 +17,11 @@ const getId = ({ id }: { id: string }) => id;
  * A local miner beside a local tombstone of its hardware is there on purpose, whatever the
  * timestamps say: it was added again under a slow clock, or its duplicate was deleted.
  */
-function renewKeptMiners(local: FleetRecords, incoming: FleetRecords[], createId: () => string) {
+function renewRetainedMiners(
+  local: FleetRecords,
+  incoming: FleetRecords[],
+  createId: () => string,
+) {
   const findTombstone = indexTombstones(local.tombstones, (id) => id);
   const deletedIds = new Set(incoming.flatMap(({ tombstones }) => tombstones.map(getId)));
   const renewals = local.miners.flatMap((miner) => {
@@ -72,7 +76,7 @@ export function mergeFleet(
   createId: () => string,
 ): MergeResult {
   // The local records come first, so that they win ties and stay within the limit.
-  const sources = [renewKeptMiners(local, incoming, createId), ...incoming];
+  const sources = [renewRetainedMiners(local, incoming, createId), ...incoming];
   const aliases = createAliasTable(sources.flatMap((source) => source.aliases));
   const allTombstones = sources.flatMap((source) => source.tombstones);
   const tombstones = reduceByKey(allTombstones, getId, selectTombstone);

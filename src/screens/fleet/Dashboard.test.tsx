@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createAppWorld, renderApp } from '../../../test/renderApp';
+import { createLoopbackApp, renderApp } from '../../../test/renderApp';
 import * as totalsMetrics from '../../components/fleet/useTotalsMetrics';
 import * as sectionHeading from '../../components/SectionHeading';
 import * as minerView from '../../hooks/useMinerView';
@@ -12,15 +12,15 @@ it("re-renders only a miner's item, its section heading and the totals for one r
   const headingRenders = jest.spyOn(sectionHeading, 'SectionHeading');
   const totalsRenders = jest.spyOn(totalsMetrics, 'useTotalsMetrics');
   const listRenders = jest.spyOn(pullToRefresh, 'usePullToRefresh');
-  const world = await createAppWorld();
-  await world.addMiners([['bitaxe'], ['bitaxe'], ['goldshell']]);
-  const { id, device } = await world.addMiner('bitaxe', { fields: { name: 'Desk Gamma' } });
-  await renderApp(world);
+  const app = await createLoopbackApp();
+  await app.addMiners([['bitaxe'], ['bitaxe'], ['goldshell']]);
+  const { id, device } = await app.addMiner('bitaxe', { fields: { name: 'Desk Gamma' } });
+  await renderApp(app);
   await screen.findByText('Compact ASIC · 1');
   jest.clearAllMocks();
 
   device.faults.hashrateFactor = 0.8;
-  await act(() => world.clock.runUntilSettled(world.services.polling.pollMiners([id])));
+  await act(() => app.clock.runUntilSettled(app.services.polling.pollMiners([id])));
 
   expect(itemRenders.mock.calls).toEqual([[id]]);
   expect(headingRenders.mock.calls.map(([{ title }]) => title)).toEqual([

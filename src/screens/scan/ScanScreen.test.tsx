@@ -1,17 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceApp, createAppWorld, pressControl, renderApp } from '../../../test/renderApp';
+import { advanceApp, createLoopbackApp, pressControl, renderApp } from '../../../test/renderApp';
 import * as progressCard from '../../components/scan/ScanProgressCard';
 
 const DEVICE_COUNT = 500;
 
 it('mounts few rows, in few renders, for a scan that finds 500 miners', async () => {
-  const world = await createAppWorld();
-  world.addDevice('bitaxe');
-  await renderApp(world);
-  await pressControl(world, 'Scan network');
-  await advanceApp(world, 10_000);
-  const { store } = world.services.scan;
+  const app = await createLoopbackApp();
+  app.addDevice('bitaxe');
+  await renderApp(app);
+  await pressControl(app, 'Scan network');
+  await advanceApp(app, 10_000);
+  const { store } = app.services.scan;
   const [device] = store.getState().devices;
   const screenRenders = jest.spyOn(progressCard, 'ScanProgressCard');
 
@@ -19,7 +19,7 @@ it('mounts few rows, in few renders, for a scan that finds 500 miners', async ()
     const host = `10.0.${index >> 8}.${index & 255}`;
     act(() => store.setState(({ devices }) => ({ devices: [...devices, { ...device, host }] })));
   }
-  await advanceApp(world, 100);
+  await advanceApp(app, 100);
 
   expect(screen.getByRole('button', { name: 'Add selected (500)' })).toBeOnTheScreen();
   expect(screenRenders).toHaveBeenCalledTimes(1);

@@ -7,9 +7,9 @@ import { defineStoredValue } from '../../db/storedValueRepository';
 import type { Alert, AlertKind } from '../../domain/alerts/alert';
 import { MINER_TYPES, type MinerType } from '../../domain/miner';
 import type { AlertStoreState } from '../../store/alertStores';
+import { onMinerIdRemoved } from '../../store/fleetStore';
 import type { CoreServices } from '../createCoreServices';
 import { buildAlertCsv } from './alertCsv';
-import { onMinerIdRemoved } from './minerStateCache';
 
 const storedLastReadId = defineStoredValue('lastReadAlertId', z.number());
 

@@ -18,10 +18,10 @@ import type { AlertEffect } from '../../domain/alerts/incident';
 import type { Miner } from '../../domain/miner';
 import { getModelProfile } from '../../domain/modelProfiles';
 import type { CoreServices } from '../createCoreServices';
+import { createMinerStateCache } from '../minerStateCache';
 import type { PollBatch } from '../polling/pollOutcome';
 import type { AlertHistory } from './alertHistory';
 import type { BlockService } from './blockService';
-import { createMinerStateCache } from './minerStateCache';
 import type { NotificationService } from './notificationService';
 import type { PoolWatchService } from './poolWatchService';
 
@@ -99,8 +99,8 @@ export async function createAlertMonitor(dependencies: Dependencies) {
     await cache.writeStates(transaction, changes);
     await storeEffects(transaction, effects);
     if (!outage || isBatchMuted) return;
-    const isWithheld = ({ offline }: AlertState) => offline && offline.notifyAfterAt !== null;
-    if ([...changes.values()].some(isWithheld)) await notifyOutageOnce(transaction, outage);
+    const isSuppressed = ({ offline }: AlertState) => offline && offline.notifyAfterAt !== null;
+    if ([...changes.values()].some(isSuppressed)) await notifyOutageOnce(transaction, outage);
   }
 
   polling.addBatchWriter(writeBatch);

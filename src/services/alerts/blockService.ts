@@ -9,9 +9,9 @@ import {
 import type { Transaction } from '../../db/database';
 import type { BlockEvent } from '../../domain/alerts/alert';
 import { buildBlockState, type BlockStoreState } from '../../store/alertStores';
+import { onMinerIdRemoved } from '../../store/fleetStore';
 import { runDetached } from '../../utils/runDetached';
 import type { CoreServices } from '../createCoreServices';
-import { onMinerIdRemoved } from './minerStateCache';
 
 export type BlockService = Awaited<ReturnType<typeof createBlockService>>;
 

@@ -8,6 +8,7 @@ import {
   type PendingNotification,
 } from '../../db/notificationRepository';
 import { isMuted } from '../../domain/alerts/alert';
+import { isWithinWindow } from '../../domain/timeWindow';
 import type { LocalNotification, PermissionStatus } from '../../platform/adapters';
 import type { Unsubscribe } from '../../platform/clock';
 import { logError, runDetached } from '../../utils/runDetached';
@@ -49,7 +50,7 @@ export function createNotificationService(core: CoreServices) {
   /** Only in the foreground, where a later poll delivers what has gathered as one summary. */
   function isRateLimited(): boolean {
     const now = clock.getTimeMs();
-    recentShowTimes = recentShowTimes.filter((shownAt) => Math.abs(now - shownAt) < MINUTE_MS);
+    recentShowTimes = recentShowTimes.filter((shownAt) => isWithinWindow(shownAt, MINUTE_MS, now));
     return lifecycle.isInForeground() && recentShowTimes.length >= MAX_NOTIFICATIONS_PER_MINUTE;
   }
 

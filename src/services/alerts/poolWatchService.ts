@@ -13,8 +13,8 @@ import {
 } from '../../domain/alerts/poolWatch';
 import type { PoolAddress } from '../../domain/minerSettings';
 import type { CoreServices } from '../createCoreServices';
+import { createMinerStateCache } from '../minerStateCache';
 import type { PollOutcome } from '../polling/pollOutcome';
-import { createMinerStateCache } from './minerStateCache';
 
 const poolWatchTable = defineMinerStateTable('pool_watches', poolWatchSchema);
 
@@ -49,7 +49,7 @@ export async function createPoolWatchService(core: CoreServices) {
       return deviations;
     },
 
-    /** From first sight, the app's own writes and the user's answers. Empty when none is known. */
+    /** From the first poll, the app's own writes and the user's answers. Empty when none is known. */
     getAcceptedWorkers: (minerId: string): string[] =>
       listAcceptedWorkers(cache.store.getState().states.get(minerId) ?? INITIAL_POOL_WATCH),
 

@@ -1,6 +1,6 @@
 import { SIMULATOR_PROFILES } from '../../../dev/simulators/profiles';
 import { NERD_ONE_TIME_CODE } from '../../../dev/simulators/profiles/axeos/nerdOtp';
-import { launchControlWorld, NEW_POOL } from '../../../test/controlWorld';
+import { launchControlApp, NEW_POOL } from '../../../test/controlApp';
 import { isAccepted } from '../../domain/controlResult';
 import type { ControlState, SettingsChange } from '../../domain/minerSettings';
 
@@ -20,7 +20,7 @@ function listOfferedChanges(state: ControlState): SettingsChange[] {
 it.each(SIMULATOR_PROFILES.map(({ id }) => id))(
   '%s accepts every setting that it offers',
   async (profileId) => {
-    const { world, id, miner, runControl } = await launchControlWorld([profileId]);
+    const { app, id, miner, runControl } = await launchControlApp([profileId]);
     const read = await runControl((control) => control.readControlState(id));
     const state = read.outcome === 'read' ? read.state : null;
     expect([...(state?.capabilities ?? [])].sort()).toEqual([...miner.capabilities].sort());
@@ -33,7 +33,7 @@ it.each(SIMULATOR_PROFILES.map(({ id }) => id))(
       if (result.outcome === 'failed') unacceptedResults.push({ change, result });
       else if (!Object.values(result.fields).every(isAccepted))
         unacceptedResults.push(result.fields);
-      await world.clock.advanceTime(120_000);
+      await app.clock.advanceTime(120_000);
     }
 
     expect(unacceptedResults).toEqual([]);

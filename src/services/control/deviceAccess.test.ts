@@ -1,4 +1,5 @@
-import { launchControlWorld, listHttpWrites, NEW_POOL } from '../../../test/controlWorld';
+import { launchControlApp, NEW_POOL } from '../../../test/controlApp';
+import { listHttpWrites } from '../../../test/requestLog';
 
 describe.each([
   ['bitaxe', true],
@@ -7,7 +8,7 @@ describe.each([
   ['cgminer', false],
 ])('two %s devices that swap addresses (hasMacAddress=%s)', (profileId, hasMacAddress) => {
   it.each([0, 12])('receive no write after pollCount=%i', async (pollCount) => {
-    const { world, first, second, runControl } = await launchControlWorld([profileId], [profileId]);
+    const { app, first, second, runControl } = await launchControlApp([profileId], [profileId]);
     const devices = [first.device, second.device];
     const describeDevices = () =>
       JSON.stringify(
@@ -16,13 +17,13 @@ describe.each([
     const initialDescription = describeDevices();
     expect(first.miner.hardwareId !== null).toBe(hasMacAddress);
     // Rediscovery would correct the addresses.
-    world.stop();
-    world.services.polling.beginPeriod('foreground');
+    app.stop();
+    app.services.polling.beginPeriod('foreground');
 
-    world.lan.moveMiner(first.device, second.device.address);
+    app.lan.moveMiner(first.device, second.device.address);
     for (let index = 0; index < pollCount; index += 1) {
-      await world.clock.advanceTime(10_000);
-      await world.clock.runUntilSettled(world.services.polling.runPollCycle());
+      await app.clock.advanceTime(10_000);
+      await app.clock.runUntilSettled(app.services.polling.runPollCycle());
     }
     const results = await runControl((control) =>
       Promise.all(
@@ -42,13 +43,13 @@ describe.each([
 });
 
 it('writes to the right device after rediscovery has corrected a swap', async () => {
-  const { world, first, second, runControl } = await launchControlWorld(
+  const { app, first, second, runControl } = await launchControlApp(
     ['bitaxe'],
     ['bitaxe'],
     ['nerd'],
   );
-  world.lan.moveMiner(first.device, second.device.address);
-  await world.advancePolls(30);
+  app.lan.moveMiner(first.device, second.device.address);
+  await app.advancePolls(30);
 
   await runControl((control) => control.rebootMiner(first.id));
 
@@ -57,8 +58,8 @@ it('writes to the right device after rediscovery has corrected a swap', async ()
 });
 
 it('sends no write to a device of another family', async () => {
-  const { world, first, second, runControl } = await launchControlWorld(['bitaxe'], ['goldshell']);
-  world.lan.moveMiner(first.device, second.device.address);
+  const { app, first, second, runControl } = await launchControlApp(['bitaxe'], ['goldshell']);
+  app.lan.moveMiner(first.device, second.device.address);
 
   const result = await runControl((control) => control.rebootMiner(first.id));
 
@@ -67,21 +68,18 @@ it('sends no write to a device of another family', async () => {
 });
 
 it('does not send the identify-off to a device that has taken the address', async () => {
-  const { world, first, second, runControl } = await launchControlWorld(
-    ['goldshell'],
-    ['goldshell'],
-  );
+  const { app, first, second, runControl } = await launchControlApp(['goldshell'], ['goldshell']);
   await runControl((control) => control.identifyMiner(first.id));
 
-  world.lan.moveMiner(first.device, second.device.address);
-  await world.clock.advanceTime(60_000);
+  app.lan.moveMiner(first.device, second.device.address);
+  await app.clock.advanceTime(60_000);
 
   expect(listHttpWrites(second.device)).toEqual([]);
 });
 
 it('sends nothing when the miner is deleted after the identity check', async () => {
-  const { world, id, device, runControl } = await launchControlWorld(['bitaxe']);
-  const shouldReboot = () => world.services.miners.deleteMiner(id).then(() => true);
+  const { app, id, device, runControl } = await launchControlApp(['bitaxe']);
+  const shouldReboot = () => app.services.miners.deleteMiner(id).then(() => true);
 
   const result = await runControl((control) => control.rebootMiner(id, { shouldReboot }));
 
@@ -90,11 +88,11 @@ it('sends nothing when the miner is deleted after the identity check', async () 
 });
 
 it('sends nothing when the address is edited after the identity check', async () => {
-  const { world, id, device, runControl } = await launchControlWorld(['bitaxe']);
+  const { app, id, device, runControl } = await launchControlApp(['bitaxe']);
 
   const result = await runControl((control) =>
     control.applySettings(id, async () => {
-      await world.services.miners.updateMiner(id, { host: '192.168.1.9' });
+      await app.services.miners.updateMiner(id, { host: '192.168.1.9' });
       return { pool: NEW_POOL };
     }),
   );

@@ -1,32 +1,32 @@
 import { readAlertKinds } from '../../../test/alertHarness';
-import { launchControlWorld } from '../../../test/controlWorld';
-import { TestWorld } from '../../../test/testWorld';
+import { launchControlApp } from '../../../test/controlApp';
+import { TestApp } from '../../../test/testApp';
 
 describe('rebootMiner', () => {
   it.each(['bitaxe', 'goldshell', 'avalon-q', 'antminer'])(
     'reboots %s once and records the time',
     async (profileId) => {
-      const { world, id, device, runControl } = await launchControlWorld([profileId]);
+      const { app, id, device, runControl } = await launchControlApp([profileId]);
 
       const result = await runControl((control) => control.rebootMiner(id));
 
       expect(result.outcome).toBe('sent');
-      expect(device.rebootTimes).toEqual([world.getStatus(id).rebootedAt]);
+      expect(device.rebootTimes).toEqual([app.getStatus(id).rebootedAt]);
     },
   );
 
   it('counts a request without a reply as sent', async () => {
-    const { world, id, device, runControl } = await launchControlWorld(['bitaxe']);
+    const { app, id, device, runControl } = await launchControlApp(['bitaxe']);
     const shouldReboot = () => (device.faults.isOffline = true);
 
     const result = await runControl((control) => control.rebootMiner(id, { shouldReboot }));
 
     expect(result).toEqual({ outcome: 'sent', isAcknowledged: false });
-    expect(world.getStatus(id).rebootedAt).not.toBeNull();
+    expect(app.getStatus(id).rebootedAt).not.toBeNull();
   });
 
   it('removes the record of a reboot that the device refuses', async () => {
-    const { world, id, runControl } = await launchControlWorld([
+    const { app, id, runControl } = await launchControlApp([
       'avalon-q',
       { faults: { refusesWrites: true } },
     ]);
@@ -34,11 +34,11 @@ describe('rebootMiner', () => {
     const result = await runControl((control) => control.rebootMiner(id));
 
     expect(result).toMatchObject({ outcome: 'failed', reason: 'rejected' });
-    expect(world.getStatus(id).rebootedAt).toBeNull();
+    expect(app.getStatus(id).rebootedAt).toBeNull();
   });
 
   it('lets the guard veto from a fresh reading', async () => {
-    const { id, device, runControl } = await launchControlWorld(['bitaxe']);
+    const { id, device, runControl } = await launchControlApp(['bitaxe']);
     device.settings.isPaused = true;
 
     const result = await runControl((control) =>
@@ -50,17 +50,17 @@ describe('rebootMiner', () => {
   });
 
   it('refuses a second reboot within the minimum restart interval', async () => {
-    const { world, id, device, runControl } = await launchControlWorld([
+    const { app, id, device, runControl } = await launchControlApp([
       'kbox',
       { faults: { ignoresReboot: true } },
     ]);
     await runControl((control) => control.rebootMiner(id));
 
-    await world.clock.advanceTime(80_000);
+    await app.clock.advanceTime(80_000);
     expect(await runControl((control) => control.rebootMiner(id))).toMatchObject({
       reason: 'too_soon',
     });
-    await world.clock.advanceTime(10_000);
+    await app.clock.advanceTime(10_000);
     await runControl((control) => control.rebootMiner(id));
 
     expect(device.rebootTimes).toHaveLength(2);
@@ -78,7 +78,7 @@ describe('setPaused', () => {
     'vnish',
     'nerd-2',
   ])('pauses and resumes %s', async (profileId) => {
-    const { id, device, runControl } = await launchControlWorld([profileId]);
+    const { id, device, runControl } = await launchControlApp([profileId]);
 
     for (const isPaused of [true, false]) {
       const result = await runControl((control) => control.setPaused(id, isPaused));
@@ -89,7 +89,7 @@ describe('setPaused', () => {
   });
 
   it('refuses a miner that cannot pause', async () => {
-    const { id, runControl } = await launchControlWorld(['bitaxe-2.4']);
+    const { id, runControl } = await launchControlApp(['bitaxe-2.4']);
 
     expect(await runControl((control) => control.setPaused(id, true))).toMatchObject({
       reason: 'unsupported',
@@ -99,36 +99,36 @@ describe('setPaused', () => {
 
 describe('identifyMiner', () => {
   it.each(['goldshell', 'antminer'])('turns the signal of %s off after 30 s', async (profileId) => {
-    const { world, id, device, runControl } = await launchControlWorld([profileId]);
+    const { app, id, device, runControl } = await launchControlApp([profileId]);
 
     await runControl((control) => control.identifyMiner(id));
     expect(device.isIdentifying).toBe(true);
-    await world.clock.advanceTime(30_000);
+    await app.clock.advanceTime(30_000);
 
     expect(device.isIdentifying).toBe(false);
   });
 
   it('extends a signal that is on', async () => {
-    const { world, id, device, runControl } = await launchControlWorld(['antminer']);
+    const { app, id, device, runControl } = await launchControlApp(['antminer']);
     await runControl((control) => control.identifyMiner(id));
-    await world.clock.advanceTime(20_000);
+    await app.clock.advanceTime(20_000);
 
     await runControl((control) => control.identifyMiner(id));
-    await world.clock.advanceTime(20_000);
+    await app.clock.advanceTime(20_000);
     expect(device.isIdentifying).toBe(true);
-    await world.clock.advanceTime(10_000);
+    await app.clock.advanceTime(10_000);
 
     expect(device.isIdentifying).toBe(false);
   });
 });
 
 it('raises no offline alert while an Avalon A series reboots to resume', async () => {
-  const world = await TestWorld.launch();
-  const { id } = await world.addMiner('avalon-a', { hardware: { bootDurationS: 120 } });
-  await world.clock.runUntilSettled(world.services.control.setPaused(id, true));
+  const app = await TestApp.launch();
+  const { id } = await app.addMiner('avalon-a', { hardware: { bootDurationS: 120 } });
+  await app.clock.runUntilSettled(app.services.control.setPaused(id, true));
 
-  await world.clock.runUntilSettled(world.services.control.setPaused(id, false));
-  await world.advancePolls(30);
+  await app.clock.runUntilSettled(app.services.control.setPaused(id, false));
+  await app.advancePolls(30);
 
-  expect(await readAlertKinds(world)).toEqual([]);
+  expect(await readAlertKinds(app)).toEqual([]);
 });

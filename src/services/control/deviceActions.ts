@@ -3,6 +3,7 @@ import { SECOND_MS } from '../../constants/time';
 import { createFailure, type ActionResult, type PauseResult } from '../../domain/controlResult';
 import type { Capability } from '../../domain/miner';
 import { recordReboot, recordSettingsWrite } from '../../domain/status';
+import { isWithinWindow } from '../../domain/timeWindow';
 import { runDetached } from '../../utils/runDetached';
 import type { ControlDependencies } from './controlDependencies';
 import {
@@ -46,8 +47,7 @@ export function createDeviceActions(
     if (!reboot) throw new ControlRefusal('unsupported');
 
     const { rebootedAt } = polling.getStatus(minerId);
-    const sinceRebootMs = rebootedAt === null ? Infinity : Math.abs(clock.getTimeMs() - rebootedAt);
-    if (sinceRebootMs < driver.minRestartIntervalS * SECOND_MS) {
+    if (isWithinWindow(rebootedAt, driver.minRestartIntervalS * SECOND_MS, clock.getTimeMs())) {
       throw new ControlRefusal('too_soon');
     }
     if (shouldReboot && !(await shouldReboot({ miner, reading, state }))) {

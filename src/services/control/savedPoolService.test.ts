@@ -1,34 +1,34 @@
-import { SAVED_POOL_DRAFT } from '../../../test/controlWorld';
-import { TestWorld } from '../../../test/testWorld';
+import { SAVED_POOL_DRAFT } from '../../../test/controlApp';
+import { TestApp } from '../../../test/testApp';
 import { MAX_SAVED_POOL_COUNT } from '../../domain/savedPool';
 
 const PASSWORD = 'saved-pool-secret';
 
 async function launchWithPool() {
-  const world = await TestWorld.launch();
-  const { savedPools } = world.services;
+  const app = await TestApp.launch();
+  const { savedPools } = app.services;
   return {
-    world,
+    app,
     savedPools,
     pool: await savedPools.savePool({ ...SAVED_POOL_DRAFT, password: PASSWORD }),
   };
 }
 
 it('keeps pools in name order across a restart', async () => {
-  const { world, savedPools } = await launchWithPool();
+  const { app, savedPools } = await launchWithPool();
   await savedPools.savePool({ ...SAVED_POOL_DRAFT, name: 'backup' });
 
-  await world.restart();
+  await app.restart();
 
-  const { pools } = world.services.savedPools.store.getState();
+  const { pools } = app.services.savedPools.store.getState();
   expect(pools.map(({ name }) => name)).toEqual(['backup', 'Solo lottery']);
 });
 
 it('stores the password outside the database', async () => {
-  const { world, savedPools, pool } = await launchWithPool();
+  const { app, savedPools, pool } = await launchWithPool();
 
   expect(await savedPools.readPassword(pool)).toBe(PASSWORD);
-  expect(Buffer.from(world.database.exportFile()).includes(PASSWORD)).toBe(false);
+  expect(Buffer.from(app.database.exportFile()).includes(PASSWORD)).toBe(false);
 });
 
 it.each([
@@ -44,17 +44,17 @@ it.each([
 });
 
 it('deletes the password with its pool', async () => {
-  const { world, savedPools, pool } = await launchWithPool();
+  const { app, savedPools, pool } = await launchWithPool();
 
   await savedPools.deletePool(pool.id);
 
   expect(savedPools.store.getState().pools).toEqual([]);
-  expect([...world.phone.secrets.values()]).not.toContain(PASSWORD);
+  expect([...app.phone.secrets.values()]).not.toContain(PASSWORD);
 });
 
 it('leaves a pool unchanged when the secure store is locked', async () => {
-  const { world, savedPools, pool } = await launchWithPool();
-  world.phone.setConditions({ isSecretStoreLocked: true });
+  const { app, savedPools, pool } = await launchWithPool();
+  app.phone.setConditions({ isSecretStoreLocked: true });
 
   const save = savedPools.savePool({ ...pool, name: 'Renamed', password: 'changed' });
 

@@ -1,5 +1,6 @@
 import { NERD_ONE_TIME_CODE } from '../../../dev/simulators/profiles/axeos/nerdOtp';
-import { launchControlWorld, listHttpWrites, NEW_POOL } from '../../../test/controlWorld';
+import { launchControlApp, NEW_POOL } from '../../../test/controlApp';
+import { listHttpWrites } from '../../../test/requestLog';
 import { isStored } from '../../domain/controlResult';
 
 it.each([
@@ -19,7 +20,7 @@ it.each([
   'vnish',
   'avalon-nano3s',
 ])('switches the pool of %s and raises no pool-change notice', async (profileId) => {
-  const { world, id, runControl } = await launchControlWorld([profileId]);
+  const { app, id, runControl } = await launchControlApp([profileId]);
 
   const result = await runControl((control) => control.applySettings(id, { pool: NEW_POOL }));
   expect(result).toMatchObject({ outcome: 'written' });
@@ -27,17 +28,17 @@ it.each([
   expect(isStored(poolResult)).toBe(true);
   if (poolResult?.outcome === 'needs_restart')
     await runControl((control) => control.rebootMiner(id));
-  await world.advancePolls(30);
+  await app.advancePolls(30);
 
-  expect(world.getStatus(id).reading).toMatchObject({
+  expect(app.getStatus(id).reading).toMatchObject({
     poolUrl: 'stratum+tcp://solo.example:21496',
     poolWorker: NEW_POOL.worker,
   });
-  expect(world.services.poolWatch.store.getState().states.get(id)?.deviation).toBeNull();
+  expect(app.services.poolWatch.store.getState().states.get(id)?.deviation).toBeNull();
 });
 
 it('sends only the changed field, once', async () => {
-  const { id, device, runControl } = await launchControlWorld(['bitaxe']);
+  const { id, device, runControl } = await launchControlApp(['bitaxe']);
 
   const result = await runControl((control) => control.applySettings(id, { freqMHz: 550 }));
 
@@ -46,7 +47,7 @@ it('sends only the changed field, once', async () => {
 });
 
 it('sends nothing when one value is out of range', async () => {
-  const { id, device, runControl } = await launchControlWorld(['bitaxe']);
+  const { id, device, runControl } = await launchControlApp(['bitaxe']);
 
   const change = { freqMHz: 550, voltageMv: 11_500 };
   const result = await runControl((control) => control.applySettings(id, change));
@@ -56,7 +57,7 @@ it('sends nothing when one value is out of range', async () => {
 });
 
 it('reports an acknowledged and ignored write as unconfirmed, without repeating it', async () => {
-  const { id, device, runControl } = await launchControlWorld([
+  const { id, device, runControl } = await launchControlApp([
     'bitaxe',
     { faults: { ignoresWrites: true } },
   ]);
@@ -70,7 +71,7 @@ it('reports an acknowledged and ignored write as unconfirmed, without repeating 
 });
 
 it('reports a refusal with the message of the device, and withdraws the expected pool', async () => {
-  const { world, id, runControl } = await launchControlWorld([
+  const { app, id, runControl } = await launchControlApp([
     'bitaxe',
     { faults: { refusesWrites: true } },
   ]);
@@ -80,11 +81,11 @@ it('reports a refusal with the message of the device, and withdraws the expected
   expect(result).toMatchObject({
     fields: { pool: { outcome: 'rejected', deviceMessage: 'Wrong API input' } },
   });
-  expect(world.services.poolWatch.getAcceptedWorkers(id)).not.toContain(NEW_POOL.worker);
+  expect(app.services.poolWatch.getAcceptedWorkers(id)).not.toContain(NEW_POOL.worker);
 });
 
-it('reports a write as unconfirmed when the device stays silent', async () => {
-  const { id, device, runControl } = await launchControlWorld(['bitaxe']);
+it('reports a write as unconfirmed when the device stays unresponsive', async () => {
+  const { id, device, runControl } = await launchControlApp(['bitaxe']);
 
   const result = await runControl((control) =>
     control.applySettings(id, () => {
@@ -99,7 +100,7 @@ it('reports a write as unconfirmed when the device stays silent', async () => {
 });
 
 it('does not claim that a password, which no device shows, was applied', async () => {
-  const { id, device, runControl } = await launchControlWorld(['nerd']);
+  const { id, device, runControl } = await launchControlApp(['nerd']);
   const pool = {
     ...NEW_POOL,
     host: 'pool.example',
@@ -115,7 +116,7 @@ it('does not claim that a password, which no device shows, was applied', async (
 });
 
 it('derives a change from values that are newer than the last poll', async () => {
-  const { id, device, runControl } = await launchControlWorld(['bitaxe']);
+  const { id, device, runControl } = await launchControlApp(['bitaxe']);
   device.settings.freqMHz = 490;
 
   await runControl((control) =>
@@ -126,7 +127,7 @@ it('derives a change from values that are newer than the last poll', async () =>
 });
 
 it('runs the operations on one miner one after another', async () => {
-  const { id, device, runControl } = await launchControlWorld(['bitaxe']);
+  const { id, device, runControl } = await launchControlApp(['bitaxe']);
 
   await runControl((control) => {
     const lowerFrequency = () =>
@@ -142,7 +143,7 @@ it.each([
   ['000000', { reason: 'one_time_code' }, 1],
   [NERD_ONE_TIME_CODE, { fields: { fan: { outcome: 'applied' } } }, 1],
 ])('with oneTimeCode=%s gives %j after %i requests', async (oneTimeCode, expected, writeCount) => {
-  const { id, device, runControl } = await launchControlWorld(['nerd-otp']);
+  const { id, device, runControl } = await launchControlApp(['nerd-otp']);
 
   const result = await runControl((control) =>
     control.applySettings(id, { fan: { mode: 'manual', speedPct: 80 } }, { oneTimeCode }),
@@ -153,7 +154,7 @@ it.each([
 });
 
 it('asks for the password when the device refuses the stored one', async () => {
-  const { id, device, runControl } = await launchControlWorld(['antminer']);
+  const { id, device, runControl } = await launchControlApp(['antminer']);
   device.secret = 'changed';
 
   const result = await runControl((control) => control.applySettings(id, { pool: NEW_POOL }));
@@ -162,7 +163,7 @@ it('asks for the password when the device refuses the stored one', async () => {
 });
 
 it('says that a read-only firmware is unsupported', async () => {
-  const { id, runControl } = await launchControlWorld(['whatsminer']);
+  const { id, runControl } = await launchControlApp(['whatsminer']);
 
   const result = await runControl((control) => control.applySettings(id, { pool: NEW_POOL }));
 
@@ -170,9 +171,9 @@ it('says that a read-only firmware is unsupported', async () => {
 });
 
 it('sends no request without a local network', async () => {
-  const { world, id, device, runControl } = await launchControlWorld(['bitaxe']);
-  world.phone.setConditions({ isOnWifi: false });
-  await world.clock.advanceTime(0);
+  const { app, id, device, runControl } = await launchControlApp(['bitaxe']);
+  app.phone.setConditions({ isOnWifi: false });
+  await app.clock.advanceTime(0);
   device.requests.length = 0;
 
   const result = await runControl((control) => control.applySettings(id, { freqMHz: 550 }));

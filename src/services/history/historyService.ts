@@ -7,7 +7,7 @@ import { createSeries } from '../../domain/history/series';
 import {
   appendSparklinePoint,
   SPARKLINE_RANGE_ID,
-  thinToSparkline,
+  downsampleToSparkline,
 } from '../../domain/history/sparkline';
 import type { Coin } from '../../domain/miner';
 import type { Unsubscribe } from '../../platform/clock';
@@ -63,7 +63,7 @@ export function createHistoryService(services: CoreServices) {
     const rollupsByMinerId = await readRollups(database, window, minerId);
     const sparklines = new Map(minerId === undefined ? [] : store.getState().sparklines);
     for (const [id, rollups] of rollupsByMinerId) {
-      sparklines.set(id, thinToSparkline(createSeries(rollups.hashratesHs, window)));
+      sparklines.set(id, downsampleToSparkline(createSeries(rollups.hashratesHs, window)));
     }
     publishChange(sparklines);
   }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Transaction } from '../../db/database';
 import { statusTable } from '../../db/statusRepository';
 import { isDeviceReplaced } from '../../domain/deviceMatch';
-import { applyLearnedFields, hasComeBack } from '../../domain/learnedFields';
+import { applyReportedFields, hasResumedHashing } from '../../domain/reportedFields';
 import type { Miner } from '../../domain/miner';
 import { createNextVersion } from '../../domain/records';
 import { logError } from '../../utils/runDetached';
@@ -32,13 +32,13 @@ export function createPollCommitter(
     if (!poll.reply || !isSameAddress) return null;
     const { driver, port, reading } = poll.reply;
     const device = { type: driver.type, driverId: driver.id, port, reading };
-    // Each installation learns these fields by itself, so they get no new syncVersion.
-    const learned = applyLearnedFields(miner, device);
-    if (!miner.isMonitoringSuspended || !hasComeBack(poll.previousStatus, poll.status)) {
-      return learned;
+    // Each installation reads these fields from the device, so they get no new syncVersion.
+    const updatedMiner = applyReportedFields(miner, device);
+    if (!miner.isMonitoringSuspended || !hasResumedHashing(poll.previousStatus, poll.status)) {
+      return updatedMiner;
     }
     const version = createNextVersion(miner, installationId, poll.polledAt);
-    return { ...(learned ?? miner), ...version, isMonitoringSuspended: false };
+    return { ...(updatedMiner ?? miner), ...version, isMonitoringSuspended: false };
   }
 
   async function writePolls(

@@ -96,7 +96,7 @@ export function createPollingService(dependencies: Dependencies) {
     return poll;
   }
 
-  async function pollAfresh(minerId: string, period: PollingPeriod): Promise<void> {
+  async function pollAfterPending(minerId: string, period: PollingPeriod): Promise<void> {
     await period.runningPolls.get(minerId);
     const miner = miners.getMiner(minerId);
     if (!miner) return;
@@ -163,7 +163,7 @@ export function createPollingService(dependencies: Dependencies) {
     async pollMiners(minerIds: string[]): Promise<void> {
       const period = currentPeriod;
       if (!period || !connectivity.canReachMiners()) return;
-      await Promise.all(minerIds.map((minerId) => pollAfresh(minerId, period)));
+      await Promise.all(minerIds.map((minerId) => pollAfterPending(minerId, period)));
       await committer.notifyListeners(await committer.commitPolls(period.isBackground));
     },
 

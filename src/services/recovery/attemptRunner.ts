@@ -49,7 +49,7 @@ export function createAttemptRunner(context: RecoveryContext) {
       {
         ...context.getTiming(miner),
         now,
-        periodId: previous.evidence.periodId ?? '',
+        periodId: previous.tracker.periodId ?? '',
         isBackground: false,
         offlineAfterS: rules.getThreshold(miner).offlineAfterS,
       },

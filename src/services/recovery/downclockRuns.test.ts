@@ -1,46 +1,46 @@
 import type { SimulatedMiner } from '../../../dev/simulators/simulatedMiner';
 import {
   getRecoveryState,
-  launchRecoveryWorld,
+  launchRecoveryApp,
   listSettingsWrites,
   overheatUntilReboot,
   readRecoveryAlerts,
   readRecoveryEvents,
-  type RecoveryWorld,
+  type RecoveryApp,
 } from '../../../test/recoveryHarness';
 import { HOUR_MS } from '../../constants/time';
 
-let world: RecoveryWorld;
+let app: RecoveryApp;
 beforeEach(async () => {
-  world = await launchRecoveryWorld({ undervoltEnabled: true });
+  app = await launchRecoveryApp({ undervoltEnabled: true });
 });
-afterEach(() => world.stop());
+afterEach(() => app.stop());
 
 async function runOverheatRuns(device: SimulatedMiner, runCount: number) {
   for (let index = 0; index < runCount; index += 1) {
     overheatUntilReboot(device);
-    await world.advanceMinutes(4);
+    await app.advanceMinutes(4);
   }
 }
 
 const restoreTuning = (minerId: string) =>
-  world.clock.runUntilSettled(world.services.recovery.restoreTuning(minerId));
+  app.clock.runUntilSettled(app.services.recovery.restoreTuning(minerId));
 
 describe('the downclock', () => {
   it('lowers frequency and voltage in the second overheat run', async () => {
-    const { device } = await world.addMiner('bitaxe');
+    const { device } = await app.addMiner('bitaxe');
 
     await runOverheatRuns(device, 2);
 
     expect(listSettingsWrites(device)).toEqual([{ frequency: 500, coreVoltage: 1096 }]);
-    expect(await readRecoveryEvents(world)).toEqual([
+    expect(await readRecoveryEvents(app)).toEqual([
       ...['rebooting', 'recovered'],
       ...['downclocked', 'rebooting', 'recovered'],
     ]);
   });
 
   it.each(['bitaxe-2.4', 'nerd', 'nmaxe'])('takes effect on %s', async (profileId) => {
-    const { device } = await world.addMiner(profileId);
+    const { device } = await app.addMiner(profileId);
     const { freqMHz } = device.settings;
 
     await runOverheatRuns(device, 2);
@@ -49,10 +49,10 @@ describe('the downclock', () => {
   });
 
   it('does not follow runs that are over an hour apart', async () => {
-    const { device } = await world.addMiner('bitaxe');
+    const { device } = await app.addMiner('bitaxe');
     await runOverheatRuns(device, 1);
 
-    await world.restart(HOUR_MS);
+    await app.restart(HOUR_MS);
     await runOverheatRuns(device, 1);
 
     expect(device.rebootTimes).toHaveLength(2);
@@ -60,8 +60,8 @@ describe('the downclock', () => {
   });
 
   it('does not happen with undervoltEnabled=false', async () => {
-    await world.services.rules.updatePolicy('axeos', { undervoltEnabled: false });
-    const { device } = await world.addMiner('bitaxe');
+    await app.services.rules.updatePolicy('axeos', { undervoltEnabled: false });
+    const { device } = await app.addMiner('bitaxe');
 
     await runOverheatRuns(device, 2);
 
@@ -69,7 +69,7 @@ describe('the downclock', () => {
   });
 
   it('is skipped at the floor, and the reboot still follows', async () => {
-    const { device } = await world.addMiner('bitaxe', { settings: { freqMHz: 400 } });
+    const { device } = await app.addMiner('bitaxe', { settings: { freqMHz: 400 } });
 
     await runOverheatRuns(device, 2);
 
@@ -81,48 +81,48 @@ describe('the downclock', () => {
     ['is ignored', 'bitaxe', { faults: { ignoresWrites: true } }, 'rejected'],
     ['needs a one-time code', 'nerd-otp', {}, 'unauthorized'],
   ])('is reported once when it %s', async (_, profileId, options, cause) => {
-    const { id, device } = await world.addMiner(profileId, options);
+    const { id, device } = await app.addMiner(profileId, options);
 
     await runOverheatRuns(device, 2);
 
-    const alerts = await readRecoveryAlerts(world);
+    const alerts = await readRecoveryAlerts(app);
     expect(alerts.filter(({ event }) => event === 'action_failed')).toMatchObject([
       { action: 'downclock', cause },
     ]);
-    expect(getRecoveryState(world, id).tuning).toBeNull();
+    expect(getRecoveryState(app, id).tuning).toBeNull();
   });
 });
 
 describe('the original tuning', () => {
   it('is restored after several steps, also above the range of the device', async () => {
     const settings = { freqMHz: 700, voltageMv: 1300 };
-    const { id, device } = await world.addMiner('bitaxe', { settings });
+    const { id, device } = await app.addMiner('bitaxe', { settings });
     await runOverheatRuns(device, 3);
     expect(device.settings.freqMHz).toBe(650);
 
     await restoreTuning(id);
 
     expect(device.settings).toMatchObject(settings);
-    expect(getRecoveryState(world, id).tuning).toBeNull();
+    expect(getRecoveryState(app, id).tuning).toBeNull();
   });
 
   it('is kept when the restore fails', async () => {
-    const { id, device } = await world.addMiner('bitaxe');
+    const { id, device } = await app.addMiner('bitaxe');
     await runOverheatRuns(device, 2);
     device.faults.refusesWrites = true;
 
     await restoreTuning(id);
 
-    expect(getRecoveryState(world, id).tuning?.original).toEqual({ freqMHz: 525, voltageMv: 1150 });
+    expect(getRecoveryState(app, id).tuning?.original).toEqual({ freqMHz: 525, voltageMv: 1150 });
   });
 
   it('is discarded once the owner has raised the frequency again', async () => {
-    const { id, device } = await world.addMiner('bitaxe');
+    const { id, device } = await app.addMiner('bitaxe');
     await runOverheatRuns(device, 2);
 
     device.settings.freqMHz = 550;
-    await world.advancePolls(1);
+    await app.advancePolls(1);
 
-    expect(getRecoveryState(world, id).tuning).toBeNull();
+    expect(getRecoveryState(app, id).tuning).toBeNull();
   });
 });

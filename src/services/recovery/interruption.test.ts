@@ -1,38 +1,39 @@
 import {
   getRecoveryState,
-  launchRecoveryWorld,
+  launchRecoveryApp,
   listRebootGapsMs,
   listSettingsWrites,
   overheatUntilReboot,
   readRecoveryEvents,
 } from '../../../test/recoveryHarness';
-import { TestWorld } from '../../../test/testWorld';
+import { TestApp } from '../../../test/testApp';
 import { MINUTE_MS } from '../../constants/time';
 
-/** A second overheat run, which downclocks, reboots three times in vain and gives up. */
+/** A second overheat run, which downclocks, reboots three times without effect and gives up. */
 async function startSecondRun() {
-  const world = await launchRecoveryWorld({ undervoltEnabled: true });
-  await world.services.settings.updateSettings({ pollS: 60 });
-  const miner = await world.addMiner('bitaxe');
+  const app = await launchRecoveryApp({ undervoltEnabled: true });
+  await app.services.settings.updateSettings({ pollS: 60 });
+  const miner = await app.addMiner('bitaxe');
   overheatUntilReboot(miner.device);
-  await world.advanceMinutes(5);
+  await app.advanceMinutes(5);
   miner.device.rebootTimes.length = 0;
   Object.assign(miner.device.faults, { tempC: 84, ignoresReboot: true });
-  await world.advanceMinutes(2);
-  return { world, ...miner };
+  await app.advanceMinutes(2);
+  return { app, ...miner };
 }
 
 /** Fails every commit from the one at `commitIndex` on. Resolves with whether the run reached it. */
-async function runUntilKilled(world: TestWorld, commitIndex: number): Promise<boolean> {
+async function runUntilKilled(app: TestApp, commitIndex: number): Promise<boolean> {
   let commitCount = 0;
-  world.database.beforeStatement = (sql) => {
+  app.database.beforeStatement = (sql) => {
     if (sql === 'COMMIT') commitCount += 1;
-    if (commitCount > commitIndex) throw new Error('The process has been killed');
+    if (commitCount > commitIndex)
+      throw new Error(`Simulated process kill: commitIndex=${commitIndex}`);
   };
   for (let second = 0; second < 250 && commitCount <= commitIndex; second += 5) {
-    await world.clock.advanceTime(5000);
+    await app.clock.advanceTime(5000);
   }
-  world.stop();
+  app.stop();
   return commitCount > commitIndex;
 }
 
@@ -43,12 +44,12 @@ afterEach(() => jest.restoreAllMocks());
 it('repeats no action when the app is killed in any transaction of a run', async () => {
   let commitIndex = 0;
   for (; ; commitIndex += 1) {
-    const { world, id, device } = await startSecondRun();
-    if (!(await runUntilKilled(world, commitIndex))) break;
+    const { app, id, device } = await startSecondRun();
+    if (!(await runUntilKilled(app, commitIndex))) break;
 
-    const { clock, lan, database } = world;
+    const { clock, lan, database } = app;
     database.recoverFromKill();
-    const restarted = await TestWorld.launch({ clock, lan, databaseFile: database.exportFile() });
+    const restarted = await TestApp.launch({ clock, lan, databaseFile: database.exportFile() });
     await clock.advanceTime(7 * MINUTE_MS);
     restarted.stop();
 

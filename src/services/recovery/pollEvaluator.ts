@@ -1,6 +1,6 @@
 import type { Transaction } from '../../db/database';
-import { isTooHot } from '../../domain/recovery/guards';
-import { trackHashing } from '../../domain/recovery/hashingOutage';
+import { exceedsMaxTemp } from '../../domain/recovery/guards';
+import { trackHashingStop } from '../../domain/recovery/hashingOutage';
 import { extendStreak, type PollStreak } from '../../domain/recovery/pollStreak';
 import { applyRecoveryPoll } from '../../domain/recovery/pollTransition';
 import {
@@ -8,7 +8,7 @@ import {
   isIdle,
   type RecoveryState,
 } from '../../domain/recovery/recoveryState';
-import { onMinerIdRemoved } from '../alerts/minerStateCache';
+import { onMinerIdRemoved } from '../../store/fleetStore';
 import type { PollBatch, PollOutcome } from '../polling/pollOutcome';
 import type { RecoveryContext } from './recoveryContext';
 
@@ -35,13 +35,13 @@ export function createPollEvaluator(context: RecoveryContext) {
 
     // A pass of its own, so that the outage guard sees the whole batch.
     for (const { miner, status } of outcomes) {
-      setState(miner.id, trackHashing(findState(miner.id), status));
+      setState(miner.id, trackHashingStop(findState(miner.id), status));
     }
 
     for (const outcome of outcomes) {
       const { miner, polledAt, reading, status, previousStatus } = outcome;
       if (busyMinerIds.has(miner.id)) continue;
-      const isHot = isTooHot({ reading, maxTempC: rules.getThreshold(miner).maxTempC });
+      const isHot = exceedsMaxTemp({ reading, maxTempC: rules.getThreshold(miner).maxTempC });
       const streak = extendStreak(newStreaks.get(miner.id) ?? streaks.get(miner.id), {
         polledAt,
         hasReading: reading !== null,

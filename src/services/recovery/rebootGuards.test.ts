@@ -1,26 +1,26 @@
 import type { SimulatedMiner } from '../../../dev/simulators/simulatedMiner';
 import {
   getRecoveryState,
-  HUNG,
-  launchRecoveryWorld,
+  PERMANENTLY_STUCK,
+  launchRecoveryApp,
   listRebootGapsMs,
   readRecoveryAlerts,
-  type RecoveryWorld,
+  type RecoveryApp,
 } from '../../../test/recoveryHarness';
 import { MINUTE_MS } from '../../constants/time';
 
-let world: RecoveryWorld;
+let app: RecoveryApp;
 beforeEach(async () => {
-  world = await launchRecoveryWorld();
+  app = await launchRecoveryApp();
 });
 afterEach(() => {
-  world.stop();
+  app.stop();
   jest.restoreAllMocks();
 });
 
 /** Runs `change` between the poll that calls for a reboot and the control service's own reading. */
 function changeBeforeReboot(change: () => unknown) {
-  const { control } = world.services;
+  const { control } = app.services;
   const { rebootMiner } = control;
   return jest.spyOn(control, 'rebootMiner').mockImplementation(async (minerId, options) => {
     await change();
@@ -33,34 +33,34 @@ describe('no reboot is sent', () => {
     ['paused and hot', { settings: { isPaused: true }, faults: { tempC: 84 } }],
     ['without a pool', { faults: { isPoolDown: true } }],
   ])('to a miner that is %s', async (_, options) => {
-    const { device } = await world.addMiner('bitaxe', options);
+    const { device } = await app.addMiner('bitaxe', options);
 
-    await world.advanceMinutes(5);
+    await app.advanceMinutes(5);
 
     expect(device.rebootTimes).toEqual([]);
   });
 
   const optOuts: [string, (minerId: string) => Promise<void>][] = [
-    ['opt-out', () => world.services.settings.updateSettings({ isAutoRecoveryEnabled: false })],
-    ['policy change', () => world.services.rules.updatePolicy('axeos', { rebootEnabled: false })],
-    ['suspension', (id) => world.services.miners.updateMiner(id, { isMonitoringSuspended: true })],
+    ['opt-out', () => app.services.settings.updateSettings({ isAutoRecoveryEnabled: false })],
+    ['policy change', () => app.services.rules.updatePolicy('axeos', { rebootEnabled: false })],
+    ['suspension', (id) => app.services.miners.updateMiner(id, { isMonitoringSuspended: true })],
   ];
 
   it.each(optOuts)('after a %s in the middle of a run', async (_, optOut) => {
-    const { id, device } = await world.addMiner('bitaxe', HUNG);
-    await world.advanceMinutes(1);
+    const { id, device } = await app.addMiner('bitaxe', PERMANENTLY_STUCK);
+    await app.advanceMinutes(1);
 
     await optOut(id);
-    await world.advanceMinutes(5);
+    await app.advanceMinutes(5);
 
     expect(device.rebootTimes).toHaveLength(1);
   });
 
   it.each(optOuts)('after a %s during the identity check', async (_, optOut) => {
-    const { id, device } = await world.addMiner('bitaxe', HUNG);
+    const { id, device } = await app.addMiner('bitaxe', PERMANENTLY_STUCK);
     const rebootSpy = changeBeforeReboot(() => optOut(id));
 
-    await world.advanceMinutes(5);
+    await app.advanceMinutes(5);
 
     expect(rebootSpy).toHaveBeenCalledTimes(1);
     expect(device.rebootTimes).toEqual([]);
@@ -71,21 +71,21 @@ describe('no reboot is sent', () => {
     ['lost its pool', (device) => (device.faults.isPoolDown = true)],
     ['began to hash', (device) => (device.faults.isStuck = false)],
   ])('to a miner that %s after the last poll', async (_, change) => {
-    const { id, device } = await world.addMiner('bitaxe', HUNG);
+    const { id, device } = await app.addMiner('bitaxe', PERMANENTLY_STUCK);
     const rebootSpy = changeBeforeReboot(() => change(device));
 
-    await world.advanceMinutes(5);
+    await app.advanceMinutes(5);
 
     expect(rebootSpy).toHaveBeenCalledTimes(1);
     expect(device.rebootTimes).toEqual([]);
-    expect(getRecoveryState(world, id).runStartTimes).toEqual([]);
+    expect(getRecoveryState(app, id).runStartTimes).toEqual([]);
   });
 
   it('within 60 s of a reboot by the user', async () => {
-    const { id, device } = await world.addMiner('bitaxe', HUNG);
-    await world.clock.runUntilSettled(world.services.control.rebootMiner(id));
+    const { id, device } = await app.addMiner('bitaxe', PERMANENTLY_STUCK);
+    await app.clock.runUntilSettled(app.services.control.rebootMiner(id));
 
-    await world.advanceMinutes(2);
+    await app.advanceMinutes(2);
 
     expect(listRebootGapsMs(device)[0]).toBe(MINUTE_MS);
   });
@@ -99,31 +99,31 @@ describe('when two of three miners stop together', () => {
     [stuck, poolDown, hashing].map(({ rebootTimes }) => rebootTimes.length);
 
   beforeEach(async () => {
-    stuck = (await world.addMiner('bitaxe')).device;
-    poolDown = (await world.addMiner('bitaxe')).device;
-    hashing = (await world.addMiner('bitaxe')).device;
+    stuck = (await app.addMiner('bitaxe')).device;
+    poolDown = (await app.addMiner('bitaxe')).device;
+    hashing = (await app.addMiner('bitaxe')).device;
     stuck.faults.isStuck = true;
     poolDown.faults.isPoolDown = true;
-    await world.advanceMinutes(5);
+    await app.advanceMinutes(5);
   });
 
   it('reboots none, also after a restart of the app', async () => {
-    await world.restart(10 * MINUTE_MS);
-    await world.advanceMinutes(5);
+    await app.restart(10 * MINUTE_MS);
+    await app.advanceMinutes(5);
 
     expect(countReboots()).toEqual([0, 0, 0]);
   });
 
   it('reboots the one that stays stuck after the outage', async () => {
     poolDown.faults.isPoolDown = false;
-    await world.advanceMinutes(1);
+    await app.advanceMinutes(1);
 
     expect(countReboots()).toEqual([1, 0, 0]);
   });
 
   it('still reboots a miner that is too hot', async () => {
     hashing.faults.tempC = 84;
-    await world.advanceMinutes(1);
+    await app.advanceMinutes(1);
 
     expect(countReboots()).toEqual([0, 0, 1]);
   });
@@ -131,8 +131,8 @@ describe('when two of three miners stop together', () => {
 
 describe('a reboot that cannot be sent', () => {
   async function expectOneFailure(rebootSpy: jest.SpyInstance, cause: string, callCount = 1) {
-    await world.advanceMinutes(10);
-    const alerts = await readRecoveryAlerts(world);
+    await app.advanceMinutes(10);
+    const alerts = await readRecoveryAlerts(app);
 
     expect(rebootSpy).toHaveBeenCalledTimes(callCount);
     expect(alerts.filter(({ event }) => event !== 'rebooting')).toEqual([
@@ -141,44 +141,44 @@ describe('a reboot that cannot be sent', () => {
   }
 
   it('is reported once when the password is wrong', async () => {
-    const { device } = await world.addMiner('bitaxe-2.16', HUNG);
+    const { device } = await app.addMiner('bitaxe-2.16', PERMANENTLY_STUCK);
     device.secret = 'changed-password';
 
-    await expectOneFailure(jest.spyOn(world.services.control, 'rebootMiner'), 'unauthorized');
+    await expectOneFailure(jest.spyOn(app.services.control, 'rebootMiner'), 'unauthorized');
   });
 
   it('is reported once when the miner refuses it', async () => {
-    await world.addMiner('avalon-q', { faults: { isStuck: true, refusesWrites: true } });
+    await app.addMiner('avalon-q', { faults: { isStuck: true, refusesWrites: true } });
 
-    await expectOneFailure(jest.spyOn(world.services.control, 'rebootMiner'), 'rejected');
+    await expectOneFailure(jest.spyOn(app.services.control, 'rebootMiner'), 'rejected');
   });
 
   it('does not reach a device that has taken the address', async () => {
-    const { miner } = await world.addMiner('bitaxe', HUNG);
-    const stranger = world.addDevice('bitaxe', HUNG);
-    const rebootSpy = changeBeforeReboot(() => world.lan.moveMiner(stranger, miner.host));
+    const { miner } = await app.addMiner('bitaxe', PERMANENTLY_STUCK);
+    const otherDevice = app.addDevice('bitaxe', PERMANENTLY_STUCK);
+    const rebootSpy = changeBeforeReboot(() => app.lan.moveMiner(otherDevice, miner.host));
 
     await expectOneFailure(rebootSpy, 'identity_mismatch');
 
-    expect(stranger.rebootTimes).toEqual([]);
+    expect(otherDevice.rebootTimes).toEqual([]);
   });
 
   it('is tried three times when only the polls get an answer', async () => {
-    await world.addMiner('bitaxe', HUNG);
+    await app.addMiner('bitaxe', PERMANENTLY_STUCK);
     const rebootSpy = jest
-      .spyOn(world.services.control, 'rebootMiner')
+      .spyOn(app.services.control, 'rebootMiner')
       .mockResolvedValue({ outcome: 'failed', reason: 'unreachable', deviceMessage: null });
 
     await expectOneFailure(rebootSpy, 'no_reply', 3);
   });
 
   it('is never tried on a miner without the reboot capability', async () => {
-    const { id } = await world.addMiner('whatsminer', HUNG);
+    const { id } = await app.addMiner('whatsminer', PERMANENTLY_STUCK);
 
-    await world.advanceMinutes(5);
+    await app.advanceMinutes(5);
 
-    expect(world.getStatus(id).state).toBe('stuck');
-    expect(getRecoveryState(world, id).run).toBeNull();
-    expect(await readRecoveryAlerts(world)).toEqual([]);
+    expect(app.getStatus(id).state).toBe('stuck');
+    expect(getRecoveryState(app, id).run).toBeNull();
+    expect(await readRecoveryAlerts(app)).toEqual([]);
   });
 });

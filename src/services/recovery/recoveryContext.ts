@@ -12,9 +12,9 @@ import {
 } from '../../domain/recovery/recoveryState';
 import { selectRecoveryState } from '../../store/recoveryStore';
 import type { AlertServices } from '../alerts/createAlertServices';
-import { createMinerStateCache } from '../alerts/minerStateCache';
 import type { ControlService } from '../control/controlService';
 import type { CoreServices } from '../createCoreServices';
+import { createMinerStateCache } from '../minerStateCache';
 import type { PollOutcome } from '../polling/pollOutcome';
 
 const recoveryStateTable = defineMinerStateTable('recovery_states', recoveryStateSchema);

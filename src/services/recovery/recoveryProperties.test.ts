@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import type { SimulatedMiner } from '../../../dev/simulators/simulatedMiner';
 import {
-  launchRecoveryWorld,
+  launchRecoveryApp,
   listRebootGapsMs,
   readRecoveryAlerts,
-  type RecoveryWorld,
+  type RecoveryApp,
 } from '../../../test/recoveryHarness';
-import type { TestMiner } from '../../../test/testWorld';
+import type { TestMiner } from '../../../test/testApp';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 
 const CONDITIONS = {
@@ -60,24 +60,24 @@ const stepArbitrary = fc.record({
   durationS: fc.constantFrom(1, 25, 40, 70, 130, 200),
 });
 
-async function applyEvent(world: RecoveryWorld, { id, device }: TestMiner, event: StepEvent) {
-  const { settings, recovery } = world.services;
+async function applyEvent(app: RecoveryApp, { id, device }: TestMiner, event: StepEvent) {
+  const { settings, recovery } = app.services;
   if (event.condition) Object.assign(device.faults, NO_CONDITION, CONDITIONS[event.condition]);
   if (event.isPaused !== undefined) device.settings.isPaused = event.isPaused;
   if (event.isOptedIn !== undefined)
     await settings.updateSettings({ isAutoRecoveryEnabled: event.isOptedIn });
-  if (event.jumpMs) world.jumpPhoneClock(event.jumpMs);
-  if (event.closedMs !== undefined) await world.restart(event.closedMs);
+  if (event.jumpMs) app.jumpPhoneClock(event.jumpMs);
+  if (event.closedMs !== undefined) await app.restart(event.closedMs);
   if (event.isReset) await recovery.resetRun(id);
 }
 
 /** The reasons for which the device, as it really is, should not have received each reboot. */
-function recordViolations(world: RecoveryWorld, device: SimulatedMiner): string[] {
+function recordViolations(app: RecoveryApp, device: SimulatedMiner): string[] {
   const violations: string[] = [];
   const performReboot = device.reboot.bind(device);
   device.reboot = () => {
     const { uptimeS, hashrateHs, tempC } = device.getMetrics();
-    if (!world.services.settings.store.getState().isAutoRecoveryEnabled) violations.push('opt-out');
+    if (!app.services.settings.store.getState().isAutoRecoveryEnabled) violations.push('opt-out');
     if (device.settings.isPaused) violations.push('paused');
     if (device.faults.isPoolDown) violations.push('pool down');
     if (hashrateHs === 0 && uptimeS < BITAXE_STARTUP_S) violations.push('starting');
@@ -98,21 +98,21 @@ it('keeps every limit over random conditions, restarts of the app and clock jump
       freqFloorMHz: 450,
       voltFloorMv: 1030,
     };
-    const world = await launchRecoveryWorld(policy);
-    const miner = await world.addMiner('bitaxe');
+    const app = await launchRecoveryApp(policy);
+    const miner = await app.addMiner('bitaxe');
     const { device } = miner;
-    const violations = recordViolations(world, device);
+    const violations = recordViolations(app, device);
 
     for (const { event, durationS } of steps) {
       const { freqMHz, voltageMv } = device.settings;
-      await applyEvent(world, miner, event);
-      await world.clock.advanceTime(durationS * 1000);
+      await applyEvent(app, miner, event);
+      await app.clock.advanceTime(durationS * 1000);
       expect(device.settings.freqMHz).toBeLessThanOrEqual(freqMHz);
       expect(device.settings.voltageMv).toBeLessThanOrEqual(voltageMv);
     }
-    world.stop();
+    app.stop();
 
-    const alerts = await readRecoveryAlerts(world);
+    const alerts = await readRecoveryAlerts(app);
     const attempts = alerts.flatMap((alert) => (alert.event === 'rebooting' ? alert.attempt : []));
     expect(violations).toEqual([]);
     expect(listRebootGapsMs(device).filter((gapMs) => gapMs < MINUTE_MS)).toEqual([]);

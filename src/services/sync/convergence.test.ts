@@ -3,19 +3,19 @@ import fc from 'fast-check';
 import {
   addDevice,
   buildDeviceFields,
-  createHousehold,
+  createSyncEnvironment,
   createInstallation,
   listMiners,
   syncInOrder,
 } from '../../../test/syncHarness';
-import type { TestWorld } from '../../../test/testWorld';
+import type { TestApp } from '../../../test/testApp';
 
 const DEVICE_INDEXES = [0, 1, 2];
 const ACTIONS = ['add', 'edit', 'override', 'threshold', 'delete', 'outage', 'sync'] as const;
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom(...ACTIONS, 'add', 'sync', 'sync'),
-  worldIndex: fc.nat(2),
+  appIndex: fc.nat(2),
   deviceIndex: fc.constantFrom(...DEVICE_INDEXES),
   value: fc.integer({ min: 40, max: 99 }),
 });
@@ -28,23 +28,23 @@ interface DeviceEvent {
   minerId: string;
 }
 
-function findDevice(world: TestWorld, deviceIndex: number) {
+function findDevice(app: TestApp, deviceIndex: number) {
   const { hardwareId } = buildDeviceFields(deviceIndex);
-  return listMiners(world).find((miner) => miner.hardwareId === hardwareId);
+  return listMiners(app).find((miner) => miner.hardwareId === hardwareId);
 }
 
-async function runStep(world: TestWorld, { action, deviceIndex, value }: Step) {
-  const { miners, rules, sync } = world.services;
-  const minerId = findDevice(world, deviceIndex)?.id;
+async function runStep(app: TestApp, { action, deviceIndex, value }: Step) {
+  const { miners, rules, sync } = app.services;
+  const minerId = findDevice(app, deviceIndex)?.id;
   const events: DeviceEvent[] = [];
-  world.clock.jumpWallClock(1000);
+  app.clock.jumpWallClock(1000);
 
   if (action === 'sync') await sync.syncNow();
-  else if (action === 'outage') world.phone.setConditions({ isCloudReachable: value % 2 === 0 });
+  else if (action === 'outage') app.phone.setConditions({ isCloudReachable: value % 2 === 0 });
   else if (action === 'threshold') await rules.updateThreshold('axeos', { maxTempC: value });
   else if (minerId === undefined) {
     if (action !== 'add') return events;
-    events.push({ kind: 'add', deviceIndex, minerId: (await addDevice(world, deviceIndex)).id });
+    events.push({ kind: 'add', deviceIndex, minerId: (await addDevice(app, deviceIndex)).id });
   } else if (action === 'edit') await miners.updateMiner(minerId, { name: `Miner ${value}` });
   else if (action === 'override') await rules.updateOverride(minerId, { maxTempC: value });
   else if (action === 'delete') {
@@ -70,34 +70,32 @@ function shouldDeviceExist(events: DeviceEvent[]): boolean | undefined {
 
 it('converges three installations, with no deleted miner back and no added one lost', async () => {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-    const household = createHousehold();
-    const worlds = await Promise.all([0, 1, 2].map(() => createInstallation(household)));
+    const environment = createSyncEnvironment();
+    const apps = await Promise.all([0, 1, 2].map(() => createInstallation(environment)));
     // Ids decide ties, so they must be the same whenever a seed is run again.
     let idCount = 0;
-    for (const world of worlds) world.platform.random.createUuid = () => `id-${(idCount += 1)}`;
+    for (const app of apps) app.platform.random.createUuid = () => `id-${(idCount += 1)}`;
     const events: DeviceEvent[] = [];
-    for (const step of steps) events.push(...(await runStep(worlds[step.worldIndex], step)));
+    for (const step of steps) events.push(...(await runStep(apps[step.appIndex], step)));
 
-    worlds.forEach((world) => world.phone.setConditions({ isCloudReachable: true }));
-    await syncInOrder(...worlds, ...worlds);
+    apps.forEach((app) => app.phone.setConditions({ isCloudReachable: true }));
+    await syncInOrder(...apps, ...apps);
 
-    expect(new Set(household.cloud.documents.values()).size).toBe(1);
+    expect(new Set(environment.cloud.documents.values()).size).toBe(1);
     const deletedIds = events.filter(({ kind }) => kind === 'delete').map((event) => event.minerId);
-    for (const world of worlds) {
-      expect(new Set(listMiners(world))).toEqual(new Set(listMiners(worlds[0])));
-      expect(listMiners(world).filter(({ id }) => deletedIds.includes(id))).toEqual([]);
-      expect(world.services.rules.store.getState()).toEqual(
-        worlds[0].services.rules.store.getState(),
-      );
+    for (const app of apps) {
+      expect(new Set(listMiners(app))).toEqual(new Set(listMiners(apps[0])));
+      expect(listMiners(app).filter(({ id }) => deletedIds.includes(id))).toEqual([]);
+      expect(app.services.rules.store.getState()).toEqual(apps[0].services.rules.store.getState());
     }
     for (const deviceIndex of DEVICE_INDEXES) {
       const isExpected = shouldDeviceExist(
         events.filter((event) => event.deviceIndex === deviceIndex),
       );
       if (isExpected === undefined) continue;
-      expect(findDevice(worlds[0], deviceIndex) !== undefined).toBe(isExpected);
+      expect(findDevice(apps[0], deviceIndex) !== undefined).toBe(isExpected);
     }
-    worlds.forEach((world) => world.database.engine.close());
+    apps.forEach((app) => app.database.engine.close());
   });
 
   await fc.assert(property, { numRuns: 60 });

@@ -25,7 +25,7 @@ export async function exchangeDocuments(
   location: string,
 ): Promise<ExchangeResult> {
   const { syncStore, random } = platform;
-  const isOwn = (document: SyncDocumentFile) => document.installationId === installationId;
+  const isOwnDocument = (document: SyncDocumentFile) => document.installationId === installationId;
   const isEnabled = () => settings.store.getState().syncEnabled;
 
   const documents = await syncStore.readDocuments(location).catch(() => null);
@@ -33,7 +33,7 @@ export async function exchangeDocuments(
     return { isPublished: false, otherDeviceCount: null, problems: [{ kind: 'unreachable' }] };
   }
 
-  const otherDocuments = documents.filter((document) => !isOwn(document));
+  const otherDocuments = documents.filter((document) => !isOwnDocument(document));
   const problems: SyncProblem[] = [];
   const incoming: FleetRecords[] = [];
   // Installations that agree have the same text, which is then parsed once.
@@ -56,7 +56,7 @@ export async function exchangeDocuments(
 
   // Skipping an unchanged document is what ends the chain of change events between installations.
   const text = serializeDocument(records);
-  if (text === documents.find(isOwn)?.text || !isEnabled()) return result;
+  if (text === documents.find(isOwnDocument)?.text || !isEnabled()) return result;
 
   const availableBytes =
     syncStore.provider === 'icloud'

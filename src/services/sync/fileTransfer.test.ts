@@ -13,7 +13,7 @@ import {
   previewFile,
   syncInOrder,
 } from '../../../test/syncHarness';
-import { TestWorld } from '../../../test/testWorld';
+import { TestApp } from '../../../test/testApp';
 import { MAX_IMPORT_BYTES } from '../../constants/limits';
 import { MinerLimitError } from '../minerService';
 
@@ -22,15 +22,15 @@ const NO_CHANGES = { addedCount: 0, updatedCount: 0, deletedCount: 0, ruleCount:
 it('opens a document of format version 1 whole', async () => {
   const path = join(__dirname, '../../../test/fixtures/sync-document-v1.json');
   const text = readFileSync(path, 'utf8');
-  const world = await TestWorld.create();
+  const app = await TestApp.create();
 
-  await importFile(world, text);
+  await importFile(app, text);
 
-  expect(listMinerNames(world)).toEqual(['Desk Gamma', 'Küche ⛏️', 'Shed Z15']);
-  expect(JSON.parse(await exportFleetText(world))).toEqual(JSON.parse(text));
+  expect(listMinerNames(app)).toEqual(['Desk Gamma', 'Küche ⛏️', 'Shed Z15']);
+  expect(JSON.parse(await exportFleetText(app))).toEqual(JSON.parse(text));
 });
 
-it('says what a file would change, and changes nothing before it is confirmed', async () => {
+it('reports what a file would change, and changes nothing before it is confirmed', async () => {
   const { phone, tablet } = await createPair();
   const renamed = await addDevice(phone, 1);
   const deleted = await addDevice(phone, 2);
@@ -50,22 +50,22 @@ it('says what a file would change, and changes nothing before it is confirmed', 
 });
 
 it('keeps an edit that is newer than the file', async () => {
-  const world = await TestWorld.create();
-  const { id } = await addDevice(world, 1);
-  const backup = await exportFleetText(world);
-  await world.services.miners.updateMiner(id, { name: 'Renamed' });
+  const app = await TestApp.create();
+  const { id } = await addDevice(app, 1);
+  const backup = await exportFleetText(app);
+  await app.services.miners.updateMiner(id, { name: 'Renamed' });
 
-  expect(await importFile(world, backup)).toEqual(NO_CHANGES);
-  expect(listMinerNames(world)).toEqual(['Renamed']);
+  expect(await importFile(app, backup)).toEqual(NO_CHANGES);
+  expect(listMinerNames(app)).toEqual(['Renamed']);
 });
 
 it('refuses an oversized file without reading it', async () => {
-  const world = await TestWorld.create();
+  const app = await TestApp.create();
   const readText = jest.fn();
   const sizeBytes = MAX_IMPORT_BYTES + 1;
-  world.platform.files.pickFile = () => Promise.resolve({ sizeBytes, readText });
+  app.platform.files.pickFile = () => Promise.resolve({ sizeBytes, readText });
 
-  expect(await world.services.sync.previewImport()).toEqual({ problem: { reason: 'oversized' } });
+  expect(await app.services.sync.previewImport()).toEqual({ problem: { reason: 'oversized' } });
   expect(readText).not.toHaveBeenCalled();
 });
 
@@ -102,8 +102,8 @@ describe('a backup of a miner that was deleted since', () => {
     await importFile(phone, backup, true);
     await syncInOrder(phone, tablet, phone);
 
-    for (const world of [phone, tablet]) {
-      const thresholds = listMiners(world).map(world.services.rules.getThreshold);
+    for (const app of [phone, tablet]) {
+      const thresholds = listMiners(app).map(app.services.rules.getThreshold);
       expect(thresholds).toMatchObject([{ maxTempC: 80 }]);
     }
   });

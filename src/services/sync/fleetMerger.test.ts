@@ -8,13 +8,13 @@ import {
   listMiners,
   syncInOrder,
 } from '../../../test/syncHarness';
-import { TestWorld } from '../../../test/testWorld';
+import { TestApp } from '../../../test/testApp';
 import { createServices } from '../createServices';
 
 const CREDENTIAL = { username: null, secret: 'device-secret' };
 
-function readValue(world: TestWorld, sql: string) {
-  return world.database.engine.exec(sql)[0]?.values[0]?.[0];
+function readValue(app: TestApp, sql: string) {
+  return app.database.engine.exec(sql)[0]?.values[0]?.[0];
 }
 
 /** The phone has polled an overheating miner, which the tablet then adds by itself. */
@@ -146,17 +146,17 @@ describe('the app killed during a sync', () => {
     const documents = [...cloud.documents];
     return async function copyPhone() {
       documents.forEach(([installationId, text]) => cloud.documents.set(installationId, text));
-      const copy = await TestWorld.create({ cloud, clock, databaseFile: databaseFile.slice() });
+      const copy = await TestApp.create({ cloud, clock, databaseFile: databaseFile.slice() });
       phone.phone.secrets.forEach((value, key) => copy.phone.secrets.set(key, value));
       return copy;
     };
   }
 
-  async function killAtStatement(world: TestWorld, statementIndex: number) {
-    world.database.killAfterStatements(statementIndex);
-    await syncInOrder(world);
-    world.database.recoverFromKill();
-    world.services = await createServices(world.platform);
+  async function killAtStatement(app: TestApp, statementIndex: number) {
+    app.database.killAfterStatements(statementIndex);
+    await syncInOrder(app);
+    app.database.recoverFromKill();
+    app.services = await createServices(app.platform);
   }
 
   it('has the old or the new records at every step, and finishes after a restart', async () => {

@@ -1,7 +1,7 @@
 import {
   addDevice,
   addDevices,
-  createHousehold,
+  createSyncEnvironment,
   createInstallation,
   createPair,
   getMinerId,
@@ -9,19 +9,19 @@ import {
   listMiners,
   syncInOrder,
 } from '../../../test/syncHarness';
-import { TestWorld } from '../../../test/testWorld';
+import { TestApp } from '../../../test/testApp';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 
 const SETTLE_MS = 5000;
 
-const getSyncState = (world: TestWorld) => world.services.sync.store.getState();
+const getSyncState = (app: TestApp) => app.services.sync.store.getState();
 
 async function launchPair() {
   const pair = await createPair();
-  for (const world of [pair.phone, pair.tablet]) {
+  for (const app of [pair.phone, pair.tablet]) {
     // Without a local network nothing is polled, which keeps simulated hours quick.
-    world.phone.setConditions({ isOnWifi: false });
-    await world.start();
+    app.phone.setConditions({ isOnWifi: false });
+    await app.start();
   }
   await pair.clock.advanceTime(SETTLE_MS);
   return pair;
@@ -29,21 +29,21 @@ async function launchPair() {
 
 describe('the schedule', () => {
   it('writes nothing while sync is off, which is the default', async () => {
-    const world = await TestWorld.launch();
+    const app = await TestApp.launch();
 
-    await addDevice(world, 1);
-    await world.clock.advanceTime(SETTLE_MS);
+    await addDevice(app, 1);
+    await app.clock.advanceTime(SETTLE_MS);
 
-    expect(world.phone.cloud.documents.size).toBe(0);
+    expect(app.phone.cloud.documents.size).toBe(0);
   });
 
   it('stays off when the user cancels the directory picker', async () => {
-    const world = await TestWorld.launch();
-    world.platform.syncStore.chooseLocation = () => Promise.resolve(null);
+    const app = await TestApp.launch();
+    app.platform.syncStore.chooseLocation = () => Promise.resolve(null);
 
-    await world.services.sync.setSyncEnabled(true);
+    await app.services.sync.setSyncEnabled(true);
 
-    expect(world.services.settings.store.getState().syncEnabled).toBe(false);
+    expect(app.services.settings.store.getState().syncEnabled).toBe(false);
   });
 
   it('carries miners, thresholds, overrides and policies to the other installation', async () => {
@@ -185,16 +185,16 @@ describe('an unreadable document', () => {
 
 describe('limits', () => {
   it('fits four installations of 500 miners into iCloud, and refuses a fifth', async () => {
-    const household = createHousehold();
-    const worlds = await Promise.all([1, 2, 3, 4, 5].map(() => createInstallation(household)));
-    await addDevices(worlds[0], 500);
+    const environment = createSyncEnvironment();
+    const apps = await Promise.all([1, 2, 3, 4, 5].map(() => createInstallation(environment)));
+    await addDevices(apps[0], 500);
 
-    await syncInOrder(...worlds);
+    await syncInOrder(...apps);
 
-    const problems = worlds.map((world) => getSyncState(world).problems);
+    const problems = apps.map((app) => getSyncState(app).problems);
     expect(problems).toEqual([[], [], [], [], [{ kind: 'store_full' }]]);
-    expect(household.cloud.documents.size).toBe(4);
-    expect(listMiners(worlds[4])).toHaveLength(500);
+    expect(environment.cloud.documents.size).toBe(4);
+    expect(listMiners(apps[4])).toHaveLength(500);
   });
 
   it('reports the miners beyond 500, and adds them once there is room', async () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '../../../constants/time';
 import type { HttpReply, HttpRequest, MinerConnection } from '../../driver';
 import { sendWithHttpAuth } from '../../httpAuth';
-import { withJsonBody } from '../../httpJson';
+import { attachJsonBody } from '../../httpJson';
 import { parseNumber } from '../../replyFields';
 import { createRejection, requireSuccess } from '../../writeResults';
 import { poolSlotSchema, type PoolSlot } from '../poolSettings';
@@ -30,7 +30,7 @@ export function sendCgiRequest(
   return sendWithHttpAuth(connection, { ...request, path }, DEFAULT_USERNAME);
 }
 
-export function withFormBody(request: HttpRequest, fields: [string, string][]): HttpRequest {
+export function attachFormBody(request: HttpRequest, fields: [string, string][]): HttpRequest {
   return {
     ...request,
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
@@ -105,8 +105,8 @@ export async function saveConfiguration(
   const reply = await sendCgiRequest(
     connection,
     bodyFormat === 'json'
-      ? withJsonBody(request, buildJsonBody({ ...configuration, pools }))
-      : withFormBody(request, buildFormFields({ ...configuration, pools })),
+      ? attachJsonBody(request, buildJsonBody({ ...configuration, pools }))
+      : attachFormBody(request, buildFormFields({ ...configuration, pools })),
   );
 
   const secrets = pools.map(({ pass }) => pass);

@@ -4,7 +4,7 @@ import { parsePoolAddress } from '../../../domain/poolUrl';
 import { createControlState } from '../../controlState';
 import type { DriverControl, HttpRequest, MinerConnection } from '../../driver';
 import { writeFieldsTogether } from '../../fieldWrites';
-import { withJsonBody } from '../../httpJson';
+import { attachJsonBody } from '../../httpJson';
 import { canCarryPool } from '../../poolText';
 import { parseFlag, parsePercent, parsePositive } from '../../replyFields';
 import { cacheSlowRead } from '../../session';
@@ -19,7 +19,7 @@ import {
   saveConfiguration,
   sendCgiRequest,
   SLEEP_MODE,
-  withFormBody,
+  attachFormBody,
   type AntminerConfiguration,
 } from './configuration';
 import { getAntminerModel, type AntminerModel } from './models';
@@ -70,8 +70,8 @@ async function setBlinking(
   const reply = await sendCgiRequest(
     connection,
     bodyFormat === 'json'
-      ? withJsonBody(request, { blink: String(isBlinking) })
-      : withFormBody(request, [['action', isBlinking ? 'startBlink' : 'stopBlink']]),
+      ? attachJsonBody(request, { blink: String(isBlinking) })
+      : attachFormBody(request, [['action', isBlinking ? 'startBlink' : 'stopBlink']]),
   );
   requireSuccess(connection, reply);
 }

@@ -1,11 +1,11 @@
 import { connectSimulator } from '../../../../test/driverHarness';
-import { buildAnswer, overrideCommands } from '../../../../test/profileOverrides';
+import { buildRpcReply, overrideCommands } from '../../../../test/profileOverrides';
 import fc from 'fast-check';
 
 function readModel(model: string, statsRow: object, summaryRow: object = {}) {
   const profile = overrideCommands('antminer', {
-    summary: buildAnswer('summary', summaryRow),
-    stats: buildAnswer('stats', { Type: model }, { 'GHS 5s': 1, ...statsRow }),
+    summary: buildRpcReply('summary', summaryRow),
+    stats: buildRpcReply('stats', { Type: model }, { 'GHS 5s': 1, ...statsRow }),
   });
   const { driver, connection } = connectSimulator(profile, { hardware: { model } });
   return driver.readMiner(connection);
@@ -62,7 +62,7 @@ describe('stats', () => {
   });
 
   it('asks a recent build for its power with the flag new_api', async () => {
-    const stats = buildAnswer('stats', { watt: 3510 });
+    const stats = buildRpcReply('stats', { watt: 3510 });
     const { miner, driver, connection } = connectSimulator(overrideCommands('antminer', { stats }));
 
     expect((await driver.readMiner(connection)).powerW).toBe(3510);
@@ -71,8 +71,8 @@ describe('stats', () => {
 
   it('treats 2^64 - 1 as no best share', async () => {
     const profile = overrideCommands('antminer-z15', {
-      summary: buildAnswer('summary', { 'Best Share': 2 ** 64 }),
-      pools: buildAnswer('pools'),
+      summary: buildRpcReply('summary', { 'Best Share': 2 ** 64 }),
+      pools: buildRpcReply('pools'),
     });
     const { driver, connection } = connectSimulator(profile);
 

@@ -1,5 +1,5 @@
 import type { MinerReading } from '../../../domain/reading';
-import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import { findMaximum, scaleNullable, sumNonNull } from '../../../utils/numbers';
 import type { MinerConnection } from '../../driver';
 import {
   parseNonNegative,
@@ -56,7 +56,7 @@ function parsePowerW(row: RpcRow): number | null {
   return (
     parsePositive(row.total_power) ??
     parsePositive(labelledWatts) ??
-    sumKnown(pickValues(row, BOARD_POWER_KEYS).map(parsePositive))
+    sumNonNull(pickValues(row, BOARD_POWER_KEYS).map(parsePositive))
   );
 }
 
@@ -78,7 +78,9 @@ export async function readAntminerFields({ connection, identity, summary, summar
     parseHashrateHs(row, unitHs);
   // Outside SHA-256 the unit is inferred from the hashrate, so a hashrate of 0 gives none.
   const isUnitKnown = coin === 'BTC' || Boolean(hashrateHs);
-  const idealRateHs = isUnitKnown ? scaleKnown(parsePositive(row.total_rateideal), unitHs) : null;
+  const idealRateHs = isUnitKnown
+    ? scaleNullable(parsePositive(row.total_rateideal), unitHs)
+    : null;
 
   return {
     coin,

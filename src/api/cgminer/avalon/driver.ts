@@ -1,4 +1,4 @@
-import { findMaximum, scaleKnown } from '../../../utils/numbers';
+import { findMaximum, scaleNullable } from '../../../utils/numbers';
 import { parseNonNegative, parsePercent, parsePositive, parseRssiDbm } from '../../replyFields';
 import { cacheSlowRead } from '../../session';
 import { HS_PER_GHS } from '../../units';
@@ -26,7 +26,7 @@ export const avalonDriver = defineDriver({
     const model = getAvalonModel(version.model);
     // `GHSspd` is what the device displays. `MHS 5s` of a Nano 3S strays from it by up to a half.
     const hashrateHs =
-      scaleKnown(parseNonNegative(tokens.get('GHSspd')), HS_PER_GHS) ??
+      scaleNullable(parseNonNegative(tokens.get('GHSspd')), HS_PER_GHS) ??
       summary.hashrateHs ??
       sumBoardHashrates(await readBoardRows(connection));
 
@@ -36,7 +36,7 @@ export const avalonDriver = defineDriver({
       firmware: version.firmware,
       capabilities: listCapabilities(model, await readCachedAscsetAccess(connection)),
       hashrateHs,
-      expectedHashrateHs: scaleKnown(parsePositive(tokens.get('GHSmm')), HS_PER_GHS),
+      expectedHashrateHs: scaleNullable(parsePositive(tokens.get('GHSmm')), HS_PER_GHS),
       tempC: getTempC(tokens),
       powerW: getPowerW(tokens, model.powerIndex),
       uptimeS: summary.uptimeS ?? parseNonNegative(tokens.get('Elapsed')),

@@ -1,15 +1,15 @@
 import { denyAccess, INVALID_COMMAND } from '../../../../dev/simulators/profiles/cgminer/envelope';
 import { connectSimulator } from '../../../../test/driverHarness';
-import { buildAnswer, overrideCommands } from '../../../../test/profileOverrides';
+import { buildRpcReply, overrideCommands } from '../../../../test/profileOverrides';
 import { parseTokens } from './stats';
 import fc from 'fast-check';
 
-function readWithAnswers(profileId: string, answers: Parameters<typeof overrideCommands>[1]) {
+function readWithReplies(profileId: string, answers: Parameters<typeof overrideCommands>[1]) {
   const { driver, connection } = connectSimulator(overrideCommands(profileId, answers));
   return driver.readMiner(connection);
 }
 
-const buildStats = (text: string) => buildAnswer('stats', { ID: 'AVA100', 'MM ID0': text });
+const buildStats = (text: string) => buildRpcReply('stats', { ID: 'AVA100', 'MM ID0': text });
 
 it('parses every token of a module block', () => {
   const tokenList = fc.uniqueArray(
@@ -30,11 +30,11 @@ it.each([
   ['PS[0 1200 1300 200 2600 1300 2790] WALLPOWER[2800]', 2800],
   ['PS[0 0 0 0 0 0] MPO[2200]', null],
 ])('reads the power of %s', async (text, powerW) => {
-  expect((await readWithAnswers('avalon-a', { stats: buildStats(text) })).powerW).toBe(powerW);
+  expect((await readWithReplies('avalon-a', { stats: buildStats(text) })).powerW).toBe(powerW);
 });
 
 it('prefers GHSspd to the summary', async () => {
-  const reading = await readWithAnswers('avalon-nano3s', { stats: buildStats('GHSspd[5000.00]') });
+  const reading = await readWithReplies('avalon-nano3s', { stats: buildStats('GHSspd[5000.00]') });
 
   expect(reading.hashrateHs).toBe(5e12);
 });
@@ -42,7 +42,7 @@ it('prefers GHSspd to the summary', async () => {
 it('reports neither a stale hashrate nor stale chip temperatures in standby', async () => {
   const stats = buildStats('STATE[2] GHSspd[900] TMax[0] ITemp[40] HBOTemp[27] PVT_T0[80 82]');
 
-  expect(await readWithAnswers('avalon-q', { stats })).toMatchObject({
+  expect(await readWithReplies('avalon-q', { stats })).toMatchObject({
     isPaused: true,
     hashrateHs: 0,
     tempC: 27,
@@ -52,14 +52,14 @@ it('reports neither a stale hashrate nor stale chip temperatures in standby', as
 it('sends estats when the block in stats is empty', async () => {
   const answers = { stats: buildStats(''), estats: buildStats('TMax[77]') };
 
-  expect((await readWithAnswers('avalon-q', answers)).tempC).toBe(77);
+  expect((await readWithReplies('avalon-q', answers)).tempC).toBe(77);
 });
 
 it('reads the object form of the block', async () => {
   const block = { Sysinfo: { FanR: '40%', PS: [0, 0, 0, 0, 0, 0, 99] }, Hashinfo: { TMax: 81 } };
-  const stats = buildAnswer('stats', { MMID0Summary: block });
+  const stats = buildRpcReply('stats', { MMID0Summary: block });
 
-  expect(await readWithAnswers('avalon-nano3s', { stats })).toMatchObject({
+  expect(await readWithReplies('avalon-nano3s', { stats })).toMatchObject({
     fanPct: 40,
     powerW: 99,
     tempC: 81,
@@ -69,7 +69,7 @@ it('reads the object form of the block', async () => {
 it('takes model and firmware from the Ver token when version fails', async () => {
   const answers = { version: INVALID_COMMAND, stats: buildStats('Ver[1066-20010101_ab12]') };
 
-  expect(await readWithAnswers('avalon-a', answers)).toMatchObject({
+  expect(await readWithReplies('avalon-a', answers)).toMatchObject({
     model: 'Avalon 1066',
     firmware: '20010101_ab12',
   });
@@ -79,14 +79,14 @@ describe('capabilities', () => {
   it('leave out an option that help does not list', async () => {
     const ascset = { status: 'I', code: 118, message: 'ASC 0 set info: help|reboot|' } as const;
 
-    expect((await readWithAnswers('avalon-q', { ascset })).capabilities).toEqual([
+    expect((await readWithReplies('avalon-q', { ascset })).capabilities).toEqual([
       'pool',
       'reboot',
     ]);
   });
 
   it('are empty when the firmware denies ascset', async () => {
-    const reading = await readWithAnswers('avalon-q', { ascset: denyAccess('ascset') });
+    const reading = await readWithReplies('avalon-q', { ascset: denyAccess('ascset') });
 
     expect(reading.capabilities).toEqual([]);
   });

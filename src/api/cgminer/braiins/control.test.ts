@@ -1,6 +1,6 @@
 import { connectControl, NEW_POOL } from '../../../../test/controlHarness';
 import {
-  buildAnswer,
+  buildRpcReply,
   overrideCommands,
   removeWebServer,
   replaceReplies,
@@ -59,7 +59,7 @@ it('offers only pause, without a credential, before release 25.07', async () => 
 });
 
 it('reads the board sensors when every chip sensor is 0', async () => {
-  const temps = buildAnswer('temps', { ID: 100, TEMP: 0, Board: 66, Chip: 0 });
+  const temps = buildRpcReply('temps', { ID: 100, TEMP: 0, Board: 66, Chip: 0 });
   const { driver, connection } = connectControl(overrideCommands('braiins', { temps }));
 
   expect((await driver.readMiner(connection)).tempC).toBe(66);

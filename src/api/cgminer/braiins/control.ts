@@ -3,7 +3,7 @@ import { parsePoolAddress } from '../../../domain/poolUrl';
 import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection, WriteResult } from '../../driver';
 import { writeEachField } from '../../fieldWrites';
-import { withJsonBody } from '../../httpJson';
+import { attachJsonBody } from '../../httpJson';
 import { canCarryPool } from '../../poolText';
 import { ACCEPTED, NOT_SENT, requireSuccess } from '../../writeResults';
 import { HASHBOARD_FAN_RANGE } from '../fanRange';
@@ -48,7 +48,7 @@ async function putResource(
   body: unknown,
   secrets?: (string | null | undefined)[],
 ): Promise<WriteResult> {
-  const request = withJsonBody({ method: 'PUT', path: `${API_PATH}${path}` }, body);
+  const request = attachJsonBody({ method: 'PUT', path: `${API_PATH}${path}` }, body);
   requireSuccess(connection, await sendWithToken(connection, request), secrets);
   return ACCEPTED;
 }

@@ -1,4 +1,4 @@
-import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import { findMaximum, scaleNullable, sumNonNull } from '../../../utils/numbers';
 import { readWithStoredCredential } from '../../httpAuth';
 import { parsePositive, parseText } from '../../replyFields';
 import { cacheSlowRead, cacheWhileHashing } from '../../session';
@@ -33,10 +33,10 @@ const readBoardDetails = cacheWhileHashing(async (connection) => {
 
 const readSlowFields = cacheSlowRead(async (connection) => {
   const boardRows = await readBoardRows(connection);
-  const nominalRate = sumKnown(boardRows.map((row) => parsePositive(row['Nominal MHS'])));
+  const nominalRate = sumNonNull(boardRows.map((row) => parsePositive(row['Nominal MHS'])));
   return {
     ...(await readFanFields(connection)),
-    expectedHashrateHs: scaleKnown(nominalRate, HS_PER_MHS),
+    expectedHashrateHs: scaleNullable(nominalRate, HS_PER_MHS),
     capabilities: await readCapabilities(connection),
   };
 });

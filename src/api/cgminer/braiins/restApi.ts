@@ -1,6 +1,6 @@
 import type { Credential } from '../../../domain/miner';
 import type { MinerConnection } from '../../driver';
-import { parseObjectReply, withJsonBody } from '../../httpJson';
+import { parseObjectReply, attachJsonBody } from '../../httpJson';
 import { createTokenSender } from '../../tokenAuth';
 import { sendLoginRequest } from '../webApi';
 
@@ -25,7 +25,7 @@ export const { sendWithToken } = createTokenSender({
   tokenPrefix: '',
   async requestToken(connection) {
     const { username, secret } = (await connection.getCredential()) ?? FACTORY_CREDENTIAL;
-    const request = withJsonBody(
+    const request = attachJsonBody(
       { method: 'POST', path: `${API_PATH}/auth/login` },
       { username: username ?? DEFAULT_USERNAME, password: secret },
     );

@@ -3,7 +3,7 @@ import { createControlState } from '../../controlState';
 import type { DriverControl, HttpRequest, MinerConnection } from '../../driver';
 import { writeFieldsTogether } from '../../fieldWrites';
 import { requireCredential } from '../../httpAuth';
-import { withJsonBody } from '../../httpJson';
+import { attachJsonBody } from '../../httpJson';
 import { canCarryPool } from '../../poolText';
 import { createTokenSender } from '../../tokenAuth';
 import { ACCEPTED, NEEDS_RESTART, requireSuccess } from '../../writeResults';
@@ -20,7 +20,7 @@ import {
 import { API_PATH, readWebInfo, readWebStatus } from './webInfo';
 
 function buildPostRequest(path: string, body: unknown = {}): HttpRequest {
-  return withJsonBody({ method: 'POST', path: `${API_PATH}${path}` }, body);
+  return attachJsonBody({ method: 'POST', path: `${API_PATH}${path}` }, body);
 }
 
 const { sendWithToken } = createTokenSender({

@@ -1,6 +1,6 @@
 import type { HttpReply, HttpRequest, MinerConnection } from '../../driver';
 import { requireCredential } from '../../httpAuth';
-import { parseJson, parseJsonReply, withJsonBody } from '../../httpJson';
+import { parseJson, parseJsonReply, attachJsonBody } from '../../httpJson';
 import { createInvalidReplyError } from '../../invalidReply';
 import { MinerError } from '../../minerError';
 import { isRecord, listField, objectField, rawField, textField } from '../../replyFields';
@@ -21,7 +21,7 @@ const errorsSchema = objectField({
 
 /** Values from users travel only as `variables`, never in the query text. */
 export function buildQueryRequest(query: string, variables?: object): HttpRequest {
-  return withJsonBody({ method: 'POST', path: '/api/graphql' }, { query, variables });
+  return attachJsonBody({ method: 'POST', path: '/api/graphql' }, { query, variables });
 }
 
 /** The value at a dotted path under the reply's `data`, or undefined. */

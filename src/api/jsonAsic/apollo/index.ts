@@ -1,6 +1,6 @@
 import { normalizePoolUrl } from '../../../domain/poolUrl';
 import { EMPTY_READING, type MinerReading } from '../../../domain/reading';
-import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import { findMaximum, scaleNullable, sumNonNull } from '../../../utils/numbers';
 import type { MinerConnection, MinerDriver } from '../../driver';
 import { readWithStoredCredential } from '../../httpAuth';
 import { parseJson, probeJson } from '../../httpJson';
@@ -61,14 +61,14 @@ function summarizeBoards(boards: Board[]): Partial<MinerReading> {
   const shareCounts = boards.map((board) => board.pool.intervals.int_0);
   return {
     hashrateHs:
-      boards.length === 0 ? 0 : scaleKnown(sumKnown(boards.map(getHashrateGhs)), HS_PER_GHS),
+      boards.length === 0 ? 0 : scaleNullable(sumNonNull(boards.map(getHashrateGhs)), HS_PER_GHS),
     tempC: findMaximum(
       boards.map((board) => board.temperature.max ?? board.slots.int_0.temperature),
     ),
-    powerW: sumKnown(boards.map((board) => board.master.boardsW)),
+    powerW: sumNonNull(boards.map((board) => board.master.boardsW)),
     uptimeS: findMaximum(boards.map((board) => board.master.upTime)),
-    sharesAccepted: sumKnown(shareCounts.map((counts) => counts.sharesAccepted)),
-    sharesRejected: sumKnown(shareCounts.map((counts) => counts.sharesRejected)),
+    sharesAccepted: sumNonNull(shareCounts.map((counts) => counts.sharesAccepted)),
+    sharesRejected: sumNonNull(shareCounts.map((counts) => counts.sharesRejected)),
     fanRpm: findMaximum(boards.flatMap((board) => board.fans.int_0.rpm)),
   };
 }

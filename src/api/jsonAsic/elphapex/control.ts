@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parsePoolAddress, resolvePoolUrl } from '../../../domain/poolUrl';
 import { createControlState } from '../../controlState';
 import type { DriverControl, MinerConnection } from '../../driver';
-import { isSuccessStatus, parseJson, withJsonBody } from '../../httpJson';
+import { isSuccessStatus, parseJson, attachJsonBody } from '../../httpJson';
 import { createInvalidReplyError } from '../../invalidReply';
 import { EMPTY_POOL_PASSWORD } from '../../poolText';
 import { objectField, rawField, textField } from '../../replyFields';
@@ -30,7 +30,7 @@ async function readConfig(connection: MinerConnection) {
 }
 
 async function postJson(connection: MinerConnection, path: string, body: unknown) {
-  const reply = await sendCgiRequest(connection, withJsonBody({ method: 'POST', path }, body));
+  const reply = await sendCgiRequest(connection, attachJsonBody({ method: 'POST', path }, body));
   const json = parseJson(reply.body);
   if (isSuccessStatus(reply.status) && json === undefined) {
     throw createInvalidReplyError(connection, 'JSON result');

@@ -1,5 +1,5 @@
 import { EMPTY_READING } from '../../../domain/reading';
-import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import { findMaximum, scaleNullable, sumNonNull } from '../../../utils/numbers';
 import type { MinerConnection, MinerDriver } from '../../driver';
 import { createInvalidReplyError, readOptional } from '../../invalidReply';
 import {
@@ -76,8 +76,8 @@ async function readPoolValues(connection: MinerConnection) {
     .POOLS.sort((left, right) => (left.priority ?? 0) - (right.priority ?? 0));
   return {
     ...getPoolValues(pools),
-    sharesAccepted: sumKnown(pools.map(({ accepted }) => accepted)),
-    sharesRejected: sumKnown(pools.map(({ rejected }) => rejected)),
+    sharesAccepted: sumNonNull(pools.map(({ accepted }) => accepted)),
+    sharesRejected: sumNonNull(pools.map(({ rejected }) => rejected)),
   };
 }
 
@@ -108,7 +108,10 @@ export const elphapexDriver: MinerDriver = {
     const [stats] = reply.STATS;
     if (!stats) throw createInvalidReplyError(connection, 'STATS');
     const hsPerUnit = stats.rate_unit === 'GH/s' ? HS_PER_GHS : HS_PER_MHS;
-    const hashrateHs = scaleKnown(sumKnown(stats.chain.map((chain) => chain.hashrate)), hsPerUnit);
+    const hashrateHs = scaleNullable(
+      sumNonNull(stats.chain.map((chain) => chain.hashrate)),
+      hsPerUnit,
+    );
     const { poolValues, modeNumber } = await readMiningState(connection, hashrateHs);
     const systemInfo = await readSystemInfo(connection);
 
@@ -122,7 +125,7 @@ export const elphapexDriver: MinerDriver = {
       coin: 'LTC',
       capabilities: ELPHAPEX_CAPABILITIES,
       hashrateHs,
-      expectedHashrateHs: scaleKnown(stats.rate_ideal, hsPerUnit),
+      expectedHashrateHs: scaleNullable(stats.rate_ideal, hsPerUnit),
       tempC: findMaximum(stats.chain.flatMap((chain) => chain.temp_chip)),
       uptimeS: stats.elapsed,
       isPaused:

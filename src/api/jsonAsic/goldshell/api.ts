@@ -1,6 +1,6 @@
 import type { HttpReply, HttpRequest, MinerConnection } from '../../driver';
 import { requireCredential } from '../../httpAuth';
-import { parseJsonReply, withJsonBody } from '../../httpJson';
+import { parseJsonReply, attachJsonBody } from '../../httpJson';
 import { MinerError } from '../../minerError';
 import { objectField, rawField } from '../../replyFields';
 import { createSessionValue } from '../../session';
@@ -61,6 +61,6 @@ export async function sendWrite(
   secrets: string[] = [],
 ): Promise<void> {
   const request: HttpRequest = { method: 'PUT', path };
-  const reply = await sendWithToken(connection, body ? withJsonBody(request, body) : request);
+  const reply = await sendWithToken(connection, body ? attachJsonBody(request, body) : request);
   requireSuccess(connection, reply, secrets);
 }

@@ -1,5 +1,5 @@
 import type { MinerReading } from '../../../domain/reading';
-import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import { findMaximum, scaleNullable, sumNonNull } from '../../../utils/numbers';
 import type { MinerConnection } from '../../driver';
 import { createInvalidReplyError } from '../../invalidReply';
 import {
@@ -49,12 +49,12 @@ export async function readHttpMetrics(connection: MinerConnection): Promise<Part
 
   return {
     ...(group && { coin: getCoin(group.name, null) }),
-    hashrateHs: scaleKnown(sumKnown(boards.map((board) => board.hashrate)), HS_PER_MHS),
-    uptimeS: scaleKnown(findMaximum(boards.map((board) => board.time)), UPTIME_UNIT_S),
-    sharesAccepted: sumKnown(boards.map((board) => board.accepted)),
-    sharesRejected: sumKnown(boards.map((board) => board.rejected)),
+    hashrateHs: scaleNullable(sumNonNull(boards.map((board) => board.hashrate)), HS_PER_MHS),
+    uptimeS: scaleNullable(findMaximum(boards.map((board) => board.time)), UPTIME_UNIT_S),
+    sharesAccepted: sumNonNull(boards.map((board) => board.accepted)),
+    sharesRejected: sumNonNull(boards.map((board) => board.rejected)),
     tempC: findMaximum(allBoards.map((board) => board.temp)),
-    powerW: sumKnown(allBoards.map((board) => board.power)),
+    powerW: sumNonNull(allBoards.map((board) => board.power)),
     fanRpm: findMaximum(allBoards.map((board) => board.fanspeed)),
   };
 }

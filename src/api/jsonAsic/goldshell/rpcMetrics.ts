@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../../constants/time';
 import type { MinerReading } from '../../../domain/reading';
-import { findMaximum, scaleKnown, sumKnown } from '../../../utils/numbers';
+import { isWithinWindow } from '../../../domain/timeWindow';
+import { findMaximum, scaleNullable, sumNonNull } from '../../../utils/numbers';
 import { getPoolFields, readPools } from '../../cgminer/pools';
 import { getFirstRow, getRows, readOptionalCommand, type RpcReply } from '../../cgminer/rpc';
 import { parseSummary } from '../../cgminer/summary';
@@ -40,12 +41,12 @@ const portState = createSessionValue<{ isOpen: boolean; checkedAt: number }>();
 
 /**
  * Null while TCP 4028 is closed or filtered. A timeout on a port that has answered in this session
- * is a device that went silent, and fails the poll.
+ * is a device that stopped responding, and fails the poll.
  */
 async function readDevsReply(connection: MinerConnection): Promise<RpcReply | null> {
   const now = connection.clock.getTimeMs();
   const state = portState.get(connection);
-  if (state && !state.isOpen && Math.abs(now - state.checkedAt) < PORT_RECHECK_INTERVAL_MS) {
+  if (state && !state.isOpen && isWithinWindow(state.checkedAt, PORT_RECHECK_INTERVAL_MS, now)) {
     return null;
   }
   const reply = await readOptionalCommand(connection, 'devs').catch((error: unknown) => {
@@ -73,8 +74,8 @@ export async function readRpcMetrics(
 
   const summaryRow = getFirstRow(await readOptionalCommand(connection, 'summary'), 'SUMMARY');
   const summary = parseSummary(summaryRow);
-  const hashrateHs = scaleKnown(
-    parseNonNegative(summaryRow[HASHRATE_KEY]) ?? sumKnown(listValues(HASHRATE_KEY)),
+  const hashrateHs = scaleNullable(
+    parseNonNegative(summaryRow[HASHRATE_KEY]) ?? sumNonNull(listValues(HASHRATE_KEY)),
     HS_PER_MHS,
   );
 
@@ -83,8 +84,8 @@ export async function readRpcMetrics(
     ...(await readPoolValues(connection, hashrateHs)),
     hashrateHs,
     uptimeS: summary.uptimeS ?? findMaximum(listValues('Device Elapsed')),
-    sharesAccepted: summary.sharesAccepted ?? sumKnown(listValues('Accepted')),
-    sharesRejected: summary.sharesRejected ?? sumKnown(listValues('Rejected')),
+    sharesAccepted: summary.sharesAccepted ?? sumNonNull(listValues('Accepted')),
+    sharesRejected: summary.sharesRejected ?? sumNonNull(listValues('Rejected')),
     tempC:
       findMaximum([...listValues('tstemp-0'), ...listValues('tstemp-1')]) ??
       findMaximum(listValues('tstemp-2')),

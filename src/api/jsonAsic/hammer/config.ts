@@ -6,7 +6,7 @@ import type {
   WorkModeOption,
 } from '../../../domain/minerSettings';
 import { parsePoolAddress } from '../../../domain/poolUrl';
-import { scaleKnown } from '../../../utils/numbers';
+import { scaleNullable } from '../../../utils/numbers';
 import { createControlState } from '../../controlState';
 import {
   numberField,
@@ -52,7 +52,7 @@ export function getWorkModeId(bootMode: number | null): string | null {
 }
 
 function buildTuning(freqMHz: number | null, voltageUnits: number | null) {
-  const voltageMv = scaleKnown(voltageUnits, MV_PER_VOLTAGE_UNIT);
+  const voltageMv = scaleNullable(voltageUnits, MV_PER_VOLTAGE_UNIT);
   return { freqMHz: freqMHz ?? undefined, voltageMv: voltageMv ?? undefined };
 }
 

@@ -6,7 +6,7 @@ import type {
   SettingsChange,
 } from '../../../domain/minerSettings';
 import type { DriverControl } from '../../driver';
-import { withJsonBody } from '../../httpJson';
+import { attachJsonBody } from '../../httpJson';
 import { ACCEPTED, assignResult, attemptWrite, NEEDS_RESTART } from '../../writeResults';
 import { readData, sendWrite } from './api';
 import {
@@ -62,7 +62,7 @@ export const hammerControl: DriverControl = {
 
   async writeSettings(connection, change) {
     const config = await readData(connection, CONFIG_PATH);
-    const request = withJsonBody(
+    const request = attachJsonBody(
       { method: 'PUT', path: CONFIG_PATH },
       {
         ...config,

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Coin } from '../../../domain/miner';
 import { normalizePoolUrl } from '../../../domain/poolUrl';
 import { EMPTY_READING, type DeviceFault } from '../../../domain/reading';
-import { findMaximum, scaleKnown } from '../../../utils/numbers';
+import { findMaximum, scaleNullable } from '../../../utils/numbers';
 import type { MinerDriver } from '../../driver';
 import { probeJson } from '../../httpJson';
 import { readOptional } from '../../invalidReply';
@@ -130,7 +130,7 @@ export const hammerDriver: MinerDriver = {
       freqMHz: status.frequency,
       voltageMv:
         info.detected_chips_count === 1
-          ? scaleKnown(status.coreVoltage, MV_PER_VOLTAGE_UNIT)
+          ? scaleNullable(status.coreVoltage, MV_PER_VOLTAGE_UNIT)
           : null,
       fanPct: status.fan_target_speed,
       fanRpm: status.fan_speed_rpm,

@@ -1,6 +1,6 @@
 import type { Capability } from '../../../domain/miner';
 import type { HttpReply, HttpRequest, MinerConnection } from '../../driver';
-import { parseJson, withJsonBody } from '../../httpJson';
+import { parseJson, attachJsonBody } from '../../httpJson';
 import { createInvalidReplyError } from '../../invalidReply';
 import { MinerError } from '../../minerError';
 import { flagField, objectField, rawField, textField } from '../../replyFields';
@@ -44,7 +44,7 @@ export async function postCommand(
   path: string,
   body: object,
 ): Promise<void> {
-  const request = withJsonBody({ method: 'POST', path }, body);
+  const request = attachJsonBody({ method: 'POST', path }, body);
   const { envelope, apiKey } = await sendWithKey(connection, request);
   if (envelope.ok === null) throw createInvalidReplyError(connection, 'ok flag');
   if (!envelope.ok) {

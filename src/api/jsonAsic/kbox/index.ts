@@ -1,6 +1,6 @@
 import { normalizePoolUrl } from '../../../domain/poolUrl';
 import { EMPTY_READING } from '../../../domain/reading';
-import { scaleKnown } from '../../../utils/numbers';
+import { scaleNullable } from '../../../utils/numbers';
 import type { MinerDriver } from '../../driver';
 import { readOptional } from '../../invalidReply';
 import {
@@ -66,7 +66,7 @@ export const kboxDriver: MinerDriver = {
 
   async readMiner(connection) {
     const status = statusSchema.parse(await readEndpoint(connection, STATUS_PATH));
-    const hashrateHs = scaleKnown(status.hashrate_1m_ths ?? status.hashrate_ths, HS_PER_THS);
+    const hashrateHs = scaleNullable(status.hashrate_1m_ths ?? status.hashrate_ths, HS_PER_THS);
     const statusPoolUrl = normalizePoolUrl(status.pool.url);
     // Only the list tells a failover from a changed pool, so another pool in use renews it.
     const poolKey = status.dual_mining ? undefined : `${statusPoolUrl} ${status.pool.user}`;

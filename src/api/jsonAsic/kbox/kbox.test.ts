@@ -2,7 +2,7 @@ import { connectControl } from '../../../../test/controlHarness';
 import { replaceReplies } from '../../../../test/profileOverrides';
 import { listJsonBodies } from '../../../../test/requestLog';
 
-const withApiKey = (secret: string) => ({
+const buildApiKeyOptions = (secret: string) => ({
   getCredential: async () => ({ username: null, secret }),
 });
 
@@ -39,12 +39,12 @@ it('reports the first active pool during dual mining', async () => {
 });
 
 it('throws unauthorized while the API is switched off', async () => {
-  const { readMiner } = connectControl('kbox', { secret: null }, withApiKey('key'));
+  const { readMiner } = connectControl('kbox', { secret: null }, buildApiKeyOptions('key'));
 
   await expect(readMiner()).rejects.toMatchObject({ kind: 'unauthorized' });
 });
 
-it('times out on a silent device even without a key', async () => {
+it('times out on an unresponsive device even without a key', async () => {
   const { readMiner, clock } = connectControl('kbox', {
     secret: null,
     faults: { isOffline: true },
@@ -54,7 +54,11 @@ it('times out on a silent device even without a key', async () => {
 });
 
 it('trims a pasted key', async () => {
-  const { readMiner } = connectControl('kbox', { secret: 'abc123' }, withApiKey(' abc123\n'));
+  const { readMiner } = connectControl(
+    'kbox',
+    { secret: 'abc123' },
+    buildApiKeyOptions(' abc123\n'),
+  );
 
   expect((await readMiner()).hashrateHs).toBe(16e12);
 });

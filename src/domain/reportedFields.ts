@@ -4,8 +4,8 @@ import { getModelProfile } from './modelProfiles';
 import { isSoloPool } from './poolUrl';
 import { isHashing, type MinerStatus } from './status';
 
-/** The miner with what its device has just reported about itself; null when nothing differs. */
-export function applyLearnedFields(
+/** Returns `miner` with the driver, model, MAC address and capabilities of a poll, or null if equal. */
+export function applyReportedFields(
   miner: Miner,
   { type, driverId, port, reading }: ObservedDevice & { port: number },
 ): Miner | null {
@@ -20,13 +20,14 @@ export function applyLearnedFields(
     capabilities.join() === miner.capabilities.join();
   if (isUnchanged) return null;
 
-  const learned = { ...miner, type, driverId, port, model, hardwareId, capabilities };
-  if (miner.model !== null || !reading) return learned;
+  const updatedMiner = { ...miner, type, driverId, port, model, hardwareId, capabilities };
+  if (miner.model !== null || !reading) return updatedMiner;
 
   // The first reading of a miner that was added while it was unreachable or locked.
-  const nameplatePowerW = reading.powerW === null ? getModelProfile(learned).nameplatePowerW : null;
+  const nameplatePowerW =
+    reading.powerW === null ? getModelProfile(updatedMiner).nameplatePowerW : null;
   return {
-    ...learned,
+    ...updatedMiner,
     coin: reading.coin ?? miner.coin,
     mode: isSoloPool(reading.poolUrl) ? 'solo' : miner.mode,
     estimatedPowerW: miner.estimatedPowerW ?? nameplatePowerW,
@@ -37,7 +38,7 @@ export function applyLearnedFields(
  * Whether a miner hashes again after having been off. One that is suspended while it still hashes
  * stays suspended, since the user is about to turn it off.
  */
-export function hasComeBack(previous: MinerStatus, status: MinerStatus): boolean {
+export function hasResumedHashing(previous: MinerStatus, status: MinerStatus): boolean {
   if (!isHashing(status) || status.consecutiveFailures > 0) return false;
   if (!isHashing(previous)) return true;
   const sinceLastSeenS = ((status.lastSeenAt ?? 0) - (previous.lastSeenAt ?? 0)) / 1000;

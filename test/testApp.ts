@@ -18,7 +18,7 @@ import { ManualClock } from './manualClock';
 // Every request in flight listens to one abort signal, and Node warns from 10 listeners on.
 setMaxListeners(1000);
 
-export interface WorldOptions {
+export interface TestAppOptions {
   /** Shared by the installations of a sync test. */
   clock?: ManualClock;
   lan?: SimulatedLan;
@@ -37,7 +37,7 @@ export interface TestMiner {
 }
 
 /** One installation on one phone, with a simulated network and a manual clock. */
-export class TestWorld {
+export class TestApp {
   services!: Services;
   private stopServices: Unsubscribe | null = null;
 
@@ -50,7 +50,7 @@ export class TestWorld {
   ) {}
 
   /** Loads the services without starting them, as before the first render or in the background. */
-  static async create(options: WorldOptions = {}): Promise<TestWorld> {
+  static async create(options: TestAppOptions = {}): Promise<TestApp> {
     const { clock = new ManualClock(), lan = new SimulatedLan(clock) } = options;
     const phone = new MemoryPhone(options.cloud);
     const database = await MemoryDatabase.create(options.databaseFile);
@@ -63,16 +63,16 @@ export class TestWorld {
       random: { createUuid: randomUUID },
       openDatabase: () => Promise.resolve(database),
     };
-    const world = new TestWorld(clock, lan, phone, database, platform);
-    world.services = await createServices(platform);
-    return world;
+    const app = new TestApp(clock, lan, phone, database, platform);
+    app.services = await createServices(platform);
+    return app;
   }
 
   /** An app that is open in the foreground and polling, without a React tree. */
-  static async launch(options: WorldOptions = {}): Promise<TestWorld> {
-    const world = await TestWorld.create(options);
-    await world.start();
-    return world;
+  static async launch(options: TestAppOptions = {}): Promise<TestApp> {
+    const app = await TestApp.create(options);
+    await app.start();
+    return app;
   }
 
   async start(): Promise<void> {

@@ -1,18 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Transaction } from '../../db/database';
-import type { defineMinerStateTable } from '../../db/jsonRows';
-import { listReplacedIds, type FleetStore } from '../../store/fleetStore';
-import { runDetached } from '../../utils/runDetached';
-import type { CoreServices } from '../createCoreServices';
-
-/** Calls `listener` when an id leaves the fleet: by a deletion, or when sync renames a miner. */
-export function onMinerIdRemoved(fleetStore: FleetStore, listener: () => void): void {
-  fleetStore.subscribe(({ miners }, previous) => {
-    if (miners === previous.miners) return;
-    if ([...previous.miners.keys()].some((minerId) => !miners.has(minerId))) listener();
-  });
-}
+import type { Transaction } from '../db/database';
+import type { defineMinerStateTable } from '../db/jsonRows';
+import { listReplacedIds, onMinerIdRemoved } from '../store/fleetStore';
+import { runDetached } from '../utils/runDetached';
+import type { CoreServices } from './createCoreServices';
 
 /** The committed content of a table with one state per miner. */
 export async function createMinerStateCache<State>(
