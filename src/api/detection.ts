@@ -100,10 +100,11 @@ export async function probeHost(
       FIRST_TCP_PAYLOAD,
     );
 
+  const skippedProbe = Promise.resolve<ProbeResult>('timeout');
   const [http, tcp] = await Promise.all([
-    target.type === 'cgminer' ? 'timeout' : classifyProbe(probeHttp()),
-    target.type && target.type !== 'cgminer' ? 'timeout' : classifyProbe(probeTcp()),
-  ] as const);
+    target.type === 'cgminer' ? skippedProbe : classifyProbe(probeHttp()),
+    target.type && target.type !== 'cgminer' ? skippedProbe : classifyProbe(probeTcp()),
+  ]);
   const result = PROBE_RESULTS.find((value) => value === http || value === tcp) ?? 'timeout';
 
   // A host that refused the TCP port exists, so its HTTP server gets the full timeout.

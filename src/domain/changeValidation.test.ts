@@ -17,7 +17,7 @@ it('accepts a voltage only if it is a whole number within the range', () => {
   );
 });
 
-it('lets a frequency above the range fall and never rise', () => {
+it('accepts a frequency above the range only if it is a reduction', () => {
   fc.assert(
     fc.property(fc.integer({ min: 626, max: 900 }), (freqMHz) => {
       expect(findChangeProblem({ freqMHz }, overclockedState) === null).toBe(freqMHz < 750);
@@ -41,6 +41,19 @@ it.each([
   [{ pool: NEW_POOL, fan: { mode: 'manual', speedPct: 25 } }, null],
 ] as const)('classifies %j as %s', (change, problem) => {
   expect(findChangeProblem(change, state)).toBe(problem);
+});
+
+it.each([
+  [25, null],
+  [27, 'out_of_range'],
+  [28, null],
+  [30, null],
+])('classifies speedPct=%i with step=5 and options=[28] as %s', (speedPct, problem) => {
+  const steppedState = buildControlState({
+    fanRange: { min: 25, max: 100, step: 5, options: [28] },
+  });
+
+  expect(findChangeProblem({ fan: { mode: 'manual', speedPct } }, steppedState)).toBe(problem);
 });
 
 it('refuses a field without its capability', () => {

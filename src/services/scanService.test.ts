@@ -107,15 +107,24 @@ it('sends nothing more after it is stopped', async () => {
   expect(device.requests).toEqual([]);
 });
 
-it('shows a known miner at a new address as moved, and saving it keeps its id', async () => {
+it('matches a stored miner at a new address as moved', async () => {
   const app = await TestApp.launch();
-  const { id, miner, device } = await app.addMiner('bitaxe');
+  const { miner, device } = await app.addMiner('bitaxe');
+  app.lan.moveMiner(device, '192.168.1.60');
+
+  const devices = await runScan(app);
+
+  expect(devices.map((found) => matchDeviceToFleet(found, [miner]).relation)).toEqual(['moved']);
+});
+
+it('keeps the id of a moved miner when it is saved', async () => {
+  const app = await TestApp.launch();
+  const { id, device } = await app.addMiner('bitaxe');
   app.lan.moveMiner(device, '192.168.1.60');
   const devices = await runScan(app);
 
   await app.services.scan.saveDevices(devices);
 
-  expect(devices.map((found) => matchDeviceToFleet(found, [miner]).relation)).toEqual(['moved']);
   expect([...app.services.miners.store.getState().miners.values()]).toMatchObject([
     { id, host: '192.168.1.60' },
   ]);

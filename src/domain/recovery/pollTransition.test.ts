@@ -1,6 +1,6 @@
 import { buildReading, buildStatus } from '../../../test/builders';
 import { START_TIME_MS } from '../../../test/manualClock';
-import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
 import type { MinerReading } from '../reading';
 import type { MinerStatus } from '../status';
 import { beginAttempt } from './actionTransitions';
@@ -150,6 +150,19 @@ describe('beginAttempt', () => {
 
   it('vetoes when recovery was disabled after the run began', () => {
     expect(beginAttempt(buildWaitingState(), buildPoll({}, {}, { isEnabled: false }))).toBeNull();
+  });
+
+  it.each([
+    [599, false],
+    [600, true],
+  ])('%i s after a reboot with minRestartIntervalS=600 has isAllowed=%s', (elapsedS, isAllowed) => {
+    const input = buildPoll(
+      {},
+      { rebootedAt: NOW - elapsedS * SECOND_MS },
+      { minRestartIntervalS: 600 },
+    );
+
+    expect(beginAttempt(buildWaitingState(), input) !== null).toBe(isAllowed);
   });
 
   it('vetoes a fourth attempt', () => {

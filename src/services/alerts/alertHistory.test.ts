@@ -31,15 +31,23 @@ async function exportRows(app: TestApp) {
   }).data;
 }
 
-it('keeps the newest 10,000 alerts, and reads one page of them', async () => {
+it('keeps the newest 10,000 alerts', async () => {
   const app = await TestApp.create();
 
   await appendAlerts(app, MAX_ALERT_COUNT + 5);
 
   const [section] = await app.services.alerts.readSections(null, FIRST_PAGE_ROW_COUNTS);
   expect(section?.alertCount).toBe(MAX_ALERT_COUNT);
-  expect(section?.alerts).toHaveLength(FIRST_PAGE_ROW_COUNTS.axeos);
   expect(section?.alerts[0]?.id).toBe(MAX_ALERT_COUNT + 5);
+});
+
+it('reads one page of a section', async () => {
+  const app = await TestApp.create();
+  await appendAlerts(app, FIRST_PAGE_ROW_COUNTS.axeos + 5);
+
+  const [section] = await app.services.alerts.readSections(null, FIRST_PAGE_ROW_COUNTS);
+
+  expect(section?.alerts).toHaveLength(FIRST_PAGE_ROW_COUNTS.axeos);
 });
 
 it('groups by miner type and filters by kind', async () => {

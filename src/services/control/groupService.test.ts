@@ -25,13 +25,21 @@ function onMinerStart(app: TestApp, minerId: string, callback: () => unknown) {
   });
 }
 
-it('continues after a refusal, and retries only the failure', async () => {
-  const { app, first, second } = await launchControlApp(
-    ['bitaxe', { faults: { refusesWrites: true } }],
-    ['nerd'],
-  );
+function launchWithRefusingMiner() {
+  return launchControlApp(['bitaxe', { faults: { refusesWrites: true } }], ['nerd']);
+}
+
+it('continues after a refusal', async () => {
+  const { app } = await launchWithRefusingMiner();
+
   await runGroup(app, ECO_ACTION);
+
   expect(listResults(app)).toMatchObject([{ outcome: 'rejected' }, { outcome: 'applied' }]);
+});
+
+it('retries only the failed miner', async () => {
+  const { app, first, second } = await launchWithRefusingMiner();
+  await runGroup(app, ECO_ACTION);
 
   first.device.faults.refusesWrites = false;
   await app.clock.runUntilSettled(app.services.groups.retryFailures());

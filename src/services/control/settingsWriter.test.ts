@@ -70,8 +70,8 @@ it('reports an acknowledged and ignored write as unconfirmed, without repeating 
   expect(listHttpWrites(device)).toHaveLength(1);
 });
 
-it('reports a refusal with the message of the device, and withdraws the expected pool', async () => {
-  const { app, id, runControl } = await launchControlApp([
+it('reports a refusal with the message of the device', async () => {
+  const { id, runControl } = await launchControlApp([
     'bitaxe',
     { faults: { refusesWrites: true } },
   ]);
@@ -81,6 +81,16 @@ it('reports a refusal with the message of the device, and withdraws the expected
   expect(result).toMatchObject({
     fields: { pool: { outcome: 'rejected', deviceMessage: 'Wrong API input' } },
   });
+});
+
+it('withdraws the expected pool after a refusal', async () => {
+  const { app, id, runControl } = await launchControlApp([
+    'bitaxe',
+    { faults: { refusesWrites: true } },
+  ]);
+
+  await runControl((control) => control.applySettings(id, { pool: NEW_POOL }));
+
   expect(app.services.poolWatch.getAcceptedWorkers(id)).not.toContain(NEW_POOL.worker);
 });
 

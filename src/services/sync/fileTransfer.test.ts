@@ -30,23 +30,35 @@ it('opens a document of format version 1 whole', async () => {
   expect(JSON.parse(await exportFleetText(app))).toEqual(JSON.parse(text));
 });
 
-it('reports what a file would change, and changes nothing before it is confirmed', async () => {
-  const { phone, tablet } = await createPair();
-  const renamed = await addDevice(phone, 1);
-  const deleted = await addDevice(phone, 2);
-  await importFile(tablet, await exportFleetText(phone));
-  const minersBefore = listMiners(tablet);
-  await phone.services.miners.updateMiner(renamed.id, { name: 'Renamed' });
-  await phone.services.miners.deleteMiner(deleted.id);
-  await phone.services.rules.updateThreshold('axeos', { maxTempC: 65 });
-  await addDevice(phone, 3);
-  const text = await exportFleetText(phone);
+describe('a file with an addition, an edit, a deletion and a rule', () => {
   const summary = { addedCount: 1, updatedCount: 1, deletedCount: 1, ruleCount: 1 };
 
-  expect((await previewFile(tablet, text)).summary).toEqual(summary);
-  expect(listMiners(tablet)).toEqual(minersBefore);
-  expect(await importFile(tablet, text)).toEqual(summary);
-  expect(listMinerNames(tablet)).toEqual(['Garage Gamma 3', 'Renamed']);
+  async function exportChangedFleet() {
+    const { phone, tablet } = await createPair();
+    const renamed = await addDevice(phone, 1);
+    const deleted = await addDevice(phone, 2);
+    await importFile(tablet, await exportFleetText(phone));
+    await phone.services.miners.updateMiner(renamed.id, { name: 'Renamed' });
+    await phone.services.miners.deleteMiner(deleted.id);
+    await phone.services.rules.updateThreshold('axeos', { maxTempC: 65 });
+    await addDevice(phone, 3);
+    return { tablet, text: await exportFleetText(phone) };
+  }
+
+  it('is previewed without a change to the fleet', async () => {
+    const { tablet, text } = await exportChangedFleet();
+    const minersBefore = listMiners(tablet);
+
+    expect((await previewFile(tablet, text)).summary).toEqual(summary);
+    expect(listMiners(tablet)).toEqual(minersBefore);
+  });
+
+  it('is applied by the import', async () => {
+    const { tablet, text } = await exportChangedFleet();
+
+    expect(await importFile(tablet, text)).toEqual(summary);
+    expect(listMinerNames(tablet)).toEqual(['Garage Gamma 3', 'Renamed']);
+  });
 });
 
 it('keeps an edit that is newer than the file', async () => {
