@@ -1,3 +1,11 @@
 const { name, slug, scheme, version, userInterfaceStyle } = require('../app.json').expo;
 
-module.exports = { name, slug, scheme, version, userInterfaceStyle, platforms: ['web'] };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+  platforms: ['web'],
+  web: { favicon: '../assets/icon.png' },
+};

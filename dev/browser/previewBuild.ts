@@ -4,10 +4,10 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY, runExpo } from '../node/expoCli';
+import { DEV_DIRECTORY, runExpo } from '../node/expoCli';
 import { LOOPBACK_HOST } from '../simulators/minerServers';
 
-const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
+const BUILD_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const CONTENT_TYPES: Record<string, string> = {
   '.html': 'text/html',
   '.js': 'text/javascript',
@@ -18,7 +18,7 @@ const CONTENT_TYPES: Record<string, string> = {
 /** Serves a production build of the dev entry, or uses the running preview at `PREVIEW_URL`. */
 export async function servePreviewBuild(): Promise<{ url: string; closeServer(): void }> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, closeServer() {} };
-  await runExpo(['export', 'dev', '--platform', 'web', '--output-dir', BUILD_DIRECTORY]);
+  await runExpo(DEV_DIRECTORY, ['export', '--platform', 'web', '--output-dir', BUILD_DIRECTORY]);
 
   const server = http.createServer((request, response) => {
     const { pathname } = new URL(request.url ?? '/', 'http://localhost');

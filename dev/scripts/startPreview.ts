@@ -1,7 +1,7 @@
 import { systemClock } from '../../src/platform/clock';
 import { startBridge } from '../bridge/bridgeServer';
 import { createDemoLan } from '../demo/createDemoLan';
-import { spawnExpo } from '../node/expoCli';
+import { DEV_DIRECTORY, spawnExpo } from '../node/expoCli';
 
 const previewPort = process.env.PORT ?? '8081';
 
@@ -11,7 +11,7 @@ async function startPreview(): Promise<void> {
   console.log(`${lan.miners.length} simulated miners are running on loopback.`);
   console.log(`Preview: http://localhost:${previewPort} (the first load takes up to a minute)`);
 
-  const expo = spawnExpo(['start', 'dev', '--localhost', '--port', previewPort], {
+  const expo = spawnExpo(DEV_DIRECTORY, ['start', '--localhost', '--port', previewPort], {
     EXPO_PUBLIC_BRIDGE_PORT: String(bridge.port),
   });
   expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));

@@ -1,11 +1,13 @@
 import type { HttpTransport, TcpTransport } from '../../src/platform/transports';
-import type { BridgeRequest, RelayReply } from '../bridge/bridgeProtocol';
+import type { BridgeRequest, RelayReply, SimulatorSummary } from '../bridge/bridgeProtocol';
 
 // Browser tests run a bridge of their own, and name its port in the page's address.
 const bridgePort = Number(
   new URLSearchParams(location.search).get('bridge') ?? process.env.EXPO_PUBLIC_BRIDGE_PORT,
 );
 const encoder = new TextEncoder();
+const LIST_MAX_AGE_MS = 500;
+let simulatorList: { requestedAt: number; simulators: Promise<SimulatorSummary[]> } | undefined;
 
 export async function callBridge<Reply>(request: BridgeRequest, signal?: AbortSignal) {
   const body = JSON.stringify(request);
@@ -13,8 +15,19 @@ export async function callBridge<Reply>(request: BridgeRequest, signal?: AbortSi
   return (await response.json()) as Reply;
 }
 
-async function relayRequest(request: BridgeRequest, signal: AbortSignal) {
-  const reply = await callBridge<RelayReply>(request, signal);
+/** A browser opens six connections to the bridge, which a scan's empty addresses would fill. */
+async function isAddressMapped(host: string): Promise<boolean> {
+  if (!simulatorList || performance.now() - simulatorList.requestedAt > LIST_MAX_AGE_MS) {
+    const simulators = callBridge<SimulatorSummary[]>({ action: 'list' });
+    simulatorList = { requestedAt: performance.now(), simulators };
+  }
+  return (await simulatorList.simulators).some(({ address }) => address === host);
+}
+
+async function relayRequest(request: BridgeRequest & { host: string }, signal: AbortSignal) {
+  const reply: RelayReply = (await isAddressMapped(request.host))
+    ? await callBridge<RelayReply>(request, signal)
+    : { outcome: 'timeout' };
   if (reply.outcome === 'replied') return reply;
   if (reply.outcome === 'failed')
     throw new Error('The simulator refused or dropped the connection');

@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CelebrationOverlay } from '../components/blocks/CelebrationOverlay';
+import { RenderErrorBoundary } from '../components/RenderErrorBoundary';
 import { ToastHost } from '../components/Toast';
 import { FormatterContext } from '../hooks/useFormatter';
 import { ServicesContext } from '../hooks/useServices';
@@ -18,8 +19,10 @@ export function RunningApp({ services }: { services: Services }) {
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
         <FormatterContext value={formatter}>
-          <RootNavigator />
-          <CelebrationOverlay />
+          <RenderErrorBoundary>
+            <RootNavigator />
+            <CelebrationOverlay />
+          </RenderErrorBoundary>
           <ToastHost />
         </FormatterContext>
       </I18nextProvider>

@@ -5,8 +5,6 @@ import { createTranslator, resolveDateLocale, resolveLanguage } from '../i18n';
 import type { ServiceContext } from './serviceContext';
 import type { SettingsService } from './settingsService';
 
-export type LocaleService = ReturnType<typeof createLocaleService>;
-
 /** The user's language and units, for screens and for text that is produced without them. */
 export function createLocaleService({
   platform,

@@ -11,6 +11,10 @@ export const onboarding: Translation['onboarding'] = {
   notificationsText: 'Bei Hitze, Ausfällen und Blockfunden.',
   scanNetwork: 'Netzwerk scannen',
   addManually: 'Manuell hinzufügen',
+  renderError: {
+    title: 'Diese Ansicht lässt sich nicht anzeigen',
+    message: 'Deine Daten sind sicher, und deine Miner werden weiter geprüft.',
+  },
   startupError: {
     title: 'Deine Daten lassen sich nicht öffnen',
     unreadableData:

@@ -9,6 +9,10 @@ export const onboarding = {
   notificationsText: 'For heat, outages and found blocks.',
   scanNetwork: 'Scan network',
   addManually: 'Add manually',
+  renderError: {
+    title: 'This screen couldn’t be shown',
+    message: 'Your data is safe, and your miners are still being checked.',
+  },
   startupError: {
     title: 'Can’t open your data',
     unreadableData:

@@ -11,6 +11,10 @@ export const onboarding: Translation['onboarding'] = {
   notificationsText: 'De calor, caídas y bloques encontrados.',
   scanNetwork: 'Escanear la red',
   addManually: 'Añadir a mano',
+  renderError: {
+    title: 'No se pudo mostrar esta pantalla',
+    message: 'Tus datos están a salvo y tus mineros se siguen comprobando.',
+  },
   startupError: {
     title: 'No se pueden abrir tus datos',
     unreadableData:

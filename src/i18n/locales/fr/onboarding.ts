@@ -11,6 +11,10 @@ export const onboarding: Translation['onboarding'] = {
   notificationsText: 'Pour la chauffe, les pannes et les blocs trouvés.',
   scanNetwork: 'Scanner le réseau',
   addManually: 'Ajouter à la main',
+  renderError: {
+    title: 'Impossible d’afficher cet écran',
+    message: 'Vos données sont intactes et vos mineurs sont toujours surveillés.',
+  },
   startupError: {
     title: 'Impossible d’ouvrir vos données',
     unreadableData:

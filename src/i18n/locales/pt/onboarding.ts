@@ -11,6 +11,10 @@ export const onboarding: Translation['onboarding'] = {
   notificationsText: 'De calor, quedas e blocos encontrados.',
   scanNetwork: 'Escanear a rede',
   addManually: 'Adicionar manualmente',
+  renderError: {
+    title: 'Não foi possível mostrar esta tela',
+    message: 'Seus dados estão seguros e seus mineradores continuam sendo verificados.',
+  },
   startupError: {
     title: 'Não foi possível abrir seus dados',
     unreadableData: 'Nada foi apagado. Libere espaço ou reinicie este dispositivo e tente de novo.',
