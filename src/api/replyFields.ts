@@ -15,7 +15,7 @@ const DECIMAL_PATTERN = /^\s*[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?\s*$/i;
 const DIFFICULTY_PATTERN = /^\s*(\d+(?:\.(\d+))?)\s*([kmgtpe])\s*$/i;
 
 export function defineField<Value>(parseValue: (value: unknown) => Value) {
-  return z.unknown().optional().transform(parseValue);
+  return z.transform(parseValue);
 }
 
 /** Accepts a finite number or its decimal text. */

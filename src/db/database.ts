@@ -21,7 +21,7 @@ export interface Database extends SqlReader {
   runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
 }
 
-/** expo-sqlite binds whole numbers as 64-bit integers, which loses values such as 7e20. */
+/** On Android, expo-sqlite binds whole numbers as 64-bit integers, which loses values such as 7e20. */
 function prepareParameters(parameters: SqlValue[] = []): SqlValue[] {
   return parameters.map((value) =>
     typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER ? String(value) : value,

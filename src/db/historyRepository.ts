@@ -58,13 +58,34 @@ function defineJsonArray<Element>() {
 }
 
 const minerKeyRowSchema = z.object({ miner_key: z.int(), id: z.string() });
+/** A cell is `miner_key * bucketCount + bucket index`. The first three arrays are parallel. */
 const rollupColumnsSchema = z.object({
-  buckets: defineJsonArray<number>(),
-  minerKeys: defineJsonArray<number>(),
-  sources: defineJsonArray<number>(),
+  cells: defineJsonArray<number>(),
   hashratesHs: defineJsonArray<number | null>(),
   tempsDeciC: defineJsonArray<number | null>(),
+  logCells: defineJsonArray<number>(),
 });
+
+function copyColumns(
+  { cells, hashratesHs, tempsDeciC, logCells }: z.infer<typeof rollupColumnsSchema>,
+  rollupsByKey: readonly (Rollups | undefined)[],
+  bucketCount: number,
+): void {
+  const { poll, log } = SOURCE;
+  for (let row = 0; row < cells.length; row += 1) {
+    const cell = cells[row] ?? 0;
+    const index = cell % bucketCount;
+    const rollups = rollupsByKey[(cell - index) / bucketCount];
+    if (!rollups) continue;
+    rollups.sources[index] = poll;
+    rollups.hashratesHs[index] = hashratesHs[row] ?? NaN;
+    rollups.tempsC[index] = (tempsDeciC[row] ?? NaN) / 10;
+  }
+  for (const cell of logCells) {
+    const rollups = rollupsByKey[Math.floor(cell / bucketCount)];
+    if (rollups) rollups.sources[cell % bucketCount] = log;
+  }
+}
 
 /**
  * The rollups of every miner, or of `minerId` alone, by miner id. They arrive as one row of
@@ -81,27 +102,22 @@ export async function readRollups(
     'SELECT miner_key, id FROM miners WHERE ?1 IS NULL OR id = ?1',
     [minerId],
   );
+  // iOS binds every number as REAL, so the integers of the cell are part of the statement.
+  const cell = `miner_key * ${bucketCount} + bucket - (${firstBucket})`;
   const [columns] = await reader.readRows(
     rollupColumnsSchema,
-    `SELECT json_group_array(bucket) AS buckets, json_group_array(miner_key) AS minerKeys,
-       json_group_array(iif(is_polled, ${SOURCE.poll}, ${SOURCE.log})) AS sources,
+    `SELECT json_group_array(${cell}) AS cells,
        json_group_array(CAST(hashrate_sum_hs / hashrate_count + 0.5 AS INTEGER)) AS hashratesHs,
-       json_group_array(CAST(round(max_temp_c * 10) AS INTEGER)) AS tempsDeciC
+       json_group_array(CAST(max_temp_c * 10 + 0.5 AS INTEGER)) AS tempsDeciC,
+       json_group_array(${cell}) FILTER (WHERE NOT is_polled) AS logCells
      FROM rollups WHERE bucket_ms = ? AND bucket BETWEEN ? AND ?
      ${minerId === null ? '' : 'AND miner_key = (SELECT miner_key FROM miners WHERE id = ?)'}`,
     [bucketMs, firstBucket, firstBucket + bucketCount - 1, ...(minerId === null ? [] : [minerId])],
   );
 
   const miners = minerRows.map((row) => ({ ...row, rollups: createEmptyRollups(window) }));
-  const rollupsByKey = new Map(miners.map(({ miner_key, rollups }) => [miner_key, rollups]));
-  columns?.minerKeys.forEach((minerKey, index) => {
-    const rollups = rollupsByKey.get(minerKey);
-    const bucket = columns.buckets[index];
-    if (!rollups || bucket === undefined) return;
-    const bucketIndex = bucket - firstBucket;
-    rollups.sources[bucketIndex] = columns.sources[index] ?? SOURCE.none;
-    rollups.hashratesHs[bucketIndex] = columns.hashratesHs[index] ?? NaN;
-    rollups.tempsC[bucketIndex] = (columns.tempsDeciC[index] ?? NaN) / 10;
-  });
+  const rollupsByKey: Rollups[] = [];
+  for (const { miner_key, rollups } of miners) rollupsByKey[miner_key] = rollups;
+  if (columns) copyColumns(columns, rollupsByKey, bucketCount);
   return new Map(miners.map(({ id, rollups }) => [id, rollups]));
 }

@@ -26,7 +26,8 @@ export function isSameDevice(
   if (miner.hardwareId && reading?.hardwareId) return miner.hardwareId === reading.hardwareId;
   const isSameModel =
     miner.model && reading?.model
-      ? normalizeModel(miner.model) === normalizeModel(reading.model)
+      ? miner.model === reading.model ||
+        normalizeModel(miner.model) === normalizeModel(reading.model)
       : null;
   if (miner.driverId === null || driverId === miner.driverId) return isSameModel ?? true;
   // Without a MAC address, other firmware on the same model is taken as an update.

@@ -4,14 +4,16 @@ export interface Subnet {
   prefixLength: number;
 }
 
-const IPV4_PATTERN = /^(0|[1-9]\d{0,2})(\.(0|[1-9]\d{0,2})){3}$/;
+const OCTET = '(25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)';
+const IPV4_PATTERN = new RegExp(`^${OCTET}\\.${OCTET}\\.${OCTET}\\.${OCTET}$`);
 
 /** Accepts only the canonical dotted form, because resolvers read a leading zero as octal. */
 export function parseIpv4(text: string): number | null {
-  if (!IPV4_PATTERN.test(text)) return null;
-  const octets = text.split('.').map(Number);
-  if (octets.some((octet) => octet > 255)) return null;
-  return octets.reduce((address, octet) => address * 256 + octet, 0);
+  const match = IPV4_PATTERN.exec(text);
+  if (!match) return null;
+  return (
+    ((Number(match[1]) * 256 + Number(match[2])) * 256 + Number(match[3])) * 256 + Number(match[4])
+  );
 }
 
 export function formatIpv4(address: number): string {
@@ -31,7 +33,7 @@ export function formatSubnet({ networkAddress, prefixLength }: Subnet): string {
 }
 
 function isInSubnet(address: number, { networkAddress, prefixLength }: Subnet): boolean {
-  return createSubnet(address, prefixLength).networkAddress === networkAddress;
+  return address >= networkAddress && address < networkAddress + getSubnetSize(prefixLength);
 }
 
 const LOCAL_SUBNETS: Subnet[] = [

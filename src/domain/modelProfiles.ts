@@ -66,7 +66,7 @@ const PROFILE_ROWS: ProfileRow[] = [
 
 const DEFAULT_STARTUP_S: Record<MinerType, number> = { axeos: 120, json_asic: 300, cgminer: 600 };
 
-export function getModelProfile({ type, driverId, model }: ModelIdentity): ModelProfile {
+function findModelProfile({ type, driverId, model }: ModelIdentity): ModelProfile {
   const row = PROFILE_ROWS.find(
     ([driverIds, modelPattern]) =>
       driverIds.includes(driverId ?? '') && modelPattern.test(model ?? ''),
@@ -74,4 +74,13 @@ export function getModelProfile({ type, driverId, model }: ModelIdentity): Model
   if (!row) return { startupS: DEFAULT_STARTUP_S[type], normalTempC: null, nameplatePowerW: null };
   const [, , startupS, normalTempC, nameplatePowerW] = row;
   return { startupS, normalTempC, nameplatePowerW };
+}
+
+const profilesByIdentity = new WeakMap<ModelIdentity, ModelProfile>();
+
+/** Cached per object, because several rules read a miner's profile on every poll. */
+export function getModelProfile(identity: Readonly<ModelIdentity>): ModelProfile {
+  const profile = profilesByIdentity.get(identity) ?? findModelProfile(identity);
+  profilesByIdentity.set(identity, profile);
+  return profile;
 }

@@ -27,14 +27,14 @@ interface GroupTotals {
 }
 
 function mergeSources(group: readonly MinerRollups[], { bucketCount }: HistoryWindow): Uint8Array {
-  const merged = new Uint8Array(bucketCount);
-  for (const { sources } of group.map(({ rollups }) => rollups)) {
-    for (let index = 0; index < bucketCount; index += 1) {
-      const source = sources[index] ?? SOURCE.none;
-      if (source > (merged[index] ?? SOURCE.none)) merged[index] = source;
+  return new Uint8Array(bucketCount).map((_, index) => {
+    let highest: number = SOURCE.none;
+    for (const { rollups } of group) {
+      highest = Math.max(highest, rollups.sources[index] ?? highest);
+      if (highest === SOURCE.poll) break;
     }
-  }
-  return merged;
+    return highest;
+  });
 }
 
 /** The miner's log can begin before it was added, and `createdAt` can be from a wrong clock. */
@@ -82,15 +82,20 @@ function addMinerValues(
       : interpolateValue(from, to, (index - previousIndex) / gapBucketCount);
   }
 
-  for (let index = 0; index < sources.length; index += 1) {
+  const { values: totalValues } = totals;
+  const isSum = column === 'hashratesHs';
+  for (let index = 0; index < window.bucketCount; index += 1) {
     if (sources[index]) previousIndex = index;
     if (index < firstFleetIndex) continue;
     const value = previousIndex === index ? (values[index] ?? NaN) : estimateValue(index);
-    if (Number.isNaN(value)) continue;
-    const total = totals.values[index] ?? NaN;
-    if (Number.isNaN(total)) totals.values[index] = value;
-    else if (column === 'hashratesHs') totals.values[index] = total + value;
-    else if (value > total) totals.values[index] = value;
+    const total = totalValues[index] ?? NaN;
+    // No value is negative, so `>= 0` excludes NaN without the call to Number.isNaN.
+    if (value >= 0 && total >= 0) {
+      if (isSum) totalValues[index] = total + value;
+      else if (value > total) totalValues[index] = value;
+    } else if (value >= 0) {
+      totalValues[index] = value;
+    }
   }
 }
 

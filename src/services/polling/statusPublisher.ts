@@ -2,11 +2,12 @@ import type { MinerStatus } from '../../domain/status';
 import type { Clock, Unsubscribe } from '../../platform/clock';
 import { selectStatus, type FleetStore } from '../../store/fleetStore';
 
-const FRAME_MS = 16;
+/** Each update totals the fleet and renders the totals, so a cycle causes at most 20 a second. */
+const PUBLISH_DELAY_MS = 50;
 
 export type StatusPublisher = ReturnType<typeof createStatusPublisher>;
 
-/** Joins the statuses that arrive within one frame into one store update. */
+/** Joins the statuses that arrive within `PUBLISH_DELAY_MS` into one store update. */
 export function createStatusPublisher(store: FleetStore, clock: Clock) {
   const unpublished = new Map<string, MinerStatus>();
   let cancelTimer: Unsubscribe | null = null;
@@ -30,7 +31,7 @@ export function createStatusPublisher(store: FleetStore, clock: Clock) {
       unpublished.get(minerId) ?? selectStatus(store.getState(), minerId),
     setStatus(minerId: string, status: MinerStatus): void {
       unpublished.set(minerId, status);
-      cancelTimer ??= clock.startTimer(FRAME_MS, flushStatuses);
+      cancelTimer ??= clock.startTimer(PUBLISH_DELAY_MS, flushStatuses);
     },
   };
 }
