@@ -108,7 +108,7 @@ export async function readRollups(
     rollupColumnsSchema,
     `SELECT json_group_array(${cell}) AS cells,
        json_group_array(CAST(hashrate_sum_hs / hashrate_count + 0.5 AS INTEGER)) AS hashratesHs,
-       json_group_array(CAST(max_temp_c * 10 + 0.5 AS INTEGER)) AS tempsDeciC,
+       json_group_array(CAST(round(max_temp_c * 10) AS INTEGER)) AS tempsDeciC,
        json_group_array(${cell}) FILTER (WHERE NOT is_polled) AS logCells
      FROM rollups WHERE bucket_ms = ? AND bucket BETWEEN ? AND ?
      ${minerId === null ? '' : 'AND miner_key = (SELECT miner_key FROM miners WHERE id = ?)'}`,
