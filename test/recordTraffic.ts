@@ -15,9 +15,7 @@ export function recordTraffic({ http, tcp }: Pick<PlatformAdapters, 'http' | 'tc
     overlappingEndpoints: new Set<string>(),
   };
 
-  function observeTransport<Request extends ObservedRequest, Result>(transport: {
-    send(request: Request): Promise<Result>;
-  }): void {
+  function observeTransport(transport: { send(request: ObservedRequest): Promise<unknown> }): void {
     const { send } = transport;
     transport.send = (request) => {
       const endpoint = `${request.host}:${request.port}`;

@@ -31,8 +31,8 @@ export function createPreviewPlatform() {
     openDatabase: () => openDatabaseAsync('hashhearth-preview.db'),
     secrets: {
       readSecret: (key) => Promise.resolve(localStorage.getItem(key)),
-      writeSecret: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
-      deleteSecret: (key) => Promise.resolve(localStorage.removeItem(key)),
+      writeSecret: (key, value) => Promise.resolve().then(() => localStorage.setItem(key, value)),
+      deleteSecret: (key) => Promise.resolve().then(() => localStorage.removeItem(key)),
     },
     files: browserFiles,
     device: { ...phoneAdapters.device, appVersion: appConfig.expo.version },

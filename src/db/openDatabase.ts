@@ -16,7 +16,7 @@ export class NewerDatabaseError extends Error {}
 /** Applies each pending migration in its own transaction. Never deletes or recreates the file. */
 export async function openDatabase(
   connection: SqlDatabase,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations = MIGRATIONS,
 ): Promise<Database> {
   await connection.execAsync(CONNECTION_PRAGMAS);
   const database = createDatabase(connection);

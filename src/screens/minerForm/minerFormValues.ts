@@ -1,8 +1,13 @@
 import type { InspectedDevice } from '../../api/inspection';
 import { parseAddressInput, parsePortInput, type AddressError } from '../../domain/addressInput';
 import { isSameDevice } from '../../domain/deviceMatch';
-import { DEFAULT_PORTS, type Coin, type Miner } from '../../domain/miner';
-import type { MinerType, MiningMode } from '../../domain/miner';
+import {
+  DEFAULT_PORTS,
+  type Coin,
+  type Miner,
+  type MinerType,
+  type MiningMode,
+} from '../../domain/miner';
 import type { ConnectionTarget } from '../../services/connectionTest';
 import { createMinerDraft } from '../../services/minerDraft';
 import type { NewMiner } from '../../services/minerService';
