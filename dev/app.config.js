@@ -7,5 +7,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['web'],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/icon.png') },
 };

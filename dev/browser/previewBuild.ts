@@ -18,7 +18,7 @@ const CONTENT_TYPES: Record<string, string> = {
 /** Serves a production build of the dev entry, or uses the running preview at `PREVIEW_URL`. */
 export async function servePreviewBuild(): Promise<{ url: string; closeServer(): void }> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, closeServer() {} };
-  await runExpo(DEV_DIRECTORY, ['export', '--platform', 'web', '--output-dir', BUILD_DIRECTORY]);
+  await runExpo(['export', '--platform', 'web', '--output-dir', BUILD_DIRECTORY, DEV_DIRECTORY]);
 
   const server = http.createServer((request, response) => {
     const { pathname } = new URL(request.url ?? '/', 'http://localhost');

@@ -12,22 +12,17 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-export function spawnExpo(
-  projectDirectory: string,
-  expoArguments: string[],
-  environment = {},
-): ChildProcess {
+export function spawnExpo(expoArguments: string[], environment = {}): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
-    cwd: projectDirectory,
+    // NativeWind's Tailwind process finds its configuration only in the working directory.
+    cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
 
-export async function runExpo(projectDirectory: string, expoArguments: string[]): Promise<void> {
-  const [exitCode] = (await once(spawnExpo(projectDirectory, expoArguments), 'exit')) as [
-    number | null,
-  ];
+export async function runExpo(expoArguments: string[]): Promise<void> {
+  const [exitCode] = (await once(spawnExpo(expoArguments), 'exit')) as [number | null];
   if (exitCode !== 0)
     throw new Error(`expo ${expoArguments.join(' ')} failed: exitCode=${exitCode}`);
 }

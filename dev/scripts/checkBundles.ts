@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY, runExpo } from '../node/expoCli';
+import { runExpo } from '../node/expoCli';
 
 // Exports the production entry for both phones, and checks which source files each bundle holds.
 
@@ -37,7 +37,7 @@ function checkBundle(platform: string, sources: string[]): void {
 async function checkBundles(): Promise<void> {
   const outputDirectory = mkdtempSync(path.join(os.tmpdir(), 'hashhearth-bundles-'));
   try {
-    await runExpo(ROOT_DIRECTORY, [
+    await runExpo([
       'export',
       ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
       ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode']),

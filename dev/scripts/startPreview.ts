@@ -11,7 +11,7 @@ async function startPreview(): Promise<void> {
   console.log(`${lan.miners.length} simulated miners are running on loopback.`);
   console.log(`Preview: http://localhost:${previewPort} (the first load takes up to a minute)`);
 
-  const expo = spawnExpo(DEV_DIRECTORY, ['start', '--localhost', '--port', previewPort], {
+  const expo = spawnExpo(['start', DEV_DIRECTORY, '--localhost', '--port', previewPort], {
     EXPO_PUBLIC_BRIDGE_PORT: String(bridge.port),
   });
   expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));

@@ -75,3 +75,11 @@ defineFlow(
     for (const text of expectedTexts) await preview.page.getByText(text).first().waitFor();
   },
 );
+
+defineFlow('the build applies the Tailwind classes', PHONE_VIEWPORT, async ({ page }) => {
+  const title = page.getByText('No account, no tracking');
+
+  const fontFamily = await title.evaluate((element) => getComputedStyle(element).fontFamily);
+
+  assert.match(fontFamily, /SpaceGrotesk/);
+});
