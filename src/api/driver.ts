@@ -28,7 +28,10 @@ export interface TcpRequest {
  * Identifies the lifetime of a driver's cached values and tokens (see `session.ts`). It is replaced
  * after a failed poll, a write, a reboot or a network change.
  */
-export type DriverSession = object;
+export interface DriverSession {
+  /** Shortens the first lifetime of each slow-changing value. Defaults to 0. */
+  slowReadOffsetMs?: number;
+}
 
 /** A driver's only access to its device. Requests are queued, time-limited and size-limited. */
 export interface MinerConnection {

@@ -18,6 +18,20 @@ describe('cacheSlowRead', () => {
     expect(await readValue(connection)).toBe(2);
   });
 
+  it('shortens only the first interval by slowReadOffsetMs', async () => {
+    const { clock, connection } = connectSimulator('bitaxe');
+    connection.session.slowReadOffsetMs = 40_000;
+    const readValue = cacheSlowRead(createCountingRead());
+    const values = [];
+
+    for (const delayMs of [0, 19_000, 1000, 59_000, 1000]) {
+      await clock.advanceTime(delayMs);
+      values.push(await readValue(connection));
+    }
+
+    expect(values).toEqual([1, 1, 2, 2, 3]);
+  });
+
   it('reads again for another key', async () => {
     const { connection } = connectSimulator('bitaxe');
     const readValue = cacheSlowRead(createCountingRead());

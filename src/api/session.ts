@@ -2,6 +2,15 @@ import { MINUTE_MS } from '../constants/time';
 import { isWithinWindow } from '../domain/timeWindow';
 import type { DriverSession, MinerConnection } from './driver';
 
+const SLOW_READ_INTERVAL_MS = MINUTE_MS;
+/** The shortest poll interval. */
+const SLOW_READ_OFFSET_STEP_MS = 5000;
+
+/** Spreads the slow reads of consecutive `sessionIndex` values over the poll cycles of a minute. */
+export function createStaggeredSession(sessionIndex: number): DriverSession {
+  return { slowReadOffsetMs: (sessionIndex * SLOW_READ_OFFSET_STEP_MS) % SLOW_READ_INTERVAL_MS };
+}
+
 /** A value, such as a login token, that a driver keeps per miner until the session is replaced. */
 export function createSessionValue<Value>() {
   const values = new WeakMap<DriverSession, Value>();
@@ -18,14 +27,17 @@ export function createSessionValue<Value>() {
 
 type DeviceRead<Value> = (connection: MinerConnection) => Promise<Value>;
 
+type CachedRead<Value> = (connection: MinerConnection, key?: unknown) => Promise<Value>;
+
 /**
- * Wraps a read of slow-changing values so that it reaches the device once per `maxAgeMs`, and at
- * once when `key` differs from that of the previous call.
+ * Wraps `readValue` so that it reaches the device once per `maxAgeMs`, and at once when `key`
+ * differs from that of the previous call. A session's first value starts at `getInitialAgeMs`.
  */
-export function cacheSlowRead<Value>(
+export function cacheRead<Value>(
   readValue: DeviceRead<Value>,
-  maxAgeMs = MINUTE_MS,
-): (connection: MinerConnection, key?: unknown) => Promise<Value> {
+  maxAgeMs: number,
+  getInitialAgeMs: (session: DriverSession) => number = () => 0,
+): CachedRead<Value> {
   const cache = createSessionValue<{ value: Value; readAt: number; key: unknown }>();
   return async (connection, key) => {
     const now = connection.clock.getTimeMs();
@@ -34,9 +46,15 @@ export function cacheSlowRead<Value>(
       return entry.value;
     }
     const value = await readValue(connection);
-    cache.set(connection, { value, readAt: now, key });
+    const readAt = entry ? now : now - getInitialAgeMs(connection.session);
+    cache.set(connection, { value, readAt, key });
     return value;
   };
+}
+
+/** Reads slow-changing values once a minute, at the session's `slowReadOffsetMs`. */
+export function cacheSlowRead<Value>(readValue: DeviceRead<Value>): CachedRead<Value> {
+  return cacheRead(readValue, SLOW_READ_INTERVAL_MS, (session) => session.slowReadOffsetMs ?? 0);
 }
 
 /**

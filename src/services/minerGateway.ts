@@ -4,7 +4,7 @@ import type { DriverSession, MinerConnection, MinerDriver } from '../api/driver'
 import { inspectDevice } from '../api/inspection';
 import { isMinerError, MinerError } from '../api/minerError';
 import { findDriver } from '../api/registry';
-import { cacheSlowRead } from '../api/session';
+import { cacheSlowRead, createStaggeredSession } from '../api/session';
 import { MINUTE_MS } from '../constants/time';
 import { isOtherFleetMember, isSameDevice } from '../domain/deviceMatch';
 import { DEFAULT_PORTS, type Credential, type Miner } from '../domain/miner';
@@ -45,6 +45,8 @@ export function createMinerGateway({
   miners,
 }: ServiceContext & { credentials: CredentialService; miners: MinerService }) {
   const pollStates = new Map<string, PollState>();
+  let sessionCount = 0;
+  const createSession = () => createStaggeredSession(sessionCount++);
   const getFingerprintCache = cacheSlowRead(() => Promise.resolve({ isMatch: false }));
 
   function getPollState({ id, host, port, driverId }: Miner): PollState {
@@ -53,7 +55,7 @@ export function createMinerGateway({
     if (cachedState?.endpoint === endpoint) return cachedState;
     const state = {
       endpoint,
-      session: {},
+      session: createSession(),
       lastUptime: null,
       detectedAt: null,
       refusedCredential: null,
@@ -133,14 +135,14 @@ export function createMinerGateway({
     try {
       let reading = await readOnce();
       if (hasUptimeJumped(state, driver, reading)) {
-        state.session = {};
+        state.session = createSession();
         reading = await readOnce();
       }
       const { uptimeS } = reading;
       state.lastUptime = uptimeS === null ? null : { uptimeS, readAt: network.clock.getTimeMs() };
       return reading;
     } catch (error) {
-      state.session = {};
+      state.session = createSession();
       state.lastUptime = null;
       if (!isMinerError(error, 'unauthorized')) throw error;
       // A refused credential is not sent again until it changes or the app returns.
@@ -186,7 +188,7 @@ export function createMinerGateway({
         isSameDevice(miner, { type: driver.type, driverId: driver.id, reading }) &&
         !isOtherFleetMember(miner, reading, miners.store.getState().miners.values());
       if (isMatch) return reply;
-      getPollState(miner).session = {};
+      getPollState(miner).session = createSession();
       throw new MinerError('identity_mismatch', `host=${miner.host} is not minerId=${miner.id}`);
     },
 

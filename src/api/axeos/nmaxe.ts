@@ -1,12 +1,12 @@
 import type { MinerReading } from '../../domain/reading';
 import type { MinerConnection, MinerDriver } from '../driver';
-import { cacheSlowRead } from '../session';
+import { cacheRead } from '../session';
 import { readNmaxeHistory } from './history';
 import { nmaxeControl, readMiningSettings } from './nmaxeControl';
 import { buildNmaxeReading, checkOnFallbackPool, isVersion3Asic } from './nmaxeInfo';
 import { AXEOS_DRIVER_DEFAULTS, createInfoReaders, readInfo } from './systemInfo';
 
-const readCachedMiningSettings = cacheSlowRead(readMiningSettings, Infinity);
+const readCachedMiningSettings = cacheRead(readMiningSettings, Infinity);
 
 /**
  * The system information of 3.x names only the pool in use. Whenever that changes, the configured

@@ -35,3 +35,19 @@ it.each([10, 100])(
     expect(Math.max(...statementCounts)).toBeLessThanOrEqual(20);
   },
 );
+
+it('spreads the once-a-minute reads of a fleet evenly over the cycles', async () => {
+  const app = await TestApp.launch();
+  const fleet = await app.addMiners(Array.from({ length: 12 }, () => ['cgminer']));
+  await app.advancePolls(1);
+  const versionRequestCounts = [];
+
+  for (let cycle = 0; cycle < 6; cycle += 1) {
+    for (const { device } of fleet) device.requests.length = 0;
+    await app.advancePolls(1);
+    const requests = fleet.flatMap(({ device }) => device.requests);
+    versionRequestCounts.push(requests.filter(({ line }) => line.includes('version')).length);
+  }
+
+  expect(versionRequestCounts).toEqual([2, 2, 2, 2, 2, 2]);
+});

@@ -7,7 +7,7 @@ import { writeFieldsTogether } from '../../fieldWrites';
 import { attachJsonBody } from '../../httpJson';
 import { canCarryPool } from '../../poolText';
 import { parseFlag, parsePercent, parsePositive } from '../../replyFields';
-import { cacheSlowRead } from '../../session';
+import { cacheRead } from '../../session';
 import { ACCEPTED, requireSuccess } from '../../writeResults';
 import { HASHBOARD_FAN_RANGE } from '../fanRange';
 import { identifyFirmware } from '../identity';
@@ -35,7 +35,7 @@ const WORK_MODES = new Map<number, WorkModeOption>([
 ]);
 
 // Cached, because port 4028 is closed while a saved configuration restarts the mining process.
-const readModel = cacheSlowRead(
+const readModel = cacheRead(
   async (connection) => getAntminerModel(await identifyFirmware(connection)),
   Infinity,
 );

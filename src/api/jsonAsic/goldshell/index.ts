@@ -4,7 +4,7 @@ import type { MinerConnection, MinerDriver } from '../../driver';
 import { probeJson } from '../../httpJson';
 import { createInvalidReplyError } from '../../invalidReply';
 import { objectField, textField } from '../../replyFields';
-import { cacheSlowRead } from '../../session';
+import { cacheRead, cacheSlowRead } from '../../session';
 import { getCoin } from './algorithm';
 import { goldshellControl } from './control';
 import { readHttpMetrics, UPTIME_UNIT_S } from './httpMetrics';
@@ -72,5 +72,5 @@ export const goldshellDriver: MinerDriver = {
     return status && { model: status.model };
   },
 
-  readMiner: cacheSlowRead(readUncachedMiner, MIN_POLL_INTERVAL_MS),
+  readMiner: cacheRead(readUncachedMiner, MIN_POLL_INTERVAL_MS),
 };
