@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
 import { colors } from '../constants/theme';
+import { useLearnedModelNotice } from '../hooks/useLearnedModelNotice';
 import { useServices } from '../hooks/useServices';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { MinerThresholdsScreen } from '../screens/alerts/MinerThresholdsScreen';
@@ -57,6 +58,7 @@ export function RootNavigator() {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
   const [isFleetEmptyAtLaunch] = useState(() => miners.store.getState().miners.size === 0);
+  useLearnedModelNotice();
 
   useEffect(() => {
     if (!isReady) return;
