@@ -7,8 +7,9 @@ import type { HistoryWindow } from '../../domain/history/ranges';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../AppText';
-import { getTimeFormat, listTimeTicks, type ValueAxis } from './axes';
+import { getTimeFormat, type ValueAxis } from './axes';
 import { createScales, type PlotFrame } from './plotGeometry';
+import { listTimeTicks } from './timeTicks';
 
 const MAX_LABEL_SCALE = 1.3;
 /** The advance of every JetBrains Mono glyph, in em. */
@@ -58,20 +59,28 @@ export const TimeLabels = memo(function TimeLabels(props: {
   const { t } = useTranslation();
   const { measureLabel } = useLabelMetrics();
   const formatTime = getTimeFormat(useFormatter(), window.rangeId, 'tick');
-  // One spare glyph for a label with more digits. The first label extends a whole width from its
-  // tick and the second half a width, which sets the least distance of two ticks.
+  const nowText = t('common.time.now');
+  const nowWidth = measureLabel(nowText.length);
+  // One spare glyph for a label with more digits.
   const labelWidth = measureLabel(formatTime(window.fromAt).length + 1);
-  const ticks = listTimeTicks(window, width / (1.5 * labelWidth));
-  const lastIndex = ticks.length - 1;
+  const msPerPoint = (window.toAt - window.fromAt) / width;
+  const labels = listTimeTicks(window, labelWidth * msPerPoint)
+    .map((tickAt) => ({ tickAt, left: (tickAt - window.fromAt) / msPerPoint - labelWidth / 2 }))
+    .filter(({ left }) => left >= -LABEL_GAP && left + labelWidth <= width - nowWidth);
 
-  return ticks.map((tickAt, index) => {
-    if (index === 0) return <AxisLabel key={index} text={formatTime(tickAt)} style={{ left: 0 }} />;
-    if (index === lastIndex) {
-      const style = { width: labelWidth, left: width - labelWidth, textAlign: 'right' } as const;
-      return <AxisLabel key={index} text={t('common.time.now')} style={style} />;
-    }
-    const left = (width * index) / lastIndex - labelWidth / 2;
-    const style = { width: labelWidth, left, textAlign: 'center' } as const;
-    return <AxisLabel key={index} text={formatTime(tickAt)} style={style} />;
-  });
+  return (
+    <>
+      {labels.map(({ tickAt, left }) => (
+        <AxisLabel
+          key={tickAt}
+          text={formatTime(tickAt)}
+          style={{ width: labelWidth, left, textAlign: 'center' }}
+        />
+      ))}
+      <AxisLabel
+        text={nowText}
+        style={{ width: nowWidth, left: width - nowWidth, textAlign: 'right' }}
+      />
+    </>
+  );
 });

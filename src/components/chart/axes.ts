@@ -1,9 +1,8 @@
-import type { RangeId, TimeSpan } from '../../domain/history/ranges';
+import type { RangeId } from '../../domain/history/ranges';
 import { findExtent, type Series } from '../../domain/history/series';
 import type { Coin } from '../../domain/miner';
 import type { Formatter } from '../../i18n/formatter';
 import { scaleByThousands } from '../../i18n/formatterNumbers';
-import { clampNumber } from '../../utils/numbers';
 
 const MAX_VALUE_INTERVAL_COUNT = 4;
 const STEP_FACTORS = [1, 2, 5, 10, 20];
@@ -82,13 +81,4 @@ const TIME_FORMATS = {
 
 export function getTimeFormat(formatter: Formatter, rangeId: RangeId, use: 'tick' | 'cursor') {
   return formatter[TIME_FORMATS[rangeId][use]];
-}
-
-/** At equal steps of elapsed time, ends included, so daylight saving changes only the labels. */
-export function listTimeTicks({ fromAt, toAt }: TimeSpan, maxIntervalCount: number): number[] {
-  const intervalCount = clampNumber(Math.floor(maxIntervalCount), 1, 6);
-  return Array.from(
-    { length: intervalCount + 1 },
-    (_, index) => fromAt + ((toAt - fromAt) * index) / intervalCount,
-  );
 }
