@@ -44,6 +44,16 @@ it.each(['bitaxe', 'goldshell', 'avalon-q'])(
   },
 );
 
+it('stops advising a reboot once auto-recovery has given up', async () => {
+  const { app } = await openRecoveryScreen('bitaxe', PERMANENTLY_STUCK);
+  await optInAndGoBack(app);
+
+  await advanceApp(app, 4 * MINUTE_MS);
+
+  expect(screen.getByText('Auto-recovery · Gave up. 3 reboots didn’t help.')).toBeOnTheScreen();
+  expect(screen.queryByText(/A reboot usually fixes this/)).toBeNull();
+});
+
 it('waits for startupS while an Avalon Q is still booting', async () => {
   const { app, device } = await openRecoveryScreen('avalon-q', { faults: { isStuck: true } });
   device.onReboot(() => (device.faults.isStuck = true));

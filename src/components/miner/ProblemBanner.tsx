@@ -6,6 +6,7 @@ import type { MinerView } from '../../hooks/useMinerView';
 import { Banner } from '../Banner';
 import { CredentialSheet } from '../minerForm/CredentialSheet';
 import { FindMinerButton } from '../scan/FindMinerButton';
+import { useProblemAdvice } from './useProblemAdvice';
 import { useProblemSentence } from './useProblemSentence';
 
 export function ProblemBanner({ problem, view }: { problem: MinerProblem; view: MinerView }) {
@@ -18,7 +19,7 @@ export function ProblemBanner({ problem, view }: { problem: MinerProblem; view: 
         surface={view.stateTone === 'fault' ? 'fault' : 'caution'}
         icon={isLocked ? 'lock-closed-outline' : undefined}
         title={useProblemSentence(problem, view)}
-        message={t(`miner.advice.${problem.kind}`)}
+        message={useProblemAdvice(problem, view.miner)}
         actions={
           isLocked ? [{ label: t('miner.unlock'), onPress: () => setIsSheetVisible(true) }] : []
         }

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { Miner } from '../../domain/miner';
-import { findDisabledReason } from '../../domain/recovery/availability';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSaveReporter } from '../../hooks/useSaveReporter';
 import { useServices } from '../../hooks/useServices';
-import { useMiner, useRules, useSetting } from '../../hooks/useStores';
-import { selectRecoveryState } from '../../store/recoveryStore';
+import { useMiner } from '../../hooks/useStores';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card, CardBody } from '../Card';
 import { NavigationRow } from '../Rows';
-import { describeRecovery } from './recoveryText';
+import { useRecoveryStatus } from './useRecoveryStatus';
 import { useTuningRestore } from './useTuningRestore';
 
 function MinerRecoveryCard({ miner }: { miner: Miner }) {
@@ -24,9 +21,7 @@ function MinerRecoveryCard({ miner }: { miner: Miner }) {
   const { recovery } = useServices();
   const reportSave = useSaveReporter();
   const { restoreTuning, isRestoring, sheets } = useTuningRestore(miner);
-  const state = useStore(recovery.store, (store) => selectRecoveryState(store, miner.id));
-  const policy = useRules(({ policies }) => policies[miner.type]);
-  const disabledReason = findDisabledReason(miner, policy, useSetting('isAutoRecoveryEnabled'));
+  const { state, disabledReason, summary } = useRecoveryStatus(miner);
   const original = state.tuning?.original;
 
   return (
@@ -34,7 +29,7 @@ function MinerRecoveryCard({ miner }: { miner: Miner }) {
       <Card testID="recovery-status">
         <NavigationRow
           label={t('recovery.title')}
-          {...describeRecovery(state, disabledReason, { t, formatter })}
+          {...summary}
           onPress={() => navigation.navigate('Recovery')}
         />
         {state.run?.state === 'gave_up' && !disabledReason ? (

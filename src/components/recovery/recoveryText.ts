@@ -12,6 +12,7 @@ import type { Tone } from '../tones';
 
 interface RecoverySummary {
   value: string;
+  /** Absent while auto-recovery is off or idle. */
   valueTone?: Tone;
   description: string;
 }
