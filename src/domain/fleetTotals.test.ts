@@ -70,6 +70,18 @@ it('leaves a miner of unknown power out of the efficiency', () => {
   expect(algorithms[0]?.efficiencyJPerH).toBe(20e-12);
 });
 
+it('marks the efficiency as estimated only for an algorithm with typed watts', () => {
+  const { algorithms } = calculateTotals(
+    { miner: { coin: 'LTC', estimatedPowerW: 400 }, reading: { powerW: null } },
+    { miner: { coin: 'BTC' }, reading: { powerW: 20 } },
+  );
+
+  expect(algorithms).toMatchObject([
+    { coin: 'LTC', isEfficiencyEstimated: true },
+    { coin: 'BTC', isEfficiencyEstimated: false },
+  ]);
+});
+
 it('does not count a suspended miner as needing attention', () => {
   const totals = calculateTotals({ miner: { isMonitoringSuspended: true }, state: 'offline' });
 

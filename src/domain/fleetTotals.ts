@@ -15,6 +15,8 @@ export interface AlgorithmTotal {
   powerW: number;
   /** Joules per hash over the hashing miners whose power is known. */
   efficiencyJPerH: number | null;
+  /** Part of the power in `efficiencyJPerH` is a typed or nameplate value. */
+  isEfficiencyEstimated: boolean;
 }
 
 export interface FleetTotals {
@@ -93,11 +95,12 @@ export function calculateFleetTotals(
   }
 
   totals.algorithms = [...coinSums]
-    .map(([coin, { hashrateHs, powerW, meteredHashrateHs, meteredPowerW }]) => ({
+    .map(([coin, { hashrateHs, powerW, meteredHashrateHs, meteredPowerW, isEstimated }]) => ({
       coin,
       hashrateHs,
       powerW,
       efficiencyJPerH: meteredHashrateHs > 0 ? meteredPowerW / meteredHashrateHs : null,
+      isEfficiencyEstimated: isEstimated,
     }))
     .sort((first, second) => second.powerW - first.powerW || first.coin.localeCompare(second.coin));
   return totals;
@@ -108,6 +111,7 @@ interface CoinSum {
   powerW: number;
   meteredHashrateHs: number;
   meteredPowerW: number;
+  isEstimated: boolean;
 }
 
 const EMPTY_COIN_SUM: CoinSum = {
@@ -115,6 +119,7 @@ const EMPTY_COIN_SUM: CoinSum = {
   powerW: 0,
   meteredHashrateHs: 0,
   meteredPowerW: 0,
+  isEstimated: false,
 };
 
 function addToCoinSum(sum: CoinSum, hashrateHs: number | null, draw: PowerDraw | null): void {
@@ -124,4 +129,5 @@ function addToCoinSum(sum: CoinSum, hashrateHs: number | null, draw: PowerDraw |
   if (!hashrateHs) return;
   sum.meteredHashrateHs += hashrateHs;
   sum.meteredPowerW += draw.powerW;
+  sum.isEstimated ||= draw.isEstimated;
 }

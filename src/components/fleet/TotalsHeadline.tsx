@@ -28,7 +28,8 @@ export function TotalsHeadline({ totals, tone, accessory, isLarge = false }: Tot
     value: formatter.formatRate(hashrateHs, coin),
   }));
   if (leader?.efficiencyJPerH) {
-    const value = formatter.formatEfficiency(leader.efficiencyJPerH, 1, leader.coin);
+    const { efficiencyJPerH, coin, isEfficiencyEstimated } = leader;
+    const value = formatter.formatEfficiency(efficiencyJPerH, 1, coin, isEfficiencyEstimated);
     figures.push({ label: t('fleet.totals.efficiency'), value });
   }
 
