@@ -7,9 +7,10 @@ import { CredentialFields } from '../../components/minerForm/CredentialFields';
 import type { MinerForm } from './useMinerForm';
 
 /** Appears once the miner's firmware is known to have a password or key. */
-export function AccessCard({ form, isEditing }: { form: MinerForm; isEditing: boolean }) {
+export function AccessCard({ form }: { form: MinerForm }) {
   const { t } = useTranslation();
-  const { driver, result, credentialInput, setCredentialInput, clearResult } = form.connection;
+  const { driver, result, hasStoredCredential } = form.connection;
+  const { credentialInput, setCredentialInput, clearResult } = form.connection;
   if (!driver?.credential) return null;
 
   const detection = result && 'device' in result ? result : null;
@@ -28,7 +29,7 @@ export function AccessCard({ form, isEditing }: { form: MinerForm; isEditing: bo
           driver={driver}
           input={credentialInput}
           error={isRefused ? t('minerForm.credential.refused') : null}
-          placeholder={isEditing ? t('minerForm.credential.unchanged') : undefined}
+          placeholder={hasStoredCredential ? t('minerForm.credential.unchanged') : undefined}
           onChange={(input) => {
             setCredentialInput(input);
             if (isRefused) clearResult();

@@ -65,3 +65,20 @@ it('takes the coin from the device that takes over a miner, and keeps the name',
 
   expect(app.services.miners.getMiner(id)).toMatchObject({ name: 'Desk', coin: 'LTC' });
 });
+
+it.each([
+  { profileId: 'kbox', label: /API key$/, expectedPlaceholder: 'unchanged' },
+  { profileId: 'bitaxe', label: /password$/, expectedPlaceholder: undefined },
+])(
+  'says "unchanged" only for a stored credential: $profileId',
+  async ({ profileId, label, expectedPlaceholder }) => {
+    const app = await TestApp.create();
+    await app.addMiner(profileId, { fields: { name: 'Desk' } });
+    await renderApp(app);
+
+    await pressControl(app, /^Desk/);
+    await pressControl(app, /^Edit/);
+
+    expect(screen.getByLabelText(label).props.placeholder).toBe(expectedPlaceholder);
+  },
+);

@@ -79,7 +79,7 @@ function MinerEditor({ miner, navigation }: { miner?: Miner; navigation: Navigat
       footer={saveButton}
     >
       <ConnectionCard form={form} />
-      <AccessCard form={form} isEditing={miner !== undefined} />
+      <AccessCard form={form} />
       <DetailsCard form={form} isEditing={miner !== undefined} />
       {miner && (
         <>

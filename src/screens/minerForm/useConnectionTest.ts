@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { MinerDriver } from '../../api/driver';
 import { findDriver } from '../../api/registry';
@@ -8,6 +8,19 @@ import { useIsMounted } from '../../hooks/useIsMounted';
 import { useServices } from '../../hooks/useServices';
 import { testConnection } from '../../services/connectionTest';
 import type { ConnectionResult, ConnectionTarget } from '../../services/connectionTest';
+import { logError } from '../../utils/runDetached';
+
+function useHasCredential(minerId: string | undefined): boolean {
+  const { credentials } = useServices();
+  const [hasCredential, setHasCredential] = useState(false);
+  useEffect(() => {
+    if (minerId === undefined) return;
+    credentials
+      .readCredential(minerId)
+      .then((stored) => setHasCredential(stored !== null), logError);
+  }, [credentials, minerId]);
+  return hasCredential;
+}
 
 /** The form's connection test, and the credential of the driver that it has detected. */
 export function useConnectionTest(miner: Miner | undefined) {
@@ -17,6 +30,7 @@ export function useConnectionTest(miner: Miner | undefined) {
   const [credentialInput, setCredentialInput] = useState(EMPTY_CREDENTIAL_INPUT);
   const pendingTarget = useRef<ConnectionTarget | null>(null);
   const isMounted = useIsMounted();
+  const hasCredential = useHasCredential(miner?.id);
 
   /** Null unless something was typed for the driver with `driverId`. */
   function getTypedCredential(driverId: string | null) {
@@ -49,6 +63,7 @@ export function useConnectionTest(miner: Miner | undefined) {
   return {
     result,
     driver,
+    hasStoredCredential: hasCredential && driver?.id === miner?.driverId,
     credentialInput,
     setCredentialInput,
     getTypedCredential,
