@@ -18,8 +18,8 @@ type ToastKind = keyof typeof KINDS;
 function ToastBox({ kind, message }: { kind: ToastKind; message?: string }) {
   if (!message) return null;
   return (
-    <View className="w-full max-w-readable px-gutter">
-      <View className="min-h-12 flex-row items-center gap-2.5 border border-outline bg-raised px-3.5 py-2.5">
+    <View className="w-full max-w-[440px] px-2">
+      <View className="min-h-12 flex-row items-center gap-2.5 border border-secondary bg-raised px-3.5 py-2.5">
         <Icon name={KINDS[kind].icon} tone={KINDS[kind].tone} />
         <AppText tone="strong" className="flex-1">
           {message}

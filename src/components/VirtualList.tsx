@@ -5,7 +5,7 @@ import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { layout } from '../constants/theme';
 import { useFormatter } from '../hooks/useFormatter';
 
-const ESTIMATED_ITEM_HEIGHT = 56;
+const ESTIMATED_ITEM_HEIGHT = 64;
 // Legend List's browser build ignores `paddingHorizontal`.
 const CONTENT_STYLE = {
   paddingLeft: layout.gutter,
@@ -25,6 +25,8 @@ interface VirtualListProps<Item> {
   /** A row renders again only when this or its item changes. */
   extraData?: unknown;
   header: ReactElement;
+  /** Keeps the first frame from mounting the rows that a tall header pushes out of view. */
+  estimatedHeaderSize?: number;
   footer?: ReactElement | null;
   refreshControl?: ScrollViewProps['refreshControl'];
 }

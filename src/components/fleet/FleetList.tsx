@@ -16,6 +16,9 @@ import { FleetSectionHeading } from './FleetSectionHeading';
 import { MinerListItem } from './MinerListItem';
 import { MinerTile } from './MinerTile';
 
+/** The totals card alone. */
+const MIN_HEADER_HEIGHT = 220;
+
 function renderItem({ item }: { item: FleetListItem }) {
   switch (item.kind) {
     case 'heading':
@@ -80,6 +83,7 @@ export function FleetList({ sections, header }: FleetListProps) {
         items={items}
         renderItem={renderItem}
         header={header}
+        estimatedHeaderSize={MIN_HEADER_HEIGHT}
         refreshControl={refreshControl}
       />
     </View>

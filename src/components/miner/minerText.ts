@@ -12,9 +12,13 @@ export function joinDetails(parts: readonly OptionalText[]): string {
   return parts.filter(Boolean).join('\u00a0· ');
 }
 
+function preventLineBreaks(figure: string): string {
+  return figure.replaceAll(' ', '\u00a0');
+}
+
 /** Like `joinDetails` for short figures: a line breaks between them, never before a unit. */
 export function joinFigures(parts: readonly OptionalText[]): string {
-  return joinDetails(parts.map((part) => part && part.replaceAll(' ', '\u00a0')));
+  return joinDetails(parts.map((part) => part && preventLineBreaks(part)));
 }
 
 /** The four readings that every presentation of a miner shows. */
@@ -46,7 +50,7 @@ export function describeProblem(
     host: miner.host,
     temp: formatter.formatTemp(reading?.tempC),
     limit: formatter.formatTemp(alertContext.maxTempC),
-    hashrate: formatter.formatRate(reading?.hashrateHs, miner.coin),
-    usual: formatter.formatRate(alertContext.baselineHashrateHs, miner.coin),
+    hashrate: preventLineBreaks(formatter.formatRate(reading?.hashrateHs, miner.coin)),
+    usual: preventLineBreaks(formatter.formatRate(alertContext.baselineHashrateHs, miner.coin)),
   });
 }
