@@ -10,6 +10,7 @@ import { launchChromium } from '../browser/chromium';
 import { servePreviewBuild } from '../browser/previewBuild';
 import { openPreviewPage } from '../browser/previewPage';
 import { ROOT_DIRECTORY } from '../node/expoCli';
+import { findControlDefects } from './controlDefects';
 import type { Scenario } from './scenario';
 import { findTextDefects } from './textDefects';
 
@@ -55,7 +56,7 @@ async function runScenario(browser: Browser, url: string, width: string, scenari
     if (language) await setDeviceLanguage(page, language);
     await page.waitForTimeout(ANIMATION_DELAY_MS);
     await page.screenshot({ path: path.join(ROOT_DIRECTORY, filePath) });
-    const defects = await findTextDefects(page);
+    const defects = [...(await findTextDefects(page)), ...(await findControlDefects(page))];
     console.log([filePath, ...defects].join('\n  '));
     if (language) await setDeviceLanguage(page, 'en');
   }

@@ -1,7 +1,7 @@
 import type { PreviewPage } from '../browser/previewPage';
 
 export interface ScenarioContext extends PreviewPage {
-  /** Saves `screenshots/<width>[-<language>]/<name>.png` and reports text that does not fit. */
+  /** Saves `screenshots/<width>[-<language>]/<name>.png` and reports text and control defects. */
   capture(name: string): Promise<void>;
 }
 

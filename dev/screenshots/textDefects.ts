@@ -1,8 +1,9 @@
 import type { Page } from 'playwright-core';
 
 /**
- * Lists rendered text that is truncated, overflows its container horizontally or wraps inside a
- * word. It includes text that is scrolled out of view, and skips horizontal scroll containers.
+ * Lists rendered text that is truncated, overflows its container horizontally, wraps inside a word
+ * or shows an unformatted value. It includes text that is scrolled out of view, and skips
+ * horizontal scroll containers.
  */
 export function findTextDefects(page: Page): Promise<string[]> {
   // The callback runs in the page. It declares no named function, because tsx would wrap that in
@@ -11,6 +12,7 @@ export function findTextDefects(page: Page): Promise<string[]> {
     const TOLERANCE_PX = 1;
     /** Longer runs of letters are wallet addresses, which have to wrap somewhere. */
     const WORD_PATTERN = /(?<![\p{L}\d])\p{L}{2,30}(?![\p{L}\d])/gu;
+    const UNFORMATTED_PATTERN = /\b(?:NaN|undefined|null|Infinity)\b|\[object |\{\{|Error:/;
     const defects = new Set<string>();
     const range = document.createRange();
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -19,6 +21,8 @@ export function findTextDefects(page: Page): Promise<string[]> {
       const text = node.textContent ?? '';
       const element = node.parentElement;
       if (!text.trim() || !element?.checkVisibility({ visibilityProperty: true })) continue;
+
+      if (UNFORMATTED_PATTERN.test(text)) defects.add(`unformatted: "${text}"`);
 
       const overflowPx = Math.max(
         element.scrollWidth - element.clientWidth,

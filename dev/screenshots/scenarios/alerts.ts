@@ -52,7 +52,7 @@ export async function alertLimits(context: ScenarioContext): Promise<void> {
   await page.getByLabel('Minimum hashrate').fill('140');
   await page.getByLabel('Minimum hashrate').blur();
   await capture('thresholds-error');
-  await page.getByRole('button', { name: /^Hall heater, \d+°C$/ }).scrollIntoViewIfNeeded();
+  await page.getByText('Set limits for one miner').evaluate((element) => element.scrollIntoView());
   await capture('thresholds-overrides');
   await pressControl(/^Hall heater, \d+°C$/);
   await capture('thresholds-miner');

@@ -51,7 +51,7 @@ export async function showNetworkFigures(context: ScenarioContext) {
   const { page, capture, pressControl, loadDemoFleet } = context;
   await loadDemoFleet();
   await pressControl('Not now');
-  await pressControl('Settings');
+  await pressControl(/^Settings$/);
   await pressControl(/^Bitcoin/);
   await typeFigure(context, 'Network hashrate', '700');
   await capture('network-figures-missing-unit');
@@ -61,6 +61,8 @@ export async function showNetworkFigures(context: ScenarioContext) {
   await page.getByText('Price set').waitFor();
   await capture('network-figures');
   await pressControl('Back');
-  await page.getByText('Network figures').evaluate((element) => element.scrollIntoView());
+  await page
+    .getByRole('heading', { name: 'Network figures' })
+    .evaluate((element) => element.scrollIntoView());
   await capture('settings-network-figures');
 }

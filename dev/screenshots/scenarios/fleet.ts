@@ -1,5 +1,5 @@
 import type { ScenarioContext } from '../scenario';
-import { openDemoFleet, scrollBy } from '../scenarioSteps';
+import { openDemoFleet, scrollBy, waitForText } from '../scenarioSteps';
 
 const LONG_PRESS_MS = 900;
 const LONGEST_NAME = 'Wohnzimmerheizung hinter dem Bücherregal';
@@ -58,6 +58,8 @@ export async function showProblems(context: ScenarioContext) {
   getDevice('attic-hammer').faults.hashrateFactor = 0.4;
   await addLockedMiner(context);
   await runPolls(4, 60_000);
+  // A log read that is in flight delays the miner's failed polls by its timeout.
+  await waitForText(context, /^Offline$/);
   await capture('fleet-problems');
   await scrollBy(context, 2000);
   await capture('fleet-problems-end');

@@ -34,6 +34,19 @@ export async function showStartupError(context: ScenarioContext) {
   await context.capture('startup-error');
 }
 
+export async function showRenderError(context: ScenarioContext) {
+  await openDemoFleet(context);
+  await context.page.evaluate(async () => {
+    const { store } = (await window.preview.loadServices()).locale;
+    const formatter = Object.assign({}, store.getState().formatter, { splitRate: undefined });
+    store.setState({ formatter });
+  });
+  await waitForText(context, 'Try again');
+  // React logs the error that this scenario caused.
+  context.pageErrors.length = 0;
+  await context.capture('render-error');
+}
+
 export async function showReconnecting(context: ScenarioContext) {
   await openDemoFleet(context);
   await context.pressControl(/^Desk Gamma/);

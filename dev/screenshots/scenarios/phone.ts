@@ -9,7 +9,7 @@ export async function showBackgroundSettings(context: ScenarioContext) {
 
   await loadDemoFleet();
   await pressControl('Not now');
-  await pressControl('Settings');
+  await pressControl(/^Settings$/);
   await captureSection('settings-background');
 
   await setConditions({ isInForeground: false, isOnWifi: false });

@@ -1,5 +1,6 @@
 import { MAX_RUNS_PER_DAY } from '../../../src/domain/recovery/recoveryState';
 import type { ScenarioContext } from '../scenario';
+import { scrollBy } from '../scenarioSteps';
 
 const OPT_IN_LABEL = 'Recover miners automatically';
 const DOWNCLOCK_LABEL = 'Slow down if it keeps overheating';
@@ -56,6 +57,8 @@ export async function showRun(context: ScenarioContext) {
   faults.tempC = 84;
   for (let index = 0; index < 4; index += 1) await runBackgroundPolls(context);
   await captureStatus(context, 'recovery-status-gave-up');
+  await scrollBy(context, -2000, 0.8);
+  await context.capture('recovery-advice-gave-up');
 }
 
 export async function showHold(context: ScenarioContext) {
@@ -66,6 +69,8 @@ export async function showHold(context: ScenarioContext) {
   for (const device of lan.miners) device.faults.isStuck = true;
   await runPolls(4, 60_000);
   await captureStatus(context, 'recovery-status-hold');
+  await scrollBy(context, -2000, 0.8);
+  await context.capture('recovery-advice-hold');
 }
 
 export async function showRunLimit(context: ScenarioContext) {

@@ -8,7 +8,7 @@ export async function showSettings({
 }: ScenarioContext) {
   await loadDemoFleet();
   await pressControl('Not now');
-  await pressControl('Settings');
+  await pressControl(/^Settings$/);
   await capture('settings');
   await page.getByRole('textbox', { name: 'Check miners every' }).fill('2');
   await page.keyboard.press('Enter');

@@ -16,7 +16,7 @@ export async function showSync(context: ScenarioContext) {
     page.getByText('Sync', { exact: true }).evaluate((element) => element.scrollIntoView());
   await loadDemoFleet();
   await pressControl('Not now');
-  await pressControl('Settings');
+  await pressControl(/^Settings$/);
   await scrollToSync();
   await capture('sync-off');
   await pressControl('Sync with iCloud', 'switch');
