@@ -2,7 +2,7 @@ import { isLocalHost, isValidPort } from '../../domain/host';
 import type { PlatformAdapters } from '../../platform/adapters';
 import type { HttpReply, HttpRequest } from '../driver';
 import { MinerError } from '../minerError';
-import { runExchange, type ExchangeOptions } from './exchange';
+import { Exchange, type ExchangeOptions } from './exchange';
 import { createRequestQueue, type RequestPriority } from './requestQueue';
 
 export const REQUEST_TIMEOUT_MS = 4000;
@@ -15,6 +15,7 @@ export type NetworkAdapters = Pick<PlatformAdapters, 'http' | 'tcp' | 'clock' | 
 
 export interface Destination extends ExchangeOptions {
   port: number;
+  timeoutMs: number;
   priority: RequestPriority;
 }
 
@@ -41,8 +42,10 @@ export function createMinerNetwork({ http, tcp, clock, random }: NetworkAdapters
   const tcpQueue = createRequestQueue(MAX_TCP_CONCURRENCY);
 
   function exchangeHttp(destination: Destination, request: HttpRequest): Promise<HttpReply> {
-    return runExchange(clock, destination, async (exchange) => {
-      const head = await http.send({
+    return new Promise((resolve, reject) => {
+      const exchange = new Exchange(clock, destination, resolve, reject);
+      exchange.restartTimer(destination.timeoutMs);
+      const response = http.send({
         host: destination.host,
         port: destination.port,
         method: request.method ?? 'GET',
@@ -50,32 +53,42 @@ export function createMinerNetwork({ http, tcp, clock, random }: NetworkAdapters
         headers: request.headers ?? {},
         body: request.body,
         signal: exchange.signal,
-        onData: exchange.appendChunk,
+        onData(chunk) {
+          exchange.appendChunk(chunk);
+        },
       });
-      return { ...head, body: exchange.decodeReply() };
+      response.then(
+        (head) => exchange.resolveReply((body) => ({ ...head, body })),
+        () => exchange.rejectAsUnreachable(),
+      );
     });
   }
 
   function exchangeTcp(destination: TcpDestination, payload: string): Promise<string> {
     const { host, port, timeoutMs, connectTimeoutMs = timeoutMs } = destination;
-    const options = { ...destination, timeoutMs: connectTimeoutMs };
-    return runExchange(clock, options, async (exchange) => {
-      await new Promise<void>((resolve, reject) => {
-        function handleConnect() {
+    return new Promise((resolve, reject) => {
+      const exchange = new Exchange(clock, destination, resolve, reject);
+      exchange.restartTimer(connectTimeoutMs);
+      const socketClosed = tcp.send({
+        host,
+        port,
+        payload,
+        connectTimeoutMs,
+        signal: exchange.signal,
+        onConnect() {
           if (connectTimeoutMs !== timeoutMs) exchange.restartTimer(timeoutMs);
-        }
+        },
         // A reply ends at the first NUL or at the close: some firmware sends only one of them.
-        function handleData(chunk: Uint8Array) {
+        onData(chunk) {
           const endIndex = chunk.indexOf(0);
           exchange.appendChunk(endIndex < 0 ? chunk : chunk.subarray(0, endIndex));
-          if (endIndex >= 0) resolve();
-        }
-        const request = { host, port, payload, connectTimeoutMs, signal: exchange.signal };
-        tcp
-          .send({ ...request, onConnect: handleConnect, onData: handleData })
-          .then(resolve, reject);
+          if (endIndex >= 0) exchange.resolveReply((text) => text);
+        },
       });
-      return exchange.decodeReply();
+      socketClosed.then(
+        () => exchange.resolveReply((text) => text),
+        () => exchange.rejectAsUnreachable(),
+      );
     });
   }
 

@@ -29,12 +29,15 @@ export function createRequestQueue(maxConcurrency: number): RequestQueue {
   };
   let runningRetryCount = 0;
 
+  const hasIdleEndpoint = ({ endpoint }: QueuedRequest) => !busyEndpoints.has(endpoint);
+
   function startNextRequest(): boolean {
     if (busyEndpoints.size >= maxConcurrency) return false;
     for (const priority of PRIORITIES) {
+      if (waiting[priority].length === 0) continue;
       const isRetry = priority === 'retry';
       if (isRetry && runningRetryCount >= maxConcurrency * RETRY_SLOT_FRACTION) continue;
-      const index = waiting[priority].findIndex(({ endpoint }) => !busyEndpoints.has(endpoint));
+      const index = waiting[priority].findIndex(hasIdleEndpoint);
       const request = index >= 0 ? waiting[priority].splice(index, 1)[0] : undefined;
       if (!request) continue;
       busyEndpoints.add(request.endpoint);
