@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Alert, AlertDetails } from '../../domain/alerts/alert';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { describeAlert } from '../../i18n/alertText';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -49,6 +50,7 @@ export function AlertRow({ alert, isUnread }: { alert: Alert; isUnread: boolean 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const { hasStackedRows } = useLayout();
   const { minerId, minerName, createdAt, details } = alert;
   const { title, body } = describeAlert(details, minerName, { t, formatter });
 
@@ -56,8 +58,8 @@ export function AlertRow({ alert, isUnread }: { alert: Alert; isUnread: boolean 
     <View className="flex-row gap-3 px-3.5 py-3">
       <Icon {...selectIcon(details)} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-3">
-          <AppText variant="title" className="flex-1">
+        <View className={hasStackedRows ? '' : 'flex-row items-start gap-3'}>
+          <AppText variant="title" className={hasStackedRows ? '' : 'flex-1'}>
             {title}
           </AppText>
           <View className="flex-row items-center gap-1.5 pt-0.5">

@@ -6,6 +6,7 @@ import type { MinerType } from '../../domain/miner';
 import { EMPTY_OVERRIDE, type DeviceOverride } from '../../domain/thresholds';
 import { useFleet, useRules } from '../../hooks/useStores';
 import { Card } from '../Card';
+import { joinDetails } from '../miner/minerText';
 import { OptionSheet } from '../OptionSheet';
 import { NavigationRow } from '../Rows';
 import { LIMIT_NAMES, SWITCH_NAMES, useLimitFormatter } from './LimitField';
@@ -26,7 +27,7 @@ export function OverrideListCard({ minerType }: { minerType: MinerType }) {
     const switches = SWITCH_NAMES.flatMap((name) =>
       override[name] === null ? [] : t(`thresholds.${name}.${override[name] ? 'on' : 'off'}`),
     );
-    return [...limits, ...switches].join(' · ');
+    return joinDetails([...limits, ...switches]);
   }
 
   const entries = [...fleet.values()]

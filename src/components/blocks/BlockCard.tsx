@@ -6,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from '../../constants/time';
 import type { BlockEvent } from '../../domain/alerts/alert';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../hooks/useLayout';
 import { useSaveReporter } from '../../hooks/useSaveReporter';
 import { useServices } from '../../hooks/useServices';
 import { useMiner } from '../../hooks/useStores';
@@ -37,17 +38,22 @@ export function BlockCard({ minerId }: { minerId: string }) {
   const { t } = useTranslation();
   const { blocks } = useServices();
   const reportSave = useSaveReporter();
+  const { hasStackedRows } = useLayout();
   const miner = useMiner(minerId);
   const event = useStore(blocks.store, ({ events }) => events.get(minerId));
   if (!event || !miner) return null;
 
   return (
     <Card surface="gold" testID="block-card">
-      <View className="flex-row items-center gap-2.5 px-3.5 py-1">
-        <Icon name="cube" size={18} tone="gold" />
-        <AppText variant="title" tone="gold" role="heading" className="flex-1 py-2">
-          {t('blocks.reported', { name: miner.name, count: event.blockCount })}
-        </AppText>
+      <View
+        className={`px-3.5 ${hasStackedRows ? 'pb-3 pt-1' : 'flex-row items-center gap-2.5 py-1'}`}
+      >
+        <View className={`flex-row items-center gap-2.5 ${hasStackedRows ? '' : 'flex-1'}`}>
+          <Icon name="cube" size={18} tone="gold" />
+          <AppText variant="title" tone="gold" role="heading" className="flex-1 py-2">
+            {t('blocks.reported', { name: miner.name, count: event.blockCount })}
+          </AppText>
+        </View>
         <Button
           label={t('blocks.acknowledge')}
           variant="gold"

@@ -66,7 +66,7 @@ export const TimeLabels = memo(function TimeLabels(props: {
   const msPerPoint = (window.toAt - window.fromAt) / width;
   const labels = listTimeTicks(window, labelWidth * msPerPoint)
     .map((tickAt) => ({ tickAt, left: (tickAt - window.fromAt) / msPerPoint - labelWidth / 2 }))
-    .filter(({ left }) => left >= -LABEL_GAP && left + labelWidth <= width - nowWidth);
+    .filter(({ left }) => left >= 0 && left + labelWidth <= width - nowWidth);
 
   return (
     <>

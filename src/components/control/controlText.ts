@@ -8,6 +8,7 @@ import {
 } from '../../domain/controlResult';
 import type { PoolAddress, WorkModeOption } from '../../domain/minerSettings';
 import { formatWorkMode } from '../../i18n/workModeText';
+import { joinDetails, joinFigures } from '../miner/minerText';
 
 interface ResultMessage {
   kind: 'success' | 'caution' | 'error';
@@ -47,14 +48,12 @@ export function formatPoolEndpoint({ host, port }: PoolAddress): string {
 
 /** "400 MHz · 1100 mV", or an empty string for a mode whose values are not known. */
 export function formatModeValues({ freqMHz, voltageMv }: WorkModeOption): string {
-  return [freqMHz && `${freqMHz}\u00a0MHz`, voltageMv && `${voltageMv}\u00a0mV`]
-    .filter(Boolean)
-    .join(' · ');
+  return joinFigures([freqMHz ? `${freqMHz} MHz` : null, voltageMv ? `${voltageMv} mV` : null]);
 }
 
 /** "Default → Eco · 400 MHz · 1100 mV". `currentId` is null for tuning that matches no mode. */
 export function formatModeChange(t: TFunction, currentId: string | null, mode: WorkModeOption) {
   const currentName = currentId ? formatWorkMode(t, currentId) : t('control.tuning.customMode');
   const transition = `${currentName} → ${formatWorkMode(t, mode.id)}`;
-  return [transition, formatModeValues(mode)].filter(Boolean).join(' · ');
+  return joinDetails([transition, formatModeValues(mode)]);
 }

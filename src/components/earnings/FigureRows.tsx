@@ -41,7 +41,7 @@ export function MissingFiguresRows({ coin }: { coin: Coin }) {
           label={t('earnings.fromMiners')}
           variant="secondary"
           size="small"
-          className="-mt-1 mb-2 ml-3.5 self-start"
+          className="-mt-1 mx-3.5 mb-2 self-start"
           onPress={() => reportSave(earnings.setFromMiners(coin, true))}
         />
       ) : null}

@@ -20,8 +20,6 @@ import {
 } from './MinerItemParts';
 import { SwipeToDelete } from './SwipeToDelete';
 
-/** From this font scale, a phone has no room for the hashrate beside the name. */
-const MIN_STACKED_FONT_SCALE = 1.5;
 /** A longer name needs the sparkline's width to fit two lines. */
 const MAX_SPARKLINE_NAME_LENGTH = 28;
 
@@ -41,8 +39,7 @@ export const MinerListItem = memo(function MinerListItem({
 }: MinerListItemProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { isCompact, fontScale } = useLayout();
-  const isStacked = isCompact && fontScale >= MIN_STACKED_FONT_SCALE;
+  const { isCompact, hasStackedRows } = useLayout();
   const { requestDeletion } = useFleetActions();
   const view = useMinerView(minerId);
   if (!view) return null;
@@ -60,8 +57,8 @@ export const MinerListItem = memo(function MinerListItem({
       >
         <SelectionTint minerId={minerId} />
         <MinerButton view={view} className="gap-1 px-3.5 py-3">
-          <View className={isStacked ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}>
-            <MinerName view={view} className={isStacked ? 'self-stretch' : 'flex-1'} />
+          <View className={hasStackedRows ? 'items-start gap-1' : 'flex-row items-center gap-2.5'}>
+            <MinerName view={view} className={hasStackedRows ? 'self-stretch' : 'flex-1'} />
             {view.state === 'online' ? (
               <>
                 {hasSparkline ? <MinerSparkline minerId={minerId} /> : null}

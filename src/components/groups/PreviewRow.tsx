@@ -8,6 +8,7 @@ import { useFleet } from '../../hooks/useStores';
 import type { ControlStateResult } from '../../services/control/controlService';
 import { selectStatus } from '../../store/fleetStore';
 import { describeFailure, formatModeChange, formatPoolEndpoint } from '../control/controlText';
+import { joinDetails } from '../miner/minerText';
 import { CheckboxRow } from '../Rows';
 
 interface PreviewRowProps {
@@ -43,7 +44,7 @@ export function PreviewRow({ action, miner, read, requestRead, ...row }: Preview
           : formatModeChange(t, read.state.settings.workMode, workMode);
       }
       default:
-        return [miner.model, miner.host].filter(Boolean).join(' · ');
+        return joinDetails([miner.model, miner.host]);
     }
   }
 

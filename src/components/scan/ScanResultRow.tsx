@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { InspectedDevice } from '../../api/inspection';
 import type { FleetMatch } from '../../domain/scanPlan';
 import { createMinerDraft } from '../../services/minerDraft';
+import { joinDetails } from '../miner/minerText';
 import { CheckboxRow } from '../Rows';
 
 interface ScanResultRowProps {
@@ -31,7 +32,7 @@ export const ScanResultRow = memo(function ScanResultRow({
   return (
     <CheckboxRow
       label={name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinDetails(details)}
       tag={tag ? t(`scan.tags.${tag}`) : undefined}
       tagTone={relation === 'added' ? undefined : 'caution'}
       isDisabled={relation === 'added'}
