@@ -61,22 +61,22 @@ export const TimeLabels = memo(function TimeLabels(props: {
   const formatTime = getTimeFormat(useFormatter(), window.rangeId, 'tick');
   const nowText = t('common.time.now');
   const nowWidth = measureLabel(nowText.length);
-  // One spare glyph for a label with more digits.
-  const labelWidth = measureLabel(formatTime(window.fromAt).length + 1);
   const msPerPoint = (window.toAt - window.fromAt) / width;
-  const labels = listTimeTicks(window, labelWidth * msPerPoint)
-    .map((tickAt) => ({ tickAt, left: (tickAt - window.fromAt) / msPerPoint - labelWidth / 2 }))
-    .filter(({ left }) => left >= 0 && left + labelWidth <= width - nowWidth);
+  // One spare glyph for a label with more digits.
+  const minSpacingMs = measureLabel(formatTime(window.fromAt).length + 1) * msPerPoint;
+
+  function renderTick(tickAt: number) {
+    const text = formatTime(tickAt);
+    const labelWidth = measureLabel(text.length);
+    const left = (tickAt - window.fromAt) / msPerPoint - labelWidth / 2;
+    if (left < -LABEL_GAP || left + labelWidth > width - nowWidth) return null;
+    const style = { width: labelWidth, left: Math.max(left, 0), textAlign: 'center' } as const;
+    return <AxisLabel key={tickAt} text={text} style={style} />;
+  }
 
   return (
     <>
-      {labels.map(({ tickAt, left }) => (
-        <AxisLabel
-          key={tickAt}
-          text={formatTime(tickAt)}
-          style={{ width: labelWidth, left, textAlign: 'center' }}
-        />
-      ))}
+      {listTimeTicks(window, minSpacingMs).map(renderTick)}
       <AxisLabel
         text={nowText}
         style={{ width: nowWidth, left: width - nowWidth, textAlign: 'right' }}
