@@ -30,3 +30,6 @@ export type BridgeRequest =
 /** `timeout` is answered at once, because a browser allows only six connections to the bridge. */
 export type RelayReply =
   { outcome: 'timeout' | 'failed' } | { outcome: 'replied'; head: HttpResponseHead; body: string };
+
+/** The page caches the simulators' addresses, so a new address is unreachable for this long. */
+export const ADDRESS_LIST_MAX_AGE_MS = 500;

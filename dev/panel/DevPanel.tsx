@@ -144,7 +144,7 @@ function PanelContent({ preview }: { preview: PreviewHandle }) {
           );
         })}
       </div>
-      {notifications.length > 0 && 'Notifications'}
+      {notifications.length > 0 && <div>Notifications</div>}
       <div style={ROW_STYLE}>
         {notifications.map((notification, index) => (
           <PanelButton

@@ -1,4 +1,5 @@
 import type { HttpTransport, TcpTransport } from '../../src/platform/transports';
+import { ADDRESS_LIST_MAX_AGE_MS } from '../bridge/bridgeProtocol';
 import type { BridgeRequest, RelayReply, SimulatorSummary } from '../bridge/bridgeProtocol';
 
 // Browser tests run a bridge of their own, and name its port in the page's address.
@@ -6,7 +7,6 @@ const bridgePort = Number(
   new URLSearchParams(location.search).get('bridge') ?? process.env.EXPO_PUBLIC_BRIDGE_PORT,
 );
 const encoder = new TextEncoder();
-const LIST_MAX_AGE_MS = 500;
 let simulatorList: { requestedAt: number; simulators: Promise<SimulatorSummary[]> } | undefined;
 
 export async function callBridge<Reply>(request: BridgeRequest, signal?: AbortSignal) {
@@ -17,7 +17,7 @@ export async function callBridge<Reply>(request: BridgeRequest, signal?: AbortSi
 
 /** A browser opens six connections to the bridge, which a scan's empty addresses would fill. */
 async function isAddressMapped(host: string): Promise<boolean> {
-  if (!simulatorList || performance.now() - simulatorList.requestedAt > LIST_MAX_AGE_MS) {
+  if (!simulatorList || performance.now() - simulatorList.requestedAt > ADDRESS_LIST_MAX_AGE_MS) {
     const simulators = callBridge<SimulatorSummary[]>({ action: 'list' });
     simulatorList = { requestedAt: performance.now(), simulators };
   }

@@ -1,3 +1,4 @@
+import { ADDRESS_LIST_MAX_AGE_MS } from '../../bridge/bridgeProtocol';
 import type { ScenarioContext } from '../scenario';
 import { openDemoFleet, slideToConfirm, waitForText } from '../scenarioSteps';
 
@@ -24,6 +25,8 @@ export async function showStorageError(context: ScenarioContext) {
   await executeSql(context, 'PRAGMA query_only = ON');
   await context.runPolls(1);
   await context.capture('storage-error');
+  // The app logs the failed writes that this scenario caused.
+  context.pageErrors.length = 0;
 }
 
 export async function showStartupError(context: ScenarioContext) {
@@ -88,6 +91,7 @@ export async function findMovedMiner(context: ScenarioContext) {
   await capture('find-miner');
   getDevice('desk-gamma').faults.isOffline = false;
   lan.moveMiner(getDevice('desk-gamma'), '192.168.1.45');
+  await context.page.waitForTimeout(ADDRESS_LIST_MAX_AGE_MS);
   await pressControl(/^Find Desk Gamma/);
   await waitForText(context, /^Found Desk Gamma/);
   await capture('find-miner-found');
