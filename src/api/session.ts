@@ -1,10 +1,10 @@
-import { MINUTE_MS } from '../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../constants/time';
+import { POLL_INTERVAL_RANGE_S } from '../domain/settings';
 import { isWithinWindow } from '../domain/timeWindow';
 import type { DriverSession, MinerConnection } from './driver';
 
 const SLOW_READ_INTERVAL_MS = MINUTE_MS;
-/** The shortest poll interval. */
-const SLOW_READ_OFFSET_STEP_MS = 5000;
+const SLOW_READ_OFFSET_STEP_MS = POLL_INTERVAL_RANGE_S.min * SECOND_MS;
 
 /** Spreads the slow reads of consecutive `sessionIndex` values over the poll cycles of a minute. */
 export function createStaggeredSession(sessionIndex: number): DriverSession {

@@ -11,35 +11,36 @@ interface TickUnit {
   getIndex: (date: Date) => number;
 }
 
-const MINUTES: TickUnit = {
+const MINUTE_UNIT: TickUnit = {
   interval: timeMinute,
   durationMs: MINUTE_MS,
   getIndex: (date) => date.getMinutes(),
 };
-const HOURS: TickUnit = {
+const HOUR_UNIT: TickUnit = {
   interval: timeHour,
   durationMs: HOUR_MS,
   getIndex: (date) => date.getHours(),
 };
-// The day of the month would put two ticks on consecutive days at the end of a month.
-const DAYS: TickUnit = {
+/** Any fixed local date. The day of the month would put ticks on both the 31st and the 1st. */
+const DAY_INDEX_ORIGIN = new Date(2000, 0, 1);
+const DAY_UNIT: TickUnit = {
   interval: timeDay,
   durationMs: DAY_MS,
-  getIndex: (date) => timeDay.count(new Date(2000, 0, 1), date),
+  getIndex: (date) => timeDay.count(DAY_INDEX_ORIGIN, date),
 };
-const MONTHS: TickUnit = {
+const MONTH_UNIT: TickUnit = {
   interval: timeMonth,
   durationMs: 29.5 * DAY_MS,
   getIndex: (date) => date.getMonth(),
 };
 
 const TICK_STEPS: Record<RangeId, { unit: TickUnit; steps: number[] }> = {
-  '15m': { unit: MINUTES, steps: [2, 3, 5, 10] },
-  '1h': { unit: MINUTES, steps: [10, 15, 20, 30] },
-  '24h': { unit: HOURS, steps: [3, 4, 6, 8, 12] },
-  '7d': { unit: DAYS, steps: [1, 2, 3, 4] },
-  '30d': { unit: DAYS, steps: [5, 7, 10, 14] },
-  '1y': { unit: MONTHS, steps: [2, 3, 4, 6] },
+  '15m': { unit: MINUTE_UNIT, steps: [2, 3, 5, 10] },
+  '1h': { unit: MINUTE_UNIT, steps: [10, 15, 20, 30] },
+  '24h': { unit: HOUR_UNIT, steps: [3, 4, 6, 8, 12] },
+  '7d': { unit: DAY_UNIT, steps: [1, 2, 3, 4] },
+  '30d': { unit: DAY_UNIT, steps: [5, 7, 10, 14] },
+  '1y': { unit: MONTH_UNIT, steps: [2, 3, 4, 6] },
 };
 
 /** Round local times within `window`, at the smallest step that spans `minSpacingMs`. */
