@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { setMaxListeners } from 'node:events';
 
+import { raiseAbortListenerLimit } from '../dev/node/abortListenerLimit';
 import { addToFleet } from '../dev/simulators/addToFleet';
 import { createMemoryTransports } from '../dev/simulators/memoryTransports';
 import { SimulatedLan } from '../dev/simulators/simulatedLan';
@@ -15,8 +15,7 @@ import { MemoryPhone } from './adapters/memoryPhone';
 import type { MemoryCloud } from './adapters/memorySyncStore';
 import { ManualClock } from './manualClock';
 
-// Every request in flight listens to one abort signal, and Node warns from 10 listeners on.
-setMaxListeners(1000);
+raiseAbortListenerLimit();
 
 export interface TestAppOptions {
   /** Shared by the installations of a sync test. */
